@@ -1,0 +1,197 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ja", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("reset_code_digest", sa.Text(), nullable=True),
+        sa.Column("reset_code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("phone_number", sa.Text(), nullable=False),
+        sa.Column("conference_url", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("patient", "staff", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "clock_style",
+            sa.Enum(
+                "digital", "digitalDate", "analog", name="clockstyle", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone_number", sa.Text(), nullable=False),
+        sa.Column("entry_notes", sa.Text(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("avatar_id", sa.Uuid(), nullable=True),
+        sa.Column("ringtone_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "presence",
+            sa.Enum("online", "offline", name="presence", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "idle",
+                "ringing",
+                "missed",
+                "held",
+                "inCall",
+                name="memberstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("missed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_spoke_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("call_partner_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_members_account_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+    )
+    op.create_index(op.f("ix_members_account_id"), "members", ["account_id"], unique=False)
+    op.create_index(op.f("ix_members_group_id"), "members", ["group_id"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column(
+            "device_kind",
+            sa.Enum("phone", "tv", name="devicekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform",
+            sa.Enum("android", "ios", name="platform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_device_sessions_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_device_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_device_sessions_push_token")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_account_id"), "device_sessions", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_sessions_member_id"), "device_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("patient", "staff", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("patient_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"],
+            ["members.id"],
+            name=op.f("fk_invites_created_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_invites_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_invites_patient_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_digest", name=op.f("uq_invites_code_digest")),
+    )
+    op.create_index(op.f("ix_invites_group_id"), "invites", ["group_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_index(op.f("ix_device_sessions_member_id"), table_name="device_sessions")
+    op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_members_group_id"), table_name="members")
+    op.drop_index(op.f("ix_members_account_id"), table_name="members")
+    op.drop_table("members")
+    op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
+    op.drop_table("outgoing_mail")
+    op.drop_table("groups")
+    op.drop_table("accounts")
