@@ -168,9 +168,12 @@ module.exports = {
       env: { node: true },
     },
     {
-      // Playwright's `expect` takes a message argument that Jest's does not.
+      // Playwright's `expect` is not Jest's, and its fixtures' `use` is not React's.
       files: ['e2e/**'],
-      rules: { 'jest/valid-expect': 'off' },
+      rules: {
+        'jest/valid-expect': 'off',
+        'react-hooks/rules-of-hooks': 'off',
+      },
     },
   ],
 };

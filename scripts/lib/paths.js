@@ -1,0 +1,17 @@
+const path = require('node:path');
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+const resolveProjectPath = (...segments) =>
+  path.join(ROOT_DIRECTORY, ...segments);
+
+const resolveNodeTool = name => resolveProjectPath('node_modules/.bin', name);
+
+const resolvePythonTool = name => resolveProjectPath('server/.venv/bin', name);
+
+module.exports = {
+  ROOT_DIRECTORY,
+  resolveNodeTool,
+  resolveProjectPath,
+  resolvePythonTool,
+};

@@ -1,0 +1,33 @@
+const { LOOPBACK_HOST, findFreePort, waitForPort } = require('./network');
+const { resolveNodeTool } = require('./paths');
+const { runCommand, startService } = require('./processes');
+const { createTemporaryDirectory } = require('./script');
+
+const VITE_ARGS = ['--config=dev/vite.config.mjs', '--logLevel=error'];
+
+async function startVite(args, { port, serverUrl, writeLog }) {
+  startService({
+    name: 'preview',
+    command: resolveNodeTool('vite'),
+    args: [...args, ...VITE_ARGS, `--host=${LOOPBACK_HOST}`, `--port=${port}`],
+    env: { SERVER_URL: serverUrl },
+    writeLog,
+  });
+  await waitForPort(LOOPBACK_HOST, port);
+  return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+/** Serves the preview from source, reloading on change. Returns its URL. */
+function startLivePreview({ port, serverUrl, writeLog }) {
+  return startVite(['serve'], { port, serverUrl, writeLog });
+}
+
+/** Serves a fresh build of the preview, which later edits do not affect. Returns its URL. */
+async function startStaticPreview({ serverUrl, writeLog }) {
+  const outputArg = `--outDir=${createTemporaryDirectory()}`;
+  await runCommand(resolveNodeTool('vite'), ['build', outputArg, ...VITE_ARGS]);
+  const port = await findFreePort();
+  return startVite(['preview', outputArg], { port, serverUrl, writeLog });
+}
+
+module.exports = { startLivePreview, startStaticPreview };
