@@ -1,0 +1,1 @@
+"""Removal of members and accounts, and revocation of sessions."""

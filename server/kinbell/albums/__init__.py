@@ -1,0 +1,1 @@
+"""Albums and annotated snapshots."""

@@ -1,0 +1,1 @@
+"""Accounts, passwords and device sessions."""

@@ -1,0 +1,1 @@
+"""Call state, ring deadlines and WebRTC signaling."""

@@ -1,0 +1,1 @@
+"""Socket connection and disconnection."""

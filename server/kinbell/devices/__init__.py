@@ -1,0 +1,1 @@
+"""Buttons, sensors and TVs mapped to patients."""

@@ -1,0 +1,1 @@
+"""Conversion of an emergency button press into a nurse call and a video call."""

@@ -1,0 +1,1 @@
+"""Call and nurse-call history, with CSV export."""

@@ -1,0 +1,31 @@
+from collections.abc import Mapping
+from enum import StrEnum
+from typing import NamedTuple
+
+from kinbell.background import enqueue_after_commit
+from kinbell.extensions import db
+from kinbell.mail.models import OutgoingMail
+from kinbell.mail.tasks import deliver_pending_mail
+
+
+class Language(StrEnum):
+    ENGLISH = "en"
+    JAPANESE = "ja"
+
+
+class MailText(NamedTuple):
+    """`str.format` templates for a plain-text message."""
+
+    subject: str
+    body: str
+
+
+def queue_mail(
+    recipient: str, texts: Mapping[Language, MailText], language: Language, **values: object
+) -> None:
+    """Add a message to the outbox in the current transaction. Does not commit."""
+    text = texts[language]
+    subject = " ".join(text.subject.format(**values).split())
+    body = text.body.format(**values)
+    db.session.add(OutgoingMail(recipient=recipient, subject=subject, body=body))
+    enqueue_after_commit(deliver_pending_mail)

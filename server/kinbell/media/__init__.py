@@ -1,0 +1,1 @@
+"""Upload, processing and download of files."""

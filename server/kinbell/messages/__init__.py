@@ -1,0 +1,1 @@
+"""Family messages for the patient's home screen."""

@@ -1,0 +1,1 @@
+"""Monitoring cameras and recordings."""

@@ -1,0 +1,1 @@
+"""Nurse calls, their routing and their escalation."""

@@ -1,0 +1,1 @@
+"""Online state of members, derived from their sockets."""

@@ -1,0 +1,1 @@
+"""The push outbox and the stream that delivers it."""

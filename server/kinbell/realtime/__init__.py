@@ -1,0 +1,1 @@
+"""Delivery of committed events to the sockets of every server process."""

@@ -1,0 +1,115 @@
+"""A message bus between server processes, on PostgreSQL LISTEN/NOTIFY.
+
+A message is sent inside the transaction that causes it. PostgreSQL delivers it if and only if that
+transaction commits, and in commit order, so neither a process killed after its commit nor a Redis
+outage can lose a ring.
+"""
+
+import json
+import logging
+from collections import defaultdict
+from collections.abc import Callable
+from typing import Any
+
+import psycopg
+from flask import Flask
+from sqlalchemy import event, text
+from sqlalchemy.orm import Session
+
+from kinbell.extensions import db, socketio
+from kinbell.transactions import get_transaction_list
+
+logger = logging.getLogger(__name__)
+
+Subscriber = Callable[[Any], None]
+
+# Dispatched locally after the listener reconnects: messages committed meanwhile were not received.
+RESYNCHRONIZE_TOPIC = "resynchronize"
+
+CHANNEL = "kinbell"
+MAX_CHUNK_LENGTH = 7900  # A NOTIFY payload must be shorter than 8000 bytes.
+RECONNECT_DELAY_SECONDS = 0.2
+
+_NOTIFY_STATEMENT = text(
+    "SELECT pg_notify(:channel, chunk) FROM unnest(CAST(:chunks AS text[])) AS chunk"
+)
+_subscribers: defaultdict[str, list[Subscriber]] = defaultdict(list)
+
+
+def subscribe(topic: str) -> Callable[[Subscriber], Subscriber]:
+    """Call the decorated function in every web process for each message on `topic`.
+
+    Subscribers run in sequence, so a slow one delays every later event.
+    """
+
+    def register_subscriber(subscriber: Subscriber) -> Subscriber:
+        _subscribers[topic].append(subscriber)
+        return subscriber
+
+    return register_subscriber
+
+
+def publish_on_commit(topic: str, message: Any) -> None:
+    """Publish the JSON-serializable `message` if the current transaction commits."""
+    get_transaction_list("bus_messages").append((topic, message))
+
+
+@event.listens_for(db.session, "before_commit")
+def _send_messages(session: Session) -> None:
+    messages = session.info.pop("bus_messages", None)
+    if not messages:
+        return
+    body = json.dumps(messages, separators=(",", ":"))
+    parts = [body[i : i + MAX_CHUNK_LENGTH] for i in range(0, len(body), MAX_CHUNK_LENGTH)]
+    # The prefix is the number of chunks that follow.
+    chunks = [f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts)]
+    session.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "chunks": chunks})
+
+
+class Listener:
+    """A dedicated database connection that passes bus messages to this process's subscribers."""
+
+    def __init__(self, app: Flask) -> None:
+        url = app.config["SQLALCHEMY_DATABASE_URI"].set(drivername="postgresql")
+        self.app = app
+        self.parts: list[str] = []
+        self.connection = psycopg.connect(
+            url.render_as_string(hide_password=False),
+            autocommit=True,
+            connect_timeout=2,
+            keepalives_idle=5,
+            keepalives_interval=2,
+            keepalives_count=3,
+        )
+        self.connection.execute(f"LISTEN {CHANNEL}")
+
+    def dispatch_messages(self, timeout: float | None = None) -> None:
+        for notification in self.connection.notifies(timeout=timeout):
+            remaining_count, part = notification.payload.split(":", 1)
+            self.parts.append(part)
+            if remaining_count == "0":
+                body, self.parts = "".join(self.parts), []
+                for topic, message in json.loads(body):
+                    self.dispatch_message(topic, message)
+
+    def dispatch_message(self, topic: str, message: Any) -> None:
+        for subscriber in _subscribers[topic]:
+            try:
+                with self.app.app_context():
+                    subscriber(message)
+            except Exception:
+                logger.exception("Subscriber %s failed on topic %s.", subscriber.__name__, topic)
+        # Yield, so that every socket is sent this message before any is sent the next.
+        socketio.sleep(0)
+
+
+def listen_forever(app: Flask) -> None:
+    while True:
+        try:
+            listener = Listener(app)
+            with listener.connection:
+                listener.dispatch_message(RESYNCHRONIZE_TOPIC, None)
+                listener.dispatch_messages()
+        except psycopg.Error as error:
+            logger.error("The bus listener lost its database connection: %s", error)
+            socketio.sleep(RECONNECT_DELAY_SECONDS)

@@ -1,0 +1,1 @@
+"""Notices about offline devices, low batteries and inactivity."""

@@ -1,0 +1,10 @@
+"""Alembic environment, run by `flask db` inside the application context."""
+
+from alembic import context
+
+from kinbell.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
