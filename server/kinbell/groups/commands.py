@@ -1,0 +1,75 @@
+"""Socket commands: events from a client that are authorized, validated and acknowledged."""
+
+import logging
+from collections.abc import Callable
+from typing import Any
+
+from flask import request
+from limits import parse
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
+from marshmallow import Schema, ValidationError
+from sqlalchemy.exc import OperationalError
+
+from kinbell.auth.sessions import parse_session_token
+from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
+from kinbell.extensions import socketio
+from kinbell.groups.access import Access, Actor, authorize_session
+
+logger = logging.getLogger(__name__)
+
+Handler = Callable[..., Any]
+
+SESSION_ID_KEY = "kinbell.session_id"
+# Counted per session and event name, so that one busy event cannot block another.
+COMMAND_RATE_LIMIT = parse("600 per 10 seconds")
+
+_rate_limiter = FixedWindowRateLimiter(MemoryStorage())
+
+
+def authenticate_socket(auth: object) -> Actor:
+    """Bind the connecting socket to the session named by the handshake's `auth.token`."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    actor = authorize_session(parse_session_token(token), Access.MEMBER)
+    request.environ[SESSION_ID_KEY] = actor.session_id
+    return actor
+
+
+def socket_command(
+    event: str, schema_class: type[Schema], access: Access = Access.MEMBER
+) -> Callable[[Handler], Handler]:
+    """Handle `event` by calling `handler(actor, **fields)`.
+
+    The acknowledgement is `{"result": <return value>}` or `{"error": {code, message}}`.
+    """
+    schema = schema_class()
+
+    def register_handler(handler: Handler) -> Handler:
+        def run_command(payload: Any) -> Any:
+            session_id = request.environ[SESSION_ID_KEY]
+            if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
+                raise RateLimitError(str(COMMAND_RATE_LIMIT))
+            actor = authorize_session(session_id, access)
+            return handler(actor, **schema.load({} if payload is None else payload))
+
+        @socketio.on(event)
+        def acknowledge_command(payload: Any = None, *_extra_arguments: Any) -> dict[str, Any]:
+            try:
+                return {"result": run_command(payload)}
+            except Exception as error:
+                return {"error": _convert_exception(event, error).to_dict()}
+
+        return handler
+
+    return register_handler
+
+
+def _convert_exception(event: str, error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, ValidationError):
+        return InvalidInputError(error.normalized_messages())
+    logger.error("Socket command %s failed.", event, exc_info=error)
+    if isinstance(error, OperationalError):
+        return DatabaseUnavailableError()
+    return ApiError("internal_server_error", "The command failed on the server.", 500)

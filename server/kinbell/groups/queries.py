@@ -1,0 +1,60 @@
+"""Group-scoped lookups and the group lock."""
+
+from collections.abc import Sequence
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from kinbell.errors import NotFoundError
+from kinbell.extensions import db
+from kinbell.groups.models import Group, GroupRecord, Member, Role
+from kinbell.transactions import get_transaction_list
+
+GroupRecordType = TypeVar("GroupRecordType", bound=GroupRecord)
+
+
+def lock_group(group_id: UUID) -> None:
+    """Serialize state changes in one group until the current transaction ends.
+
+    Objects loaded before the lock may be stale, so they are expired and reload on access.
+    """
+    locked_group_ids = get_transaction_list("locked_group_ids")
+    if group_id in locked_group_ids:
+        return
+    db.session.execute(select(Group.id).where(Group.id == group_id).with_for_update(key_share=True))
+    db.session.expire_all()
+    locked_group_ids.append(group_id)
+
+
+def get_group_record(
+    model: type[GroupRecordType], group_id: UUID, record_id: UUID
+) -> GroupRecordType:
+    """Return a row of `model`. Another group's row is indistinguishable from a missing one."""
+    record = db.session.get(model, record_id)
+    if record is None or record.group_id != group_id:
+        raise NotFoundError(model.__name__)
+    return record
+
+
+def get_member(group_id: UUID, member_id: UUID, role: Role | None = None) -> Member:
+    """Return a current member of the group, who must have `role` if it is given."""
+    member = get_group_record(Member, group_id, member_id)
+    if member.removed_at or (role and member.role != role):
+        raise NotFoundError("Member")
+    return member
+
+
+def select_members(group_id: UUID, role: Role | None = None) -> Select[Member]:
+    statement = select(Member).where(Member.group_id == group_id, Member.removed_at.is_(None))
+    return statement.where(Member.role == role) if role else statement
+
+
+def list_members(group_id: UUID, role: Role | None = None) -> Sequence[Member]:
+    return db.session.scalars(select_members(group_id, role).order_by(Member.created_at)).all()
+
+
+def find_account_member(account_id: UUID) -> Member | None:
+    return db.session.scalar(
+        select(Member).where(Member.account_id == account_id, Member.removed_at.is_(None))
+    )

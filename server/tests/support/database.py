@@ -1,0 +1,59 @@
+"""A PostgreSQL database that exists for one test run."""
+
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from sqlalchemy import make_url, select, text
+
+from kinbell.extensions import db
+
+SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
+
+
+def build_database_url(name):
+    return SERVER_URL.set(database=name).render_as_string(hide_password=False)
+
+
+@contextmanager
+def create_temporary_database():
+    name = f"kinbell_test_{uuid4().hex[:12]}"
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+        try:
+            yield build_database_url(name)
+        finally:
+            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+class Database:
+    """Reads and writes rows in sessions of its own, as another process would."""
+
+    def __init__(self, app):
+        self.app = app
+
+    @contextmanager
+    def begin_transaction(self):
+        with self.app.app_context():
+            yield db.session
+            db.session.commit()
+
+    def insert_row(self, row):
+        with self.begin_transaction() as session:
+            session.add(row)
+        return row
+
+    def fetch_all(self, model, **filters):
+        with self.begin_transaction() as session:
+            return session.scalars(select(model).filter_by(**filters)).unique().all()
+
+    def fetch_one(self, model, **filters):
+        [row] = self.fetch_all(model, **filters)
+        return row
+
+    def delete_all_rows(self):
+        # One statement, so that foreign keys are checked only after every table is empty.
+        deletions = ", ".join(f"_{name} AS (DELETE FROM {name})" for name in db.metadata.tables)
+        with self.begin_transaction() as session:
+            session.execute(text(f"WITH {deletions} SELECT 1"))
