@@ -50,6 +50,22 @@ def upgrade() -> None:
         op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "gateway_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("secret_digest", sa.Text(), nullable=False),
+        sa.Column("secret_suffix", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_gateway_keys_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gateway_keys")),
+        sa.UniqueConstraint("secret_digest", name=op.f("uq_gateway_keys_secret_digest")),
+    )
+    op.create_index(op.f("ix_gateway_keys_group_id"), "gateway_keys", ["group_id"], unique=False)
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -108,6 +124,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_account_id"), "members", ["account_id"], unique=False)
     op.create_index(op.f("ix_members_group_id"), "members", ["group_id"], unique=False)
+    op.create_table(
+        "unknown_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column(
+            "gateway_format",
+            sa.Enum(
+                "kinbell",
+                "thingsStack",
+                "chirpStack",
+                "enOcean",
+                name="gatewayformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_pressed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_unknown_devices_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unknown_devices")),
+        sa.UniqueConstraint(
+            "group_id", "external_id", name=op.f("uq_unknown_devices_group_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_unknown_devices_group_id"), "unknown_devices", ["group_id"], unique=False
+    )
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -180,17 +231,101 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_digest", name=op.f("uq_invites_code_digest")),
     )
     op.create_index(op.f("ix_invites_group_id"), "invites", ["group_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "pushButton",
+                "btButton",
+                "nurseCall",
+                "vital",
+                "motion",
+                "co2",
+                "tv",
+                name="devicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "enocean_profile",
+            sa.Enum(
+                "F6-01-01",
+                "F6-02-01",
+                "F6-02-02",
+                "F6-02-04",
+                "A5-07-01",
+                "A5-07-02",
+                "A5-07-03",
+                "A5-09-04",
+                "A5-09-08",
+                "A5-09-09",
+                name="enoceanprofile",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("report_interval_minutes", sa.Integer(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("silence_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("battery_percent", sa.Integer(), nullable=True),
+        sa.Column("battery_volts", sa.Double(), nullable=True),
+        sa.Column("is_battery_low", sa.Boolean(), nullable=False),
+        sa.Column("test_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_devices_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_devices_patient_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint(
+            "group_id", "external_id", name=op.f("uq_devices_group_id_external_id")
+        ),
+    )
+    op.create_index(op.f("ix_devices_group_id"), "devices", ["group_id"], unique=False)
+    op.create_index(op.f("ix_devices_patient_id"), "devices", ["patient_id"], unique=False)
+    op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_index(
+        op.f("ix_devices_silence_deadline"), "devices", ["silence_deadline"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_devices_silence_deadline"), table_name="devices")
+    op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
+    op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
+    op.drop_index(op.f("ix_devices_group_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_device_sessions_member_id"), table_name="device_sessions")
     op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
+    op.drop_table("unknown_devices")
     op.drop_index(op.f("ix_members_group_id"), table_name="members")
     op.drop_index(op.f("ix_members_account_id"), table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_gateway_keys_group_id"), table_name="gateway_keys")
+    op.drop_table("gateway_keys")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("groups")
