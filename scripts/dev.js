@@ -18,14 +18,12 @@ const {
   startWebServer,
   startWorkers,
 } = require('./lib/server');
-const { loadSettings } = require('./lib/settings');
+const { loadDatabaseUrl, loadSettings } = require('./lib/settings');
 const { isCoturnInstalled, startTurnServer } = require('./lib/turn');
 
 const settings = loadSettings();
 const host = settings.DEV_HOST;
 const serverUrl = `http://${host}:${settings.DEV_SERVER_PORT}`;
-const databaseName = new URL(settings.DATABASE_URL).pathname.slice(1);
-const dataDirectory = resolveProjectPath('.local', databaseName);
 const writeLog = console.log;
 
 async function checkPorts() {
@@ -52,13 +50,15 @@ async function startMetro() {
 }
 
 runScript(async () => {
+  const databaseName = loadDatabaseUrl().pathname.slice(1);
+  const dataDirectory = resolveProjectPath('.local', databaseName);
   const env = createServerEnvironment(dataDirectory, {
     PUBLIC_URL: serverUrl,
     REDIS_KEY_PREFIX: databaseName,
   });
+  await createDatastores(env);
   await checkPorts();
   fs.mkdirSync(dataDirectory, { recursive: true });
-  await createDatastores(env);
   await migrateDatabase(env);
   await seedDatabase(env);
 

@@ -59,8 +59,9 @@ def create_datastores() -> None:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [DATABASE_NAME]).fetchone():
             return
+        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
         try:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(DATABASE_NAME)))
+            connection.execute(statement.format(sql.Identifier(DATABASE_NAME)))
         except psycopg.errors.InsufficientPrivilege:
             sys.exit(
                 f'PostgreSQL role "{ROLE_NAME}" cannot create databases: '

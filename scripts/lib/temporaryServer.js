@@ -9,7 +9,7 @@ const {
   startWebServer,
   startWorkers,
 } = require('./server');
-const { loadSettings } = require('./settings');
+const { loadDatabaseUrl } = require('./settings');
 
 /**
  * Starts the server and its workers on a new database, port, Redis key prefix and media directory,
@@ -17,7 +17,7 @@ const { loadSettings } = require('./settings');
  */
 async function startTemporaryServer({ overrides, writeLog }) {
   const name = `kinbell_temporary_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = new URL(loadSettings().DATABASE_URL);
+  const databaseUrl = loadDatabaseUrl();
   databaseUrl.pathname = `/${name}`;
   const env = createServerEnvironment(createTemporaryDirectory(), {
     DATABASE_URL: databaseUrl.href,

@@ -1,0 +1,51 @@
+import path from 'node:path';
+import { defineConfig, transformWithOxc } from 'vite';
+import aliases from '../aliases.js';
+
+// `.web.js` selects the browser files of libraries; src/ has none.
+const extensions = ['.web.js', '.mjs', '.js', '.json'];
+
+const jsxInJsFiles = {
+  name: 'jsx-in-js-files',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+  },
+};
+
+export default defineConfig(({ command }) => ({
+  root: import.meta.dirname,
+  base: '/preview/',
+  appType: 'mpa',
+  plugins: [jsxInJsFiles],
+  define: { global: 'globalThis', __DEV__: String(command === 'serve') },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      ...Object.entries(aliases).map(([find, replacement]) => ({
+        find,
+        replacement,
+      })),
+    ],
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: {
+    // Only tests load the build: they need a fast build and readable stack traces.
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      input: ['index.html', 'device.html'].map(page =>
+        path.join(import.meta.dirname, page),
+      ),
+    },
+  },
+  server: {
+    strictPort: true,
+    proxy: {
+      // API routes have no prefix, so every path but / and /preview/ goes to the server.
+      '^/(?!preview/|$)': { target: process.env.SERVER_URL, ws: true },
+    },
+  },
+}));

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+import { LONG_NAMES } from './support/names';
+
+export default defineConfig(baseConfig, {
+  testMatch: '*.capture.js',
+  timeout: 300_000,
+  projects: ['en', 'ja'].map(language => ({
+    name: language,
+    use: { language, names: LONG_NAMES[language] },
+  })),
+});

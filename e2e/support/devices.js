@@ -1,0 +1,48 @@
+import {
+  closeWebSocketsWhenOffline,
+  instrumentPeerConnections,
+} from './pageScripts';
+
+export const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  phone: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
+  tv: { width: 960, height: 540 },
+};
+
+export const DEVICE_NAMES = { phone: 'Pixel 9', tv: 'Living room TV' };
+const SOCKET_IO_CONNECT_PACKET = /^40/;
+
+/** Opens a blank page in a new browser context, which has its own storage. */
+export async function createPage(browser, { viewport, iceTransportPolicy }) {
+  const context = await browser.newContext({
+    viewport,
+    permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
+  });
+  await context.addInitScript(instrumentPeerConnections, iceTransportPolicy);
+  await context.addInitScript(closeWebSocketsWhenOffline);
+  return context.newPage();
+}
+
+async function waitForSocketConnection(page) {
+  const socket = await page.waitForEvent('websocket', { timeout: 60_000 });
+  await socket.waitForEvent('framereceived', ({ payload }) =>
+    SOCKET_IO_CONNECT_PACKET.test(payload),
+  );
+}
+
+/** Loads the app. With a member's `session`, resolves once the device is online. */
+export async function loadApp(
+  page,
+  { session, kind, name = DEVICE_NAMES[kind], locale, deniedPermissions = [] },
+) {
+  const query = new URLSearchParams([
+    ...Object.entries({ kind, name, locale }),
+    ...deniedPermissions.map(permission => ['deny', permission]),
+  ]);
+  const fragment = session ? encodeURIComponent(JSON.stringify(session)) : '';
+  await Promise.all([
+    session?.member && waitForSocketConnection(page),
+    page.goto(`/preview/device.html?${query}#${fragment}`),
+  ]);
+}

@@ -1,0 +1,37 @@
+// Each function puts a page into a state and returns an async function that undoes it.
+
+/** `path` is a pathname prefix or a RegExp that is tested against the pathname. */
+async function interceptRequests(page, path, handler) {
+  const matchUrl = ({ pathname }) =>
+    path instanceof RegExp ? path.test(pathname) : pathname.startsWith(path);
+  await page.route(matchUrl, handler);
+  return () => page.unroute(matchUrl, handler);
+}
+
+/** Leaves matching requests pending, for loading states. Undoing lets them through. */
+export async function stallRequests(page, path) {
+  const pendingRoutes = [];
+  const stopIntercepting = await interceptRequests(page, path, route => {
+    pendingRoutes.push(route);
+  });
+  return async () => {
+    await Promise.all(pendingRoutes.map(route => route.continue()));
+    await stopIntercepting();
+  };
+}
+
+/** Answers matching requests with a server error, for error states. */
+export function failRequests(page, path) {
+  return interceptRequests(page, path, route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_server_error', message: 'Injected failure.' },
+    }),
+  );
+}
+
+/** Cuts the device's HTTP and socket connections. Established media keeps flowing. */
+export async function goOffline(page) {
+  await page.context().setOffline(true);
+  return () => page.context().setOffline(false);
+}
