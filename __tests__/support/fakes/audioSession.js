@@ -1,0 +1,2 @@
+// PLACEHOLDER(calls-app)
+export const createFakeAudioSession = () => ({});

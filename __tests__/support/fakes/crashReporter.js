@@ -1,0 +1,1 @@
+export const createFakeCrashReporter = () => ({ recordError: jest.fn() });

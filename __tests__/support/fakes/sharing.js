@@ -1,0 +1,1 @@
+export const createFakeSharing = () => ({ shareText: jest.fn(async () => {}) });

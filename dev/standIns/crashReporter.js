@@ -1,0 +1,3 @@
+export const createCrashReporterStandIn = () => ({
+  recordError: error => console.error(error),
+});

@@ -1,0 +1,2 @@
+// PLACEHOLDER(admin)
+export const createDatePickerStandIn = () => ({});

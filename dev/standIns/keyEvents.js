@@ -1,0 +1,2 @@
+// PLACEHOLDER(emergencies)
+export const createKeyEventsStandIn = () => ({});

@@ -1,0 +1,3 @@
+export const createSharingStandIn = () => ({
+  shareText: async message => console.info(`A device would share: ${message}`),
+});

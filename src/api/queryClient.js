@@ -1,0 +1,32 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+const OFFLINE_COPY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // `always` makes an offline request fail visibly instead of pausing.
+    // A failed query is retried by the user, or when the socket reconnects.
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      gcTime: OFFLINE_COPY_LIFETIME_MS,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Restores, and from then on saves, each query whose `meta.persist` is true. */
+export const restoreQueryCache = storage => {
+  const [, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    maxAge: OFFLINE_COPY_LIFETIME_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: query =>
+        query.meta?.persist === true && query.state.data !== undefined,
+    },
+  });
+  return restoration;
+};

@@ -1,0 +1,4 @@
+// PLACEHOLDER(emergencies)
+const AlertBanner = () => null;
+
+export default AlertBanner;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(emergencies)
+const EmergencyNotice = () => null;
+
+export default EmergencyNotice;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(calls-app)
+const AutoAnswerSwitch = () => null;
+
+export default AutoAnswerSwitch;

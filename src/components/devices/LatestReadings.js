@@ -1,0 +1,4 @@
+// PLACEHOLDER(devices)
+const LatestReadings = () => null;
+
+export default LatestReadings;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(devices)
+const NoticeList = () => null;
+
+export default NoticeList;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(media)
+const AnnotationPanel = () => null;
+
+export default AnnotationPanel;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(media)
+const AvatarPicker = () => null;
+
+export default AvatarPicker;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(media)
+const FamilyMessageBanner = () => null;
+
+export default FamilyMessageBanner;

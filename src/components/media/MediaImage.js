@@ -1,0 +1,4 @@
+// PLACEHOLDER(media)
+const MediaImage = () => null;
+
+export default MediaImage;

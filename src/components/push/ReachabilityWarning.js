@@ -1,0 +1,4 @@
+// PLACEHOLDER(native)
+const ReachabilityWarning = () => null;
+
+export default ReachabilityWarning;

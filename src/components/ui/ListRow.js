@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '@theme';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+import Typography from './Typography';
+
+/** A pressable row shows a chevron unless it has `trailing` content. */
+const ListRow = ({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone = 'primary',
+  leading,
+  trailing,
+  onPress,
+  isDestructive = false,
+  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  style,
+  ...containerProps
+}) => {
+  const content = (
+    <>
+      {icon ? (
+        <IconTile
+          icon={icon}
+          tone={isDestructive ? 'danger' : tone}
+          size={40}
+        />
+      ) : (
+        leading
+      )}
+      <View style={styles.texts}>
+        <Typography
+          variant="subheading"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={2}
+        >
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="small" color="textMuted">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Typography
+          variant="small"
+          color="textMuted"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Typography>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {hasChevron && (
+        <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      onPress={onPress}
+      focusStyle={styles.focused}
+      style={[styles.row, style]}
+      {...containerProps}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]} {...containerProps}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderRadius: radii.lg,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+  },
+  focused: { outlineOffset: -4 },
+  texts: { flex: 1 },
+  value: { maxWidth: '38%' },
+  trailing: { maxWidth: '50%' },
+  chevron: { marginHorizontal: -spacing.xs },
+});
+
+export default ListRow;

@@ -1,0 +1,48 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useIsCovered } from '@hooks/useIsCovered';
+import { colors } from '@theme';
+
+const ORIENTATIONS = ['portrait', 'landscape'];
+
+/**
+ * The backdrop of sheets and dialogs. A native modal draws above every view, so it
+ * withdraws while a call or an alert covers the screen that opened it.
+ */
+const ModalFrame = ({ isVisible, onClose, style, children }) => {
+  const isCovered = useIsCovered();
+  if (!isVisible || isCovered) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
+        {children}
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.dismissArea]}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: { alignItems: 'center', backgroundColor: colors.backdrop, flex: 1 },
+  dismissArea: { zIndex: -1 },
+});
+
+export default ModalFrame;

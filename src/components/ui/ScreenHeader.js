@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '@theme';
+import IconButton from './IconButton';
+import Typography from './Typography';
+
+const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, style]}>
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          variant="plain"
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      <View style={styles.titles}>
+        {eyebrow ? (
+          <Typography variant="overline" color="primary" numberOfLines={1}>
+            {eyebrow}
+          </Typography>
+        ) : null}
+        {title ? (
+          <Typography
+            role="heading"
+            variant={onBack ? 'titleSmall' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Typography>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingTop: spacing.lg,
+  },
+  back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+});
+
+export default ScreenHeader;

@@ -1,0 +1,8 @@
+export const TONE_ICONS = {
+  primary: 'information',
+  neutral: 'information',
+  held: 'information',
+  success: 'check-circle',
+  warning: 'alert',
+  danger: 'alert-circle',
+};

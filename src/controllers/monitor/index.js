@@ -1,0 +1,2 @@
+// PLACEHOLDER(monitoring)
+export const createMonitorController = () => ({ start() {}, stop() {} });

@@ -1,0 +1,3 @@
+export { createLocalMedia } from './localMedia';
+export { createPeer } from './peer';
+export { rateQuality } from './statistics';

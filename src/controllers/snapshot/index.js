@@ -1,0 +1,2 @@
+// PLACEHOLDER(media)
+export const createSnapshotController = () => ({ start() {}, stop() {} });

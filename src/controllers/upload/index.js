@@ -1,0 +1,2 @@
+// PLACEHOLDER(media)
+export const createUploadController = () => ({ start() {}, stop() {} });

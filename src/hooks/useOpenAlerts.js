@@ -1,0 +1,4 @@
+// PLACEHOLDER(emergencies)
+const NO_ALERTS = [];
+
+export const useOpenAlerts = () => NO_ALERTS;

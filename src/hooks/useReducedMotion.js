@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const useReducedMotion = () => {
+  const [isReduced, setIsReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      isEnabled => isEnabled && setIsReduced(true),
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isReduced;
+};

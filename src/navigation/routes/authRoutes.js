@@ -1,0 +1,4 @@
+// PLACEHOLDER(shell)
+import { Screen } from '@components/ui';
+
+export const authRoutes = { SignIn: Screen };

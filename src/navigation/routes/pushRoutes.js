@@ -1,0 +1,4 @@
+// PLACEHOLDER(native)
+import { Screen } from '@components/ui';
+
+export const pushRoutes = { Reachability: Screen };

@@ -1,0 +1,4 @@
+// PLACEHOLDER(shell)
+import { Screen } from '@components/ui';
+
+export const settingsRoutes = { Settings: Screen, PatientSetup: Screen };

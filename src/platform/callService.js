@@ -1,0 +1,2 @@
+// PLACEHOLDER(native)
+export const callService = {};

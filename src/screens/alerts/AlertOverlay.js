@@ -1,0 +1,4 @@
+// PLACEHOLDER(emergencies)
+const AlertOverlay = () => null;
+
+export default AlertOverlay;

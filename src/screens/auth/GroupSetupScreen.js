@@ -1,0 +1,4 @@
+// PLACEHOLDER(shell)
+const GroupSetupScreen = () => null;
+
+export default GroupSetupScreen;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(calls-app)
+const CallOverlay = () => null;
+
+export default CallOverlay;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(monitoring)
+const MonitorOverlay = () => null;
+
+export default MonitorOverlay;

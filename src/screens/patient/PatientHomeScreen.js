@@ -1,0 +1,4 @@
+// PLACEHOLDER(shell)
+const PatientHomeScreen = () => null;
+
+export default PatientHomeScreen;

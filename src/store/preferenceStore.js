@@ -1,0 +1,10 @@
+import { createPersistedStore } from './persistence';
+
+/** Settings of this device. They outlast a sign-out. */
+export const usePreferenceStore = createPersistedStore('preferences', {
+  language: 'system',
+  orientation: 'auto',
+});
+
+export const setPreference = (name, value) =>
+  usePreferenceStore.setState({ [name]: value });

@@ -1,0 +1,42 @@
+export const typography = {
+  display: {
+    fontSize: 32,
+    lineHeight: 40,
+    fontWeight: '700',
+    letterSpacing: -0.4,
+  },
+  title: {
+    fontSize: 28,
+    lineHeight: 34,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  titleSmall: {
+    fontSize: 24,
+    lineHeight: 30,
+    fontWeight: '700',
+    letterSpacing: -0.2,
+  },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  subheading: { fontSize: 17, lineHeight: 23, fontWeight: '500' },
+  lead: { fontSize: 20, lineHeight: 28, fontWeight: '400' },
+  body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
+  bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  overline: {
+    fontSize: 13,
+    lineHeight: 18,
+    fontWeight: '700',
+    letterSpacing: 0.9,
+    textTransform: 'uppercase',
+  },
+
+  patientDisplay: { fontSize: 56, lineHeight: 66, fontWeight: '700' },
+  patientTitle: { fontSize: 38, lineHeight: 46, fontWeight: '500' },
+  patientHeading: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
+  patientBody: { fontSize: 30, lineHeight: 38, fontWeight: '400' },
+  patientSmall: { fontSize: 24, lineHeight: 32, fontWeight: '400' },
+  patientLabel: { fontSize: 24, lineHeight: 32, fontWeight: '500' },
+};
