@@ -1,0 +1,58 @@
+"""Alerting staff about an open nurse call until one of them acknowledges it."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from kinbell.clock import get_current_time
+from kinbell.extensions import db
+from kinbell.groups.models import Member, Role
+from kinbell.groups.queries import lock_group, select_members
+from kinbell.nurse_calls.emission import emit_nurse_call_change
+from kinbell.nurse_calls.mailing import mail_recipients
+from kinbell.nurse_calls.models import NoCallReason, NurseCall
+from kinbell.nurse_calls.pushes import push_alert
+from kinbell.nurse_calls.queries import select_open_nurse_calls
+
+ALERT_INTERVAL = timedelta(seconds=60)
+# Presses in quick succession are counted, but do not restart the alarm on every phone.
+MIN_ALERT_INTERVAL = timedelta(seconds=10)
+
+
+def list_staff_ids(group_id: UUID) -> list[UUID]:
+    statement = select_members(group_id, Role.STAFF).with_only_columns(Member.id)
+    return list(db.session.scalars(statement))
+
+
+def escalate_nurse_call(nurse_call: NurseCall, reason: NoCallReason | None) -> None:
+    """Alert the recipients now. `reason` is None for a routed nurse call. Does not commit."""
+    now = get_current_time()
+    is_alarm_sounding = (
+        nurse_call.is_escalated
+        and nurse_call.last_alert_at is not None
+        and now - nurse_call.last_alert_at < MIN_ALERT_INTERVAL
+    )
+    # A further press keeps the deadline, so that it cannot postpone widening to all staff.
+    if not nurse_call.is_escalated:
+        nurse_call.next_alert_at = now + ALERT_INTERVAL
+    nurse_call.is_escalated = True
+    nurse_call.no_call_reason = reason
+    if not is_alarm_sounding:
+        nurse_call.alert_count += 1
+        nurse_call.last_alert_at = now
+        push_alert(nurse_call)
+        mail_recipients(nurse_call)
+    emit_nurse_call_change(nurse_call)
+
+
+def escalate_overdue_nurse_calls(group_id: UUID) -> None:
+    """Alert all staff about each of the group's nurse calls whose deadline has passed."""
+    lock_group(group_id)
+    now = get_current_time()
+    statement = select_open_nurse_calls(group_id).where(NurseCall.next_alert_at <= now)
+    for nurse_call in db.session.scalars(statement).all():
+        nurse_call.recipient_ids = list_staff_ids(group_id)
+        nurse_call.next_alert_at = now + ALERT_INTERVAL
+        # Not escalated at its deadline: its call neither connected nor reported an end.
+        reason = nurse_call.no_call_reason if nurse_call.is_escalated else NoCallReason.CALL_FAILED
+        escalate_nurse_call(nurse_call, reason)
+    db.session.commit()
