@@ -306,9 +306,179 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_devices_silence_deadline"), "devices", ["silence_deadline"], unique=False
     )
+    op.create_table(
+        "nurse_calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("emergency", "nurseCall", name="nursecallkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "acknowledged",
+                "closed",
+                name="nursecallstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "pushButton",
+                "btButton",
+                "nurseCall",
+                "vital",
+                "motion",
+                "co2",
+                "tv",
+                name="devicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_label", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("press_count", sa.Integer(), nullable=False),
+        sa.Column("recipient_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("mailed_staff_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_escalated", sa.Boolean(), nullable=False),
+        sa.Column(
+            "no_call_reason",
+            sa.Enum(
+                "noAnswer",
+                "declined",
+                "patientHungUp",
+                "patientOffline",
+                "patientInCall",
+                "noStaffReachable",
+                "mediaFailed",
+                "callFailed",
+                name="nocallreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("alert_count", sa.Integer(), nullable=False),
+        sa.Column("last_alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'open') = (next_alert_at IS NOT NULL)",
+            name=op.f("ck_nurse_calls_open_has_deadline"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by_id"],
+            ["members.id"],
+            name=op.f("fk_nurse_calls_acknowledged_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["closed_by_id"],
+            ["members.id"],
+            name=op.f("fk_nurse_calls_closed_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_nurse_calls_device_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_nurse_calls_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["members.id"],
+            name=op.f("fk_nurse_calls_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_nurse_calls")),
+    )
+    op.create_index(op.f("ix_nurse_calls_device_id"), "nurse_calls", ["device_id"], unique=False)
+    op.create_index(op.f("ix_nurse_calls_group_id"), "nurse_calls", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_nurse_calls_group_id_received_at_id"),
+        "nurse_calls",
+        ["group_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_nurse_calls_group_id_state_received_at"),
+        "nurse_calls",
+        ["group_id", "state", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_nurse_calls_next_alert_at"),
+        "nurse_calls",
+        ["next_alert_at"],
+        unique=False,
+        postgresql_where=sa.text("next_alert_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_nurse_calls_patient_id_received_at_id"),
+        "nurse_calls",
+        ["patient_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_nurse_calls_open_emergency",
+        "nurse_calls",
+        ["patient_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open' AND kind = 'emergency'"),
+    )
+    op.create_table(
+        "nurse_routes",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_nurse_routes_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_nurse_routes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("nurse_routes")
+    op.drop_index(
+        "uq_nurse_calls_open_emergency",
+        table_name="nurse_calls",
+        postgresql_where=sa.text("state = 'open' AND kind = 'emergency'"),
+    )
+    op.drop_index(op.f("ix_nurse_calls_patient_id_received_at_id"), table_name="nurse_calls")
+    op.drop_index(
+        op.f("ix_nurse_calls_next_alert_at"),
+        table_name="nurse_calls",
+        postgresql_where=sa.text("next_alert_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_nurse_calls_group_id_state_received_at"), table_name="nurse_calls")
+    op.drop_index(op.f("ix_nurse_calls_group_id_received_at_id"), table_name="nurse_calls")
+    op.drop_index(op.f("ix_nurse_calls_group_id"), table_name="nurse_calls")
+    op.drop_index(op.f("ix_nurse_calls_device_id"), table_name="nurse_calls")
+    op.drop_table("nurse_calls")
     op.drop_index(op.f("ix_devices_silence_deadline"), table_name="devices")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
