@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -124,6 +125,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_account_id"), "members", ["account_id"], unique=False)
     op.create_index(op.f("ix_members_group_id"), "members", ["group_id"], unique=False)
+    op.create_table(
+        "push_outbox",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("collapse_key", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_push_outbox_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_outbox")),
+    )
+    op.create_index(op.f("ix_push_outbox_created_at"), "push_outbox", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_push_outbox_group_id_id"), "push_outbox", ["group_id", "id"], unique=False
+    )
     op.create_table(
         "unknown_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -307,6 +326,22 @@ def upgrade() -> None:
         op.f("ix_devices_silence_deadline"), "devices", ["silence_deadline"], unique=False
     )
     op.create_table(
+        "push_registrations",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("can_notify", sa.Boolean(), nullable=False),
+        sa.Column("can_use_full_screen", sa.Boolean(), nullable=False),
+        sa.Column("is_battery_exempt", sa.Boolean(), nullable=False),
+        sa.Column("stream_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_push_registrations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_registrations")),
+    )
+    op.create_table(
         "nurse_calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -479,6 +514,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_nurse_calls_group_id"), table_name="nurse_calls")
     op.drop_index(op.f("ix_nurse_calls_device_id"), table_name="nurse_calls")
     op.drop_table("nurse_calls")
+    op.drop_table("push_registrations")
     op.drop_index(op.f("ix_devices_silence_deadline"), table_name="devices")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
@@ -491,6 +527,9 @@ def downgrade() -> None:
     op.drop_table("device_sessions")
     op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
     op.drop_table("unknown_devices")
+    op.drop_index(op.f("ix_push_outbox_group_id_id"), table_name="push_outbox")
+    op.drop_index(op.f("ix_push_outbox_created_at"), table_name="push_outbox")
+    op.drop_table("push_outbox")
     op.drop_index(op.f("ix_members_group_id"), table_name="members")
     op.drop_index(op.f("ix_members_account_id"), table_name="members")
     op.drop_table("members")
