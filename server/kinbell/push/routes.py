@@ -1,0 +1,59 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response, request
+from flask_smorest import Blueprint
+
+from kinbell.auth.models import DeviceSession
+from kinbell.groups.access import Access, Actor, require_access
+from kinbell.push.reachability import StaffReachability, list_staff_reachability
+from kinbell.push.registration import WakeSettings, register_device
+from kinbell.push.schemas import (
+    PushRequestSchema,
+    PushStreamQuerySchema,
+    PushTokenSchema,
+    StaffReachabilitySchema,
+    WakeSettingsSchema,
+)
+from kinbell.push.service import send_test_push
+from kinbell.push.stream import open_stream
+
+STREAM_MEDIA_TYPE = "application/x-ndjson"
+
+blueprint = Blueprint("push", __name__)
+
+
+@blueprint.put("/push/registration")
+@require_access(Access.MEMBER)
+@blueprint.arguments(WakeSettingsSchema)
+@blueprint.response(200, PushTokenSchema)
+def register_for_push(settings: WakeSettings, actor: Actor) -> DeviceSession:
+    """Report whether this device can be woken, and get its push token (null on iOS)."""
+    return register_device(actor, settings)
+
+
+@blueprint.get("/push/stream")
+@blueprint.arguments(PushStreamQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, {"type": "string"}, content_type=STREAM_MEDIA_TYPE)
+def stream_pushes(after_id: int) -> Response:
+    """Stream this device's pushes. The bearer token is the push token, not the session token."""
+    lines = open_stream(request.authorization and request.authorization.token, after_id)
+    headers = {"Cache-Control": "no-store, no-transform", "X-Accel-Buffering": "no"}
+    return Response(lines, mimetype=STREAM_MEDIA_TYPE, headers=headers)
+
+
+@blueprint.post("/members/<uuid:member_id>/pushes")
+@require_access(Access.MEMBER)
+@blueprint.arguments(PushRequestSchema)
+@blueprint.response(204)
+def create_push(_body: dict[str, Any], actor: Actor, member_id: UUID) -> None:
+    """Send a test alert to one's own devices."""
+    send_test_push(actor, member_id)
+
+
+@blueprint.get("/push/reachability")
+@require_access(Access.ADMIN)
+@blueprint.response(200, StaffReachabilitySchema(many=True))
+def list_reachability(actor: Actor) -> list[StaffReachability]:
+    """List whether each staff member can be woken while their app is closed."""
+    return list_staff_reachability(actor.group_id)
