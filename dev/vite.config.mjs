@@ -22,6 +22,8 @@ export default defineConfig(({ command }) => ({
   define: { global: 'globalThis', __DEV__: String(command === 'serve') },
   resolve: {
     extensions,
+    // With Vite's default `jsnext:main`, moment and its locales would load two copies of moment.
+    mainFields: ['browser', 'module'],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       ...Object.entries(aliases).map(([find, replacement]) => ({
@@ -30,7 +32,9 @@ export default defineConfig(({ command }) => ({
       })),
     ],
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  },
   build: {
     // Only tests load the build: they need a fast build and readable stack traces.
     minify: false,
