@@ -1,2 +1,2 @@
-// PLACEHOLDER(calls-app)
-export const createAudioSessionStandIn = () => ({});
+/** A browser routes call audio by itself. */
+export const createAudioSessionStandIn = () => ({ start() {}, stop() {} });

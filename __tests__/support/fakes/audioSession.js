@@ -1,2 +1,12 @@
-// PLACEHOLDER(calls-app)
-export const createFakeAudioSession = () => ({});
+export function createFakeAudioSession() {
+  const audioSession = {
+    isActive: false,
+    start() {
+      audioSession.isActive = true;
+    },
+    stop() {
+      audioSession.isActive = false;
+    },
+  };
+  return audioSession;
+}
