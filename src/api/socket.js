@@ -109,7 +109,7 @@ export const connectSocket = ({ serverUrl, onUnauthorized }) => {
   socket.on('disconnect', handleDisconnect);
   socket.on('connect_error', error => {
     useConnectionStore.setState({ hasSocketFailed: true });
-    if (error.data?.code === 'unauthorized') {
+    if (error.message === 'unauthorized') {
       onUnauthorized();
     } else if (!socket.active) {
       refusalRetryTimer = setTimeout(

@@ -26,5 +26,9 @@ export const usePermission = name => {
     onError: showErrorToast,
   });
 
-  return { status, requestPermission: () => mutate() };
+  return {
+    status,
+    isRefused: status === 'denied' || status === 'blocked',
+    requestPermission: () => mutate(),
+  };
 };

@@ -1,5 +1,6 @@
 export const colors = {
   primary: '#005F73',
+  primaryDark: '#004E5F',
   primaryTint: '#E8F7FA',
   primaryBorder: '#B8E4EE',
   accent: '#5DBCD2',

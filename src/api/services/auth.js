@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { setSession } from '@store/sessionStore';
 import { apiClient, getAuthorizationHeaders } from '../client';
 
-/** @returns {Promise<Login>} The current session, with a renewed token. */
+/** @returns {Promise<Login>} */
 export const fetchSession = async () => (await apiClient.get('/auth/me')).data;
 
 /** @returns {Promise<Login>} */

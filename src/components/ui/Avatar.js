@@ -35,11 +35,7 @@ const Avatar = ({ member, size = 46, style }) => {
         {getInitials(member.displayName)}
       </Text>
       {member.avatarUrl ? (
-        <MediaImage
-          mediaId={member.avatarId}
-          url={member.avatarUrl}
-          style={StyleSheet.absoluteFill}
-        />
+        <MediaImage url={member.avatarUrl} style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

@@ -12,6 +12,7 @@ const Notice = ({
   title,
   message,
   actionLabel,
+  isActionLoading,
   onAction,
   style,
   ...cardProps
@@ -31,6 +32,7 @@ const Notice = ({
           label={actionLabel}
           variant="outlined"
           size="small"
+          isLoading={isActionLoading}
           onPress={onAction}
           style={styles.action}
         />

@@ -14,6 +14,7 @@ const Touchable = ({
   hasPreferredFocus = false,
   isOnDark = false,
   focusStyle,
+  onFocus,
   style,
   ...pressableProps
 }) => {
@@ -38,7 +39,10 @@ const Touchable = ({
       disabled={disabled}
       focusable={isFocusable}
       hasTVPreferredFocus={shouldTakeFocus}
-      onFocus={() => setIsFocused(true)}
+      onFocus={() => {
+        setIsFocused(true);
+        onFocus?.();
+      }}
       onBlur={() => setIsFocused(false)}
       style={({ pressed }) => [
         disabled && styles.disabled,

@@ -6,7 +6,8 @@ import { subscribeToEvent } from '@api/socket';
 import { i18n } from '@i18n';
 import { setSession, useSessionStore } from '@store/sessionStore';
 
-const TOKEN_RENEWAL_INTERVAL_MS = 12 * 60 * 60 * 1000;
+// A request renews the session, and an idle TV may make no other.
+const SESSION_RENEWAL_INTERVAL_MS = 12 * 60 * 60 * 1000;
 
 /** Keeps the session and the query cache current. Returns the function that stops it. */
 export const startSynchronization = ({ crashReporter }) => {
@@ -33,7 +34,7 @@ export const startSynchronization = ({ crashReporter }) => {
     }
   };
 
-  const renewalTimer = setInterval(refreshSession, TOKEN_RENEWAL_INTERVAL_MS);
+  const renewalTimer = setInterval(refreshSession, SESSION_RENEWAL_INTERVAL_MS);
   i18n.on('languageChanged', updateMailLanguage);
   const unsubscribers = [
     subscribeToEvent('connect', () => {

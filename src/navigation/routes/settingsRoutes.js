@@ -1,4 +1,7 @@
-// PLACEHOLDER(shell)
-import { Screen } from '@components/ui';
+import PatientSetupScreen from '@screens/patient/PatientSetupScreen';
+import SettingsScreen from '@screens/settings/SettingsScreen';
 
-export const settingsRoutes = { Settings: Screen, PatientSetup: Screen };
+export const settingsRoutes = {
+  Settings: SettingsScreen,
+  PatientSetup: PatientSetupScreen,
+};

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useGroup } from '@api/services/groups';
+import CallSettings from '@components/settings/CallSettings';
+import DisplaySettings from '@components/settings/DisplaySettings';
+import SignOutRow from '@components/settings/SignOutRow';
+import {
+  Avatar,
+  Card,
+  Icon,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionLabel,
+  Typography,
+} from '@components/ui';
+import { useSessionStore } from '@store/sessionStore';
+import { spacing } from '@theme';
+import ConfirmationNotice from './components/ConfirmationNotice';
+
+const SettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { member, account } = useSessionStore();
+  const groupName = useGroup().data?.name;
+
+  return (
+    <Screen
+      title={t('common.tabs.Settings')}
+      eyebrow={groupName ?? t('common.appName')}
+    >
+      <Card
+        accessibilityHint={t('settings.profileHint')}
+        onPress={() => navigation.navigate('Profile')}
+        style={styles.identity}
+        testID="identity-card"
+      >
+        <Avatar member={member} size={64} />
+        <View style={styles.identityTexts}>
+          <Typography variant="heading" numberOfLines={2}>
+            {member.displayName}
+          </Typography>
+          <Typography variant="small" color="textMuted" numberOfLines={1}>
+            {account.email}
+          </Typography>
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Card>
+      {!account.isEmailConfirmed && (
+        <ConfirmationNotice email={account.email} />
+      )}
+      {member.isAdmin && (
+        <ListGroup>
+          <ListRow
+            icon="shield-account"
+            title={t('settings.rows.admin')}
+            subtitle={t('settings.rows.adminHint')}
+            onPress={() => navigation.navigate('Admin')}
+          />
+        </ListGroup>
+      )}
+
+      <SectionLabel>{t('settings.sections.calls')}</SectionLabel>
+      <CallSettings />
+
+      <SectionLabel>{t('settings.sections.display')}</SectionLabel>
+      <DisplaySettings />
+
+      <SectionLabel>{t('settings.sections.account')}</SectionLabel>
+      <ListGroup>
+        <ListRow
+          icon="devices"
+          title={t('settings.rows.signedInDevices')}
+          onPress={() => navigation.navigate('SignedInDevices')}
+        />
+        <ListRow
+          icon="lock-reset"
+          title={t('settings.rows.changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow warning={t('settings.signOut.warning')} />
+        <ListRow
+          icon="account-remove"
+          title={t('settings.rows.deleteAccount')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  identity: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingRight: spacing.md,
+  },
+  identityTexts: { flex: 1 },
+});
+
+export default SettingsScreen;
