@@ -1,15 +1,25 @@
 """The push messages about a nurse call. Nothing here commits."""
 
-from flask import current_app
-
-from kinbell.nurse_calls.models import NurseCall
+from kinbell.nurse_calls.models import NurseCall, NurseCallKind
+from kinbell.push.messages import build_alert_ended_push, build_alert_push
+from kinbell.push.service import send_push
 
 
 def push_alert(nurse_call: NurseCall) -> None:
-    for staff_id in nurse_call.recipient_ids:
-        current_app.extensions["push_gateway"].send(staff_id, {"type": "nurseCall"})
+    message = build_alert_push(
+        nurse_call.id,
+        nurse_call.patient.display_name,
+        nurse_call.source_label,
+        is_emergency=nurse_call.kind == NurseCallKind.EMERGENCY,
+    )
+    send_push(nurse_call.group_id, nurse_call.recipient_ids, message)
 
 
 def push_alert_end(nurse_call: NurseCall) -> None:
-    for staff_id in nurse_call.recipient_ids:
-        current_app.extensions["push_gateway"].send(staff_id, {"type": "nurseCallEnd"})
+    responder = nurse_call.acknowledged_by
+    message = build_alert_ended_push(
+        nurse_call.id,
+        nurse_call.patient.display_name,
+        responder.display_name if responder else None,
+    )
+    send_push(nurse_call.group_id, nurse_call.recipient_ids, message)

@@ -49,9 +49,10 @@ class NurseRouteUpdateSchema(CamelCaseSchema):
     )
 
 
-class NurseRouteSchema(NurseRouteUpdateSchema):
-    device_id = fields.UUID(required=True)
-    device_label = fields.String(required=True)
-    patient_id = fields.UUID(required=True)
-    patient_name = fields.String(required=True)
-    needs_review = fields.Boolean(required=True)
+class NurseRouteSchema(CamelCaseSchema):
+    device_id = fields.UUID(attribute="device.id", required=True)
+    device_label = fields.String(attribute="device.label", required=True)
+    patient_id = fields.UUID(attribute="device.patient_id", required=True)
+    patient_name = fields.String(attribute="device.patient.display_name", required=True)
+    staff_ids = fields.List(fields.UUID(), attribute="route.staff_ids", required=True)
+    needs_review = fields.Boolean(attribute="route.needs_review", required=True)

@@ -1,0 +1,68 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from flask_smorest import Blueprint
+
+from kinbell.groups.access import Access, Actor, require_access
+from kinbell.groups.queries import get_group_record
+from kinbell.nurse_calls import responses, routing
+from kinbell.nurse_calls.models import NurseCall
+from kinbell.nurse_calls.queries import RECENT_ROW_LIMITS, list_nurse_calls
+from kinbell.nurse_calls.schemas import (
+    NurseCallClosureSchema,
+    NurseCallSchema,
+    NurseRouteSchema,
+    NurseRouteUpdateSchema,
+)
+
+blueprint = Blueprint("nurse_calls", __name__)
+
+
+@blueprint.get("/nurse-calls/recent")
+@require_access(Access.STAFF)
+@blueprint.response(200, NurseCallSchema(many=True))
+def list_recent_nurse_calls(actor: Actor) -> Sequence[NurseCall]:
+    """List every open nurse call, and the newest acknowledged and closed ones."""
+    return list_nurse_calls(actor.member, RECENT_ROW_LIMITS)
+
+
+@blueprint.get("/nurse-calls/<uuid:nurse_call_id>")
+@require_access(Access.STAFF)
+@blueprint.response(200, NurseCallSchema)
+def get_nurse_call(actor: Actor, nurse_call_id: UUID) -> NurseCall:
+    """Return one nurse call."""
+    return get_group_record(NurseCall, actor.group_id, nurse_call_id)
+
+
+@blueprint.post("/nurse-calls/<uuid:nurse_call_id>/acknowledge")
+@require_access(Access.STAFF)
+@blueprint.response(200, NurseCallSchema)
+def acknowledge_nurse_call(actor: Actor, nurse_call_id: UUID) -> NurseCall:
+    """Stop the alerts. The reply names the first staff member who acknowledged."""
+    return responses.acknowledge_nurse_call(actor, nurse_call_id)
+
+
+@blueprint.post("/nurse-calls/<uuid:nurse_call_id>/close")
+@require_access(Access.STAFF)
+@blueprint.arguments(NurseCallClosureSchema, as_kwargs=True)
+@blueprint.response(200, NurseCallSchema)
+def close_nurse_call(actor: Actor, nurse_call_id: UUID, note: str) -> NurseCall:
+    """Close a nurse call with an optional note."""
+    return responses.close_nurse_call(actor, nurse_call_id, note)
+
+
+@blueprint.get("/nurse-routes")
+@require_access(Access.ADMIN)
+@blueprint.response(200, NurseRouteSchema(many=True))
+def list_nurse_routes(actor: Actor) -> list[routing.RoutedDevice]:
+    """List each nurse-call device with its recipients."""
+    return routing.list_routed_devices(actor.group_id)
+
+
+@blueprint.put("/nurse-routes/<uuid:device_id>")
+@require_access(Access.ADMIN)
+@blueprint.arguments(NurseRouteUpdateSchema, as_kwargs=True)
+@blueprint.response(200, NurseRouteSchema)
+def set_nurse_route(actor: Actor, device_id: UUID, staff_ids: list[UUID]) -> routing.RoutedDevice:
+    """Set the recipients of a nurse-call device. An empty list means all staff."""
+    return routing.set_route(actor.group_id, device_id, staff_ids)
