@@ -1,4 +1,5 @@
-// PLACEHOLDER(emergencies)
-const NO_ALERTS = [];
+import { useShallow } from 'zustand/react/shallow';
+import { selectOpenAlerts, useAlertStore } from '@store/alertStore';
 
-export const useOpenAlerts = () => NO_ALERTS;
+/** The alerts that no one has acknowledged, most urgent first. */
+export const useOpenAlerts = () => useAlertStore(useShallow(selectOpenAlerts));

@@ -1,0 +1,67 @@
+/** @import { NurseCall } from '@api/schema' */
+import { create } from 'zustand';
+
+const INITIAL_STATE = {
+  /** @type {Record<string, NurseCall>} */
+  alertsById: {},
+  // The `alertCount` at which each alert was silenced on this device.
+  silencedCountsById: {},
+  // The server's clock minus this device's clock.
+  clockOffsetMs: 0,
+};
+
+export const useAlertStore = create(() => INITIAL_STATE);
+
+/** Returns whichever copy of an alert has the higher version. `knownAlert` may be undefined. */
+export const pickNewerAlert = (knownAlert, alert) =>
+  knownAlert?.version > alert.version ? knownAlert : alert;
+
+export const storeAlert = alert =>
+  useAlertStore.setState(({ alertsById }) => ({
+    alertsById: {
+      ...alertsById,
+      [alert.id]: pickNewerAlert(alertsById[alert.id], alert),
+    },
+  }));
+
+export const replaceAlerts = ({ nurseCalls, serverTime }) =>
+  useAlertStore.setState({
+    alertsById: Object.fromEntries(nurseCalls.map(alert => [alert.id, alert])),
+    clockOffsetMs: Date.parse(serverTime) - Date.now(),
+  });
+
+/** Silences `alerts` on this device until the server's next round of alerts. */
+export const silenceAlerts = alerts =>
+  useAlertStore.setState(({ silencedCountsById }) => ({
+    silencedCountsById: {
+      ...silencedCountsById,
+      ...Object.fromEntries(alerts.map(alert => [alert.id, alert.alertCount])),
+    },
+  }));
+
+export const clearAlerts = () => useAlertStore.setState(INITIAL_STATE);
+
+/** Sorts emergencies before nurse calls, and the longest wait first. */
+export const compareUrgency = (first, second) =>
+  Number(second.kind === 'emergency') - Number(first.kind === 'emergency') ||
+  Date.parse(first.pressedAt) - Date.parse(second.pressedAt);
+
+export const selectOpenAlerts = state =>
+  Object.values(state.alertsById)
+    .filter(alert => alert.state === 'open')
+    .sort(compareUrgency);
+
+/** The alerts that sound the alarm for the staff member `memberId`. */
+export const selectSoundingAlerts = (state, memberId) =>
+  selectOpenAlerts(state).filter(
+    alert =>
+      alert.isEscalated &&
+      alert.recipients.includes(memberId) &&
+      alert.alertCount !== state.silencedCountsById[alert.id],
+  );
+
+export const selectLastAcknowledgedAlert = state =>
+  Object.values(state.alertsById)
+    .filter(alert => alert.ackAt)
+    .sort((first, second) => Date.parse(first.ackAt) - Date.parse(second.ackAt))
+    .at(-1);
