@@ -51,6 +51,12 @@ def upgrade() -> None:
         op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "web_processes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_web_processes")),
+    )
+    op.create_table(
         "gateway_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -178,6 +184,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_unknown_devices_group_id"), "unknown_devices", ["group_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_unknown_devices_group_id_last_seen_at"),
+        "unknown_devices",
+        ["group_id", "last_seen_at"],
+        unique=False,
+    )
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -251,6 +263,62 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_group_id"), "invites", ["group_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "avatar",
+                "photo",
+                "snapshot",
+                "video",
+                "ringtone",
+                "recording",
+                name="mediakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "processing", "ready", "failed", name="mediastate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_media_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["members.id"], name=op.f("fk_media_subject_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["members.id"], name=op.f("fk_media_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint(
+            "uploader_id", "client_id", name=op.f("uq_media_uploader_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_media_expires_at"), "media", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_media_group_id"), "media", ["group_id"], unique=False)
+    op.create_index(op.f("ix_media_next_attempt_at"), "media", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_media_subject_id"), "media", ["subject_id"], unique=False)
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -293,9 +361,9 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("report_interval_minutes", sa.Integer(), nullable=True),
+        sa.Column("silence_timeout_hours", sa.Integer(), nullable=True),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("silence_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reports_regularly", sa.Boolean(), nullable=False),
         sa.Column("battery_percent", sa.Integer(), nullable=True),
         sa.Column("battery_volts", sa.Double(), nullable=True),
         sa.Column("is_battery_low", sa.Boolean(), nullable=False),
@@ -322,9 +390,47 @@ def upgrade() -> None:
     op.create_index(op.f("ix_devices_group_id"), "devices", ["group_id"], unique=False)
     op.create_index(op.f("ix_devices_patient_id"), "devices", ["patient_id"], unique=False)
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
-    op.create_index(
-        op.f("ix_devices_silence_deadline"), "devices", ["silence_deadline"], unique=False
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("show_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_messages_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_messages_patient_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["members.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["media.id"], name=op.f("fk_messages_video_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint("video_id", name=op.f("uq_messages_video_id")),
     )
+    op.create_index(op.f("ix_messages_group_id"), "messages", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_group_id_show_until_id"),
+        "messages",
+        ["group_id", "show_until", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_patient_id_show_until_id"),
+        "messages",
+        ["patient_id", "show_until", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_show_until"), "messages", ["show_until"], unique=False)
     op.create_table(
         "push_registrations",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -340,6 +446,56 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_registrations")),
+    )
+    op.create_table(
+        "ringtones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("slot BETWEEN 1 AND 5", name=op.f("ck_ringtones_slot_range")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_ringtones_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_ringtones_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_ringtones_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ringtones")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_ringtones_media_id")),
+        sa.UniqueConstraint("member_id", "slot", name=op.f("uq_ringtones_member_id_slot")),
+    )
+    op.create_index(op.f("ix_ringtones_group_id"), "ringtones", ["group_id"], unique=False)
+    op.create_table(
+        "socket_connections",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_socket_connections_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_process_id"), "socket_connections", ["process_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
     op.create_table(
         "nurse_calls",
@@ -514,17 +670,32 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_nurse_calls_group_id"), table_name="nurse_calls")
     op.drop_index(op.f("ix_nurse_calls_device_id"), table_name="nurse_calls")
     op.drop_table("nurse_calls")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_index(op.f("ix_socket_connections_process_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_ringtones_group_id"), table_name="ringtones")
+    op.drop_table("ringtones")
     op.drop_table("push_registrations")
-    op.drop_index(op.f("ix_devices_silence_deadline"), table_name="devices")
+    op.drop_index(op.f("ix_messages_show_until"), table_name="messages")
+    op.drop_index(op.f("ix_messages_patient_id_show_until_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_group_id_show_until_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_group_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_group_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_media_subject_id"), table_name="media")
+    op.drop_index(op.f("ix_media_next_attempt_at"), table_name="media")
+    op.drop_index(op.f("ix_media_group_id"), table_name="media")
+    op.drop_index(op.f("ix_media_expires_at"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_device_sessions_member_id"), table_name="device_sessions")
     op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_unknown_devices_group_id_last_seen_at"), table_name="unknown_devices")
     op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
     op.drop_table("unknown_devices")
     op.drop_index(op.f("ix_push_outbox_group_id_id"), table_name="push_outbox")
@@ -535,6 +706,7 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index(op.f("ix_gateway_keys_group_id"), table_name="gateway_keys")
     op.drop_table("gateway_keys")
+    op.drop_table("web_processes")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("groups")
