@@ -57,6 +57,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_web_processes")),
     )
     op.create_table(
+        "worker_heartbeats",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_worker_heartbeats")),
+    )
+    op.create_table(
         "gateway_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -706,6 +712,7 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index(op.f("ix_gateway_keys_group_id"), table_name="gateway_keys")
     op.drop_table("gateway_keys")
+    op.drop_table("worker_heartbeats")
     op.drop_table("web_processes")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
