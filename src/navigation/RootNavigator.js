@@ -33,7 +33,10 @@ const stackRoutes = Object.fromEntries(
 /** The first route of each stage is its home screen. */
 const ROUTES_BY_STAGE = {
   signedOut: authRoutes,
-  withoutGroup: { GroupSetup: GroupSetupScreen },
+  withoutGroup: {
+    GroupSetup: GroupSetupScreen,
+    DeleteAccount: memberRoutes.DeleteAccount,
+  },
   patient: { PatientHome: PatientHomeScreen, ...stackRoutes },
   staff: { Tabs: StaffTabNavigator, ...stackRoutes },
 };
@@ -58,7 +61,12 @@ const RootNavigator = () => {
         }}
       >
         {Object.entries(ROUTES_BY_STAGE[stage]).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen
+            key={name}
+            navigationKey={stage}
+            name={name}
+            component={component}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

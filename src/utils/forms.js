@@ -80,3 +80,10 @@ export const getDiscardDialogProps = () => ({
   cancelLabel: i18n.t('common.discard.cancel'),
   isDestructive: true,
 });
+
+/** Returns the props that make a field's Enter key move to the field `nextName`. */
+export const getNextFieldProps = (form, nextName) => ({
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => form.setFocus(nextName),
+});

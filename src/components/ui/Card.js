@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing, tones } from '@theme';
 import Touchable from './Touchable';
 
-const Card = ({ tone, style, ...containerProps }) => {
+const Card = ({ tone, isForm = false, style, ...containerProps }) => {
   const Container = containerProps.onPress ? Touchable : View;
   const toneStyle = tone && {
     backgroundColor: tones[tone].background,
     borderColor: tones[tone].border,
   };
   return (
-    <Container style={[styles.card, toneStyle, style]} {...containerProps} />
+    <Container
+      style={[styles.card, isForm && styles.form, toneStyle, style]}
+      {...containerProps}
+    />
   );
 };
 
@@ -23,6 +26,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  form: { gap: spacing.lg },
 });
 
 export default Card;

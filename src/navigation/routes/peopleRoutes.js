@@ -1,4 +1,7 @@
-// PLACEHOLDER(shell)
-import { Screen } from '@components/ui';
+import InviteMemberScreen from '@screens/people/InviteMemberScreen';
+import PeopleScreen from '@screens/people/PeopleScreen';
 
-export const peopleRoutes = { People: Screen, InviteMember: Screen };
+export const peopleRoutes = {
+  People: PeopleScreen,
+  InviteMember: InviteMemberScreen,
+};

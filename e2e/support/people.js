@@ -1,0 +1,13 @@
+export const getMemberRow = (page, { displayName }) =>
+  page
+    .getByTestId('member-row')
+    .filter({ has: page.getByText(displayName, { exact: true }) });
+
+export async function openMemberSheet(page, member) {
+  await getMemberRow(page, member).click();
+  return page.getByRole('dialog');
+}
+
+export async function openPatientSetup(page) {
+  await page.getByTestId('patient-clock').click({ clickCount: 5 });
+}
