@@ -54,6 +54,7 @@ def upgrade() -> None:
         "web_processes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("healthy_since", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_web_processes")),
     )
     op.create_table(
@@ -195,6 +196,25 @@ def upgrade() -> None:
         "unknown_devices",
         ["group_id", "last_seen_at"],
         unique=False,
+    )
+    op.create_table(
+        "auto_answer_rules",
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["members.id"],
+            name=op.f("fk_auto_answer_rules_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["members.id"],
+            name=op.f("fk_auto_answer_rules_staff_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("patient_id", "staff_id", name=op.f("pk_auto_answer_rules")),
     )
     op.create_table(
         "device_sessions",
@@ -504,6 +524,52 @@ def upgrade() -> None:
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
     op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "excursion",
+                "fault",
+                "offline",
+                "lowBattery",
+                "silence",
+                "inactivity",
+                name="noticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_notices_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_notices_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_notices_patient_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_device_id"), "notices", ["device_id"], unique=False)
+    op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_notices_kind_subject_id"),
+        "notices",
+        ["kind", "subject_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "nurse_calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -656,9 +722,312 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_nurse_routes")),
     )
+    op.create_table(
+        "sensor_readings",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "pulse",
+                "spo2",
+                "temperature",
+                "systolic",
+                "diastolic",
+                "respiration",
+                "co2",
+                "motion",
+                name="sensorkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("measured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_sensor_readings_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "device_id", "kind", "measured_at", name=op.f("pk_sensor_readings")
+        ),
+    )
+    op.create_index(
+        op.f("ix_sensor_readings_measured_at"), "sensor_readings", ["measured_at"], unique=False
+    )
+    op.create_table(
+        "sensors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "pulse",
+                "spo2",
+                "temperature",
+                "systolic",
+                "diastolic",
+                "respiration",
+                "co2",
+                "motion",
+                name="sensorkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("measured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_motion_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("low_threshold", sa.Double(), nullable=True),
+        sa.Column("high_threshold", sa.Double(), nullable=True),
+        sa.Column(
+            "excursion_level",
+            sa.Enum("low", "normal", "high", name="sensorlevel", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("out_of_range_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_sensors_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_sensors_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sensors")),
+        sa.UniqueConstraint("device_id", "kind", name=op.f("uq_sensors_device_id_kind")),
+    )
+    op.create_index(op.f("ix_sensors_group_id"), "sensors", ["group_id"], unique=False)
+    op.create_table(
+        "uplink_receipts",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("timestamp", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_uplink_receipts_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "key", name=op.f("pk_uplink_receipts")),
+    )
+    op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("nurse_call_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("direct", "broadcast", name="callkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "active",
+                "held",
+                "ended",
+                "missed",
+                "rejected",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("recipient_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("early_sessions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by_id", sa.Uuid(), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hungUp",
+                "cancelled",
+                "declined",
+                "away",
+                "disconnected",
+                "mediaFailed",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("duration_seconds", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["caller_id"], ["members.id"], name=op.f("fk_calls_caller_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_calls_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["nurse_call_id"],
+            ["nurse_calls.id"],
+            name=op.f("fk_calls_nurse_call_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(
+        op.f("ix_calls_expires_at"),
+        "calls",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_calls_group_id"), "calls", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_group_id_created_at_id"),
+        "calls",
+        ["group_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_calls_live",
+        "calls",
+        ["group_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_calls_nurse_call_id"), "calls", ["nurse_call_id"], unique=False)
+    op.create_table(
+        "sensor_buckets",
+        sa.Column("sensor_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Double(), nullable=False),
+        sa.Column("minimum", sa.Double(), nullable=False),
+        sa.Column("maximum", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sensor_id"],
+            ["sensors.id"],
+            name=op.f("fk_sensor_buckets_sensor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sensor_id", "starts_at", name=op.f("pk_sensor_buckets")),
+    )
+    op.create_table(
+        "call_participants",
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("call_created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing", "joined", "left", name="participantstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hungUp",
+                "cancelled",
+                "declined",
+                "away",
+                "disconnected",
+                "mediaFailed",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=True),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("auto_answer_session_id", sa.Uuid(), nullable=True),
+        sa.Column("rejoin_count", sa.Integer(), nullable=False),
+        sa.Column("is_holding", sa.Boolean(), nullable=False),
+        sa.Column("is_online", sa.Boolean(), nullable=False),
+        sa.Column("is_media_connected", sa.Boolean(), nullable=False),
+        sa.Column("has_media_connected", sa.Boolean(), nullable=False),
+        sa.Column(
+            "audio",
+            sa.Enum(
+                "on",
+                "off",
+                "denied",
+                "unavailable",
+                "background",
+                name="trackstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "video",
+            sa.Enum(
+                "on",
+                "off",
+                "denied",
+                "unavailable",
+                "background",
+                name="trackstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_call_participants_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("call_id", "member_id", name=op.f("pk_call_participants")),
+    )
+    op.create_index(
+        op.f("ix_call_participants_member_id_call_created_at_call_id"),
+        "call_participants",
+        ["member_id", "call_created_at", "call_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_call_participants_member_id_call_created_at_call_id"),
+        table_name="call_participants",
+    )
+    op.drop_table("call_participants")
+    op.drop_table("sensor_buckets")
+    op.drop_index(op.f("ix_calls_nurse_call_id"), table_name="calls")
+    op.drop_index("ix_calls_live", table_name="calls", postgresql_where=sa.text("ended_at IS NULL"))
+    op.drop_index(op.f("ix_calls_group_id_created_at_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_group_id"), table_name="calls")
+    op.drop_index(
+        op.f("ix_calls_expires_at"),
+        table_name="calls",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.drop_table("calls")
+    op.drop_table("uplink_receipts")
+    op.drop_index(op.f("ix_sensors_group_id"), table_name="sensors")
+    op.drop_table("sensors")
+    op.drop_index(op.f("ix_sensor_readings_measured_at"), table_name="sensor_readings")
+    op.drop_table("sensor_readings")
     op.drop_table("nurse_routes")
     op.drop_index(
         "uq_nurse_calls_open_emergency",
@@ -676,6 +1045,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_nurse_calls_group_id"), table_name="nurse_calls")
     op.drop_index(op.f("ix_nurse_calls_device_id"), table_name="nurse_calls")
     op.drop_table("nurse_calls")
+    op.drop_index(
+        op.f("ix_notices_kind_subject_id"),
+        table_name="notices",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notices_group_id"), table_name="notices")
+    op.drop_index(op.f("ix_notices_device_id"), table_name="notices")
+    op.drop_table("notices")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_process_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
@@ -701,6 +1078,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_sessions_member_id"), table_name="device_sessions")
     op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_table("auto_answer_rules")
     op.drop_index(op.f("ix_unknown_devices_group_id_last_seen_at"), table_name="unknown_devices")
     op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
     op.drop_table("unknown_devices")
