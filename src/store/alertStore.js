@@ -6,6 +6,8 @@ const INITIAL_STATE = {
   alertsById: {},
   // The `alertCount` at which each alert was silenced on this device.
   silencedCountsById: {},
+  // Typed closing notes, which must survive a new alert taking over the screen.
+  noteDraftsById: {},
   // The server's clock minus this device's clock.
   clockOffsetMs: 0,
 };
@@ -37,6 +39,11 @@ export const silenceAlerts = alerts =>
       ...silencedCountsById,
       ...Object.fromEntries(alerts.map(alert => [alert.id, alert.alertCount])),
     },
+  }));
+
+export const saveNoteDraft = (alertId, note) =>
+  useAlertStore.setState(({ noteDraftsById }) => ({
+    noteDraftsById: { ...noteDraftsById, [alertId]: note },
   }));
 
 export const clearAlerts = () => useAlertStore.setState(INITIAL_STATE);

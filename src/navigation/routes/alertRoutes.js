@@ -1,9 +1,11 @@
-// PLACEHOLDER(emergencies)
-import { Screen } from '@components/ui';
+import AlertDetailScreen from '@screens/alerts/AlertDetailScreen';
+import AlertsScreen from '@screens/alerts/AlertsScreen';
+import BluetoothButtonScreen from '@screens/alerts/BluetoothButtonScreen';
+import RoutingScreen from '@screens/alerts/RoutingScreen';
 
 export const alertRoutes = {
-  Alerts: Screen,
-  AlertDetail: Screen,
-  Routing: Screen,
-  BluetoothButton: Screen,
+  Alerts: AlertsScreen,
+  AlertDetail: AlertDetailScreen,
+  Routing: RoutingScreen,
+  BluetoothButton: BluetoothButtonScreen,
 };

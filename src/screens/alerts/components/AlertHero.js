@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, PulseRings, Typography } from '@components/ui';
+import { colors, radii, spacing } from '@theme';
+import {
+  ALERT_ICONS,
+  formatAlertSource,
+  formatCallStatus,
+} from '@utils/alertText';
+import PatientAvatar from './PatientAvatar';
+import WaitingTime from './WaitingTime';
+
+const AVATAR_SIZE = 88;
+
+/** Who pressed which button, how long ago, and why there is no call. */
+const AlertHero = ({ alert, hasAvatar, style }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.hero, style]}>
+      <View style={styles.pill}>
+        <Icon name={ALERT_ICONS[alert.kind]} size={18} color="onDark" />
+        <Typography variant="bodyStrong" color="onDark">
+          {t(`alerts.kind.${alert.kind}`)} ·
+        </Typography>
+        <WaitingTime alert={alert} variant="bodyStrong" color="onDark" />
+      </View>
+      {hasAvatar && (
+        <PulseRings size={AVATAR_SIZE}>
+          <PatientAvatar alert={alert} size={AVATAR_SIZE} />
+        </PulseRings>
+      )}
+      <View role="alert" aria-live="assertive" style={styles.texts}>
+        <Typography
+          role="heading"
+          variant="title"
+          color="onDark"
+          align="center"
+        >
+          {alert.patientName}
+        </Typography>
+        <Typography variant="subheading" color="onDark" align="center">
+          {formatAlertSource(alert)}
+        </Typography>
+        <Typography color="onDark" align="center">
+          {formatCallStatus(alert)}
+        </Typography>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.sm, justifyContent: 'center' },
+  pill: {
+    alignItems: 'center',
+    backgroundColor: colors.darkControl,
+    borderRadius: radii.xl,
+    columnGap: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { alignSelf: 'stretch', gap: spacing.xs },
+});
+
+export default AlertHero;

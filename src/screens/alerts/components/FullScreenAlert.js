@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, FullScreenOverlay } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+import { useWakeLock } from '@hooks/useWakeLock';
+import { maxWidths, spacing } from '@theme';
+import AcknowledgeButton from './AcknowledgeButton';
+import AlertHero from './AlertHero';
+import AlertSwitcher from './AlertSwitcher';
+import CallBackButton from './CallBackButton';
+import CareDetails from './CareDetails';
+
+// On a shorter screen the avatar would push the address out of view.
+const MIN_HEIGHT_FOR_AVATAR = { portrait: 780, landscape: 500 };
+
+const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
+  const { t } = useTranslation();
+  const { height, isLandscape, hasLargeText } = useLayout();
+  const [selectedId, setSelectedId] = useState(null);
+  const alert = alerts.find(({ id }) => id === selectedId) ?? alerts[0];
+  const orientation = isLandscape ? 'landscape' : 'portrait';
+  const columnStyle = isLandscape && styles.column;
+  useWakeLock();
+
+  // Pins the alert on screen, so that a new one cannot replace it under the user's finger.
+  if (alert.id !== selectedId) {
+    setSelectedId(alert.id);
+  }
+
+  return (
+    <FullScreenOverlay
+      gradient={alert.kind === 'emergency' ? 'emergency' : 'call'}
+      aria-label={t(`alerts.kind.${alert.kind}`)}
+      testID="full-screen-alert"
+    >
+      <SafeAreaView style={styles.frame}>
+        {alerts.length > 1 && (
+          <AlertSwitcher
+            alerts={alerts}
+            selectedId={alert.id}
+            onSelect={setSelectedId}
+          />
+        )}
+        <ScrollView
+          contentContainerStyle={[styles.content, isLandscape && styles.row]}
+        >
+          <AlertHero
+            alert={alert}
+            hasAvatar={
+              height >= MIN_HEIGHT_FOR_AVATAR[orientation] &&
+              alerts.length === 1 &&
+              !hasLargeText
+            }
+            style={[styles.hero, columnStyle]}
+          />
+          <View style={columnStyle}>
+            <CareDetails patientId={alert.patientId} />
+          </View>
+        </ScrollView>
+        <View
+          key={alert.id}
+          style={[styles.actions, isLandscape && styles.row]}
+        >
+          <CallBackButton
+            alert={alert}
+            variant="light"
+            hasPreferredFocus
+            style={columnStyle}
+          />
+          <AcknowledgeButton
+            alert={alert}
+            variant="translucent"
+            style={columnStyle}
+          />
+          <Button
+            label={dismissLabel}
+            variant="textOnDark"
+            size="small"
+            onPress={onDismiss}
+            style={columnStyle}
+          />
+        </View>
+      </SafeAreaView>
+    </FullScreenOverlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    flex: 1,
+    gap: spacing.md,
+    maxWidth: maxWidths.wide,
+    paddingBottom: spacing.md,
+    paddingTop: spacing.lg,
+    width: '100%',
+  },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
+  hero: { flexGrow: 1 },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  column: { flex: 1 },
+});
+
+export default FullScreenAlert;

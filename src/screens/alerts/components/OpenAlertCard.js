@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, IconTile, ListRow, Typography } from '@components/ui';
+import { spacing } from '@theme';
+import {
+  ALERT_ICONS,
+  formatAlertSource,
+  formatCallStatus,
+} from '@utils/alertText';
+import ResponseButtons from './ResponseButtons';
+import WaitingTime from './WaitingTime';
+
+const OpenAlertCard = ({ alert, onPress }) => (
+  <Card tone="danger">
+    <ListRow
+      title={alert.patientName}
+      subtitle={formatAlertSource(alert)}
+      leading={
+        <IconTile icon={ALERT_ICONS[alert.kind]} tone="danger" isFilled />
+      }
+      onPress={onPress}
+      style={styles.header}
+    />
+    <View style={styles.status}>
+      <WaitingTime alert={alert} variant="label" color="danger" />
+      <Typography variant="small">{formatCallStatus(alert)}</Typography>
+    </View>
+    <ResponseButtons alert={alert} size="small" />
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  header: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  status: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+});
+
+export default OpenAlertCard;

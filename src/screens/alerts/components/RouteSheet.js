@@ -1,0 +1,62 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSetNurseRoute } from '@api/services/nurseRoutes';
+import MemberPickerSheet from '@components/MemberPickerSheet';
+import { Button, CheckRow, FormError, ListGroup } from '@components/ui';
+import { showToast } from '@store/toastStore';
+import { createSubmitHandler } from '@utils/forms';
+
+const RouteSheet = ({ nurseRoute, onClose }) => {
+  const { t } = useTranslation();
+  const setNurseRoute = useSetNurseRoute(nurseRoute.deviceId);
+  const form = useForm({ defaultValues: { staffIds: nurseRoute.staffIds } });
+  const { field } = useController({ control: form.control, name: 'staffIds' });
+  const { value: staffIds, onChange: setStaffIds } = field;
+
+  const toggleStaff = ({ id }) =>
+    setStaffIds(
+      staffIds.includes(id)
+        ? staffIds.filter(staffId => staffId !== id)
+        : [...staffIds, id],
+    );
+
+  const submit = createSubmitHandler(form, async values => {
+    await setNurseRoute.mutateAsync(values);
+    showToast(t('alerts.routing.saved'));
+    onClose();
+  });
+
+  return (
+    <MemberPickerSheet
+      isVisible
+      isMultiple
+      title={nurseRoute.deviceLabel}
+      subtitle={t('alerts.routing.question', { name: nurseRoute.patientName })}
+      filter={member => member.role === 'staff'}
+      selectedIds={staffIds}
+      onSelect={toggleStaff}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <ListGroup>
+        <CheckRow
+          title={t('alerts.routing.everyone')}
+          icon="account-group"
+          isChecked={staffIds.length === 0}
+          onPress={() => setStaffIds([])}
+        />
+      </ListGroup>
+    </MemberPickerSheet>
+  );
+};
+
+export default RouteSheet;
