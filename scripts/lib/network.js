@@ -30,22 +30,36 @@ async function checkPortIsFree(host, port, settingName) {
   }
 }
 
-async function waitForPort(host, port) {
+async function waitUntil(description, isReady) {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  for (;;) {
-    const socket = net.connect(port, host);
-    try {
-      await once(socket, 'connect');
-      return;
-    } catch (error) {
-      if (error.code !== 'ECONNREFUSED' || Date.now() > deadline) {
-        throw error;
-      }
-    } finally {
-      socket.destroy();
+  while (!(await isReady())) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `${description} was not ready after ${STARTUP_TIMEOUT_MS} ms`,
+      );
     }
     await sleep(100);
   }
 }
 
-module.exports = { LOOPBACK_HOST, checkPortIsFree, findFreePort, waitForPort };
+function isPortOpen(host, port) {
+  return new Promise(resolve => {
+    const socket = net.connect(port, host, () => {
+      socket.destroy();
+      resolve(true);
+    });
+    socket.once('error', () => resolve(false));
+  });
+}
+
+function waitForPort(host, port) {
+  return waitUntil(`${host}:${port}`, () => isPortOpen(host, port));
+}
+
+module.exports = {
+  LOOPBACK_HOST,
+  checkPortIsFree,
+  findFreePort,
+  waitForPort,
+  waitUntil,
+};

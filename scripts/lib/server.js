@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { LOOPBACK_HOST, waitForPort } = require('./network');
+const { LOOPBACK_HOST, waitForPort, waitUntil } = require('./network');
 const { resolveProjectPath, resolvePythonTool } = require('./paths');
 const { runCommand, startService } = require('./processes');
 const { SetupError } = require('./script');
@@ -69,7 +69,8 @@ async function startWebServer({ env, writeLog, host = LOOPBACK_HOST, port }) {
   });
   await waitForPort(host, port);
   // Gunicorn listens before its worker has loaded the application.
-  await fetch(`http://${host}:${port}/health`);
+  const readinessUrl = `http://${host}:${port}/health/ready`;
+  await waitUntil(readinessUrl, async () => (await fetch(readinessUrl)).ok);
   return service;
 }
 
