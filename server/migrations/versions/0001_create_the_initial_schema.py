@@ -198,6 +198,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "albums",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("photo_count", sa.Integer(), nullable=False),
+        sa.Column("cover_media_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_albums_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_albums_patient_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_albums")),
+    )
+    op.create_index(op.f("ix_albums_group_id"), "albums", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_albums_group_id_updated_at_id"),
+        "albums",
+        ["group_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_albums_patient_id_updated_at_id"),
+        "albums",
+        ["patient_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auto_answer_rules",
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
@@ -1004,9 +1035,105 @@ def upgrade() -> None:
         ["member_id", "call_created_at", "call_id"],
         unique=False,
     )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("album_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=True),
+        sa.Column("strokes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["album_id"], ["albums.id"], name=op.f("fk_photos_album_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_photos_call_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"],
+            ["members.id"],
+            name=op.f("fk_photos_created_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_photos_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_photos_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_photos_media_id")),
+    )
+    op.create_index(
+        op.f("ix_photos_album_id_created_at_id"),
+        "photos",
+        ["album_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_photos_call_id"), "photos", ["call_id"], unique=False)
+    op.create_index(op.f("ix_photos_group_id"), "photos", ["group_id"], unique=False)
+    op.create_table(
+        "snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_snapshots_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_snapshots_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_snapshots_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["members.id"], name=op.f("fk_snapshots_patient_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_snapshots")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_snapshots_media_id")),
+    )
+    op.create_index(op.f("ix_snapshots_call_id"), "snapshots", ["call_id"], unique=False)
+    op.create_index(op.f("ix_snapshots_group_id"), "snapshots", ["group_id"], unique=False)
+    op.create_table(
+        "strokes",
+        sa.Column("snapshot_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("patient", "staff", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_strokes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["snapshot_id"],
+            ["snapshots.id"],
+            name=op.f("fk_strokes_snapshot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("snapshot_id", "id", name=op.f("pk_strokes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("strokes")
+    op.drop_index(op.f("ix_snapshots_group_id"), table_name="snapshots")
+    op.drop_index(op.f("ix_snapshots_call_id"), table_name="snapshots")
+    op.drop_table("snapshots")
+    op.drop_index(op.f("ix_photos_group_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_call_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_album_id_created_at_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(
         op.f("ix_call_participants_member_id_call_created_at_call_id"),
         table_name="call_participants",
@@ -1079,6 +1206,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("auto_answer_rules")
+    op.drop_index(op.f("ix_albums_patient_id_updated_at_id"), table_name="albums")
+    op.drop_index(op.f("ix_albums_group_id_updated_at_id"), table_name="albums")
+    op.drop_index(op.f("ix_albums_group_id"), table_name="albums")
+    op.drop_table("albums")
     op.drop_index(op.f("ix_unknown_devices_group_id_last_seen_at"), table_name="unknown_devices")
     op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
     op.drop_table("unknown_devices")
