@@ -1,0 +1,75 @@
+"""A patient's call to all staff."""
+
+from uuid import UUID, uuid4
+
+from kinbell.calls.answers import check_call_limit, join_call
+from kinbell.calls.endings import hang_up
+from kinbell.calls.legs import build_call, finish_call, join_leg
+from kinbell.calls.models import Call, CallKind, EndReason
+from kinbell.calls.pushes import push_ring
+from kinbell.calls.queries import (
+    add_live_call,
+    find_active_call,
+    find_incoming_call,
+    find_outgoing_broadcast,
+    list_joined_legs,
+)
+from kinbell.calls.recovery import claim_leg
+from kinbell.calls.ringing_devices import assign_ringing_devices
+from kinbell.calls.transitions import CallEvent, record_transition
+from kinbell.groups.models import Member, Role
+from kinbell.groups.queries import lock_group
+from kinbell.presence.queries import ReachableDevice, list_reachable_devices
+
+
+def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
+    """Handle the patient's Call button, which also answers a ringing call. Does not commit."""
+    if not find_outgoing_broadcast(patient) and (call := find_incoming_call(patient)):
+        check_call_limit(patient)
+        join_call(call, patient, session_id)
+        return call
+    if call := find_outgoing_broadcast(patient) or find_active_call(patient):
+        claim_leg(call, patient, session_id)
+        return call
+    return _ring_staff(call_id, patient, session_id, _list_staff_devices(patient.group_id))
+
+
+def start_broadcast(patient: Member, session_id: UUID, nurse_call_id: UUID) -> Call | None:
+    """Ring all staff for an emergency, or return None if none is reachable. Does not commit."""
+    devices = _list_staff_devices(patient.group_id)
+    return _ring_staff(uuid4(), patient, session_id, devices, nurse_call_id) if devices else None
+
+
+def link_nurse_call(call: Call, nurse_call_id: UUID) -> None:
+    """Make `call` the call of an emergency. Does not commit."""
+    if call.nurse_call_id != nurse_call_id:
+        with record_transition(call, CallEvent.UPDATE):
+            call.nurse_call_id = nurse_call_id
+        if call.is_broadcasting:
+            push_ring(call, call.ringing_member_ids)
+
+
+def _list_staff_devices(group_id: UUID) -> list[ReachableDevice]:
+    lock_group(group_id)
+    return list_reachable_devices(Member.group_id == group_id, Member.role == Role.STAFF)
+
+
+def _ring_staff(
+    call_id: UUID,
+    patient: Member,
+    session_id: UUID,
+    devices: list[ReachableDevice],
+    nurse_call_id: UUID | None = None,
+) -> Call:
+    for leg in list_joined_legs(patient):
+        hang_up(leg)
+    call = build_call(call_id, patient, CallKind.BROADCAST)
+    add_live_call(call)
+    with record_transition(call, CallEvent.INVITE):
+        call.nurse_call_id = nurse_call_id
+        call.recipient_ids = list(dict.fromkeys(device.member_id for device in devices))
+        join_leg(call, patient, session_id)
+        assign_ringing_devices(call, devices)
+        if not devices:
+            finish_call(call, EndReason.DISCONNECTED)
+    return call

@@ -1,0 +1,80 @@
+"""The call-related columns of members, each written for any number of members in one statement."""
+
+import json
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import text, update
+
+from kinbell.calls.models import CallState
+from kinbell.calls.queries import list_live_calls
+from kinbell.extensions import db
+from kinbell.groups.models import Member, MemberStatus
+from kinbell.groups.schemas import MemberSchema
+from kinbell.presence.service import emit_presence
+
+# In ascending precedence, for a member who is in several calls.
+_STATUS_BY_CALL_STATE = {
+    CallState.RINGING: MemberStatus.RINGING,
+    CallState.HELD: MemberStatus.HELD,
+    CallState.ACTIVE: MemberStatus.IN_CALL,
+}
+
+# A null status means that the member is in no call.
+_UPDATE_STATUSES = text("""
+    UPDATE members
+    SET status = derived.status, call_partner_ids = derived.partner_ids
+    FROM (
+        SELECT id, given.partner_ids,
+            coalesce(given.status, CASE WHEN missed_at IS NULL THEN 'idle' ELSE 'missed' END) status
+        FROM json_to_recordset(CAST(:rows AS json)) given(id uuid, status text, partner_ids uuid[])
+        JOIN members USING (id)
+        WHERE group_id = :group_id
+    ) derived
+    WHERE members.id = derived.id AND members.group_id = :group_id
+        AND (members.status <> derived.status OR call_partner_ids <> derived.partner_ids)
+    RETURNING CAST(members.id AS text), members.status, CAST(call_partner_ids AS text[])
+""")
+
+_timestamp_schema = MemberSchema(only=["missed_at", "last_spoke_at"])
+
+
+def update_statuses(group_id: UUID, member_ids: set[UUID]) -> None:
+    """Derive `status` and `call_partner_ids` of the members from the group's live calls."""
+    calls = list_live_calls(group_id)
+    statuses: dict[UUID, MemberStatus] = {}
+    partner_ids: dict[UUID, list[str]] = {}
+    for call in calls:
+        statuses |= dict.fromkeys(call.ringing_member_ids, MemberStatus.RINGING)
+    for state, status in _STATUS_BY_CALL_STATE.items():
+        for joined_ids in (call.joined_member_ids for call in calls if call.state == state):
+            for member_id in joined_ids:
+                statuses[member_id] = status
+                partner_ids[member_id] = sorted(map(str, joined_ids - {member_id}))
+
+    rows = [
+        {
+            "id": str(member_id),
+            "status": statuses.get(member_id),
+            "partner_ids": partner_ids.get(member_id, []),
+        }
+        for member_id in member_ids
+    ]
+    changed_rows = db.session.execute(
+        _UPDATE_STATUSES, {"group_id": group_id, "rows": json.dumps(rows)}
+    )
+    emit_presence(
+        group_id,
+        [
+            {"id": member_id, "status": status, "callPartnerIds": call_partner_ids}
+            for member_id, status, call_partner_ids in changed_rows
+        ],
+    )
+
+
+def update_timestamps(group_id: UUID, member_ids: set[UUID], **values: datetime | None) -> None:
+    """Set `missed_at`, `last_spoke_at` or both."""
+    if member_ids:
+        db.session.execute(update(Member).where(Member.id.in_(member_ids)).values(values))
+        changes = _timestamp_schema.dump(values)
+        emit_presence(group_id, [{"id": str(member_id), **changes} for member_id in member_ids])

@@ -1,0 +1,72 @@
+"""Lookups of calls. Each takes the group lock first, so its result is current."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kinbell.calls.models import Call, CallParticipant, CallState
+from kinbell.errors import ApiError, NotFoundError
+from kinbell.extensions import db
+from kinbell.groups.access import Actor
+from kinbell.groups.models import Member
+from kinbell.groups.queries import get_group_record, lock_group
+from kinbell.transactions import get_transaction_list
+
+
+def list_live_calls(group_id: UUID) -> list[Call]:
+    """Return the group's ringing, active and held calls, oldest first."""
+    return [call for call in _load_calls_once(group_id) if call.is_live]
+
+
+def add_live_call(call: Call) -> None:
+    _load_calls_once(call.group_id).append(call)
+    db.session.add(call)
+
+
+def get_call(actor: Actor, call_id: UUID) -> Call:
+    """Return a call that `actor` made, joined or was rung by."""
+    _load_calls_once(actor.group_id)
+    call = get_group_record(Call, actor.group_id, call_id)
+    if not call.find_participant(actor.member_id) and actor.member_id not in call.recipient_ids:
+        raise NotFoundError("Call")
+    return call
+
+
+def get_own_leg(actor: Actor, call_id: UUID) -> CallParticipant:
+    """Return the leg that is joined to the call on the device of `actor`."""
+    leg = get_call(actor, call_id).find_joined_participant(actor.member_id)
+    if leg is None or leg.session_id != actor.session_id:
+        raise ApiError("not_in_call", "This device is not joined to the call.")
+    return leg
+
+
+def list_joined_legs(member: Member) -> list[CallParticipant]:
+    calls = list_live_calls(member.group_id)
+    return [leg for call in calls if (leg := call.find_joined_participant(member.id))]
+
+
+def find_outgoing_broadcast(patient: Member) -> Call | None:
+    return next((leg.call for leg in list_joined_legs(patient) if leg.call.is_broadcasting), None)
+
+
+def find_incoming_call(member: Member) -> Call | None:
+    calls = list_live_calls(member.group_id)
+    return next((call for call in calls if member.id in call.ringing_member_ids), None)
+
+
+def find_active_call(member: Member) -> Call | None:
+    calls = [leg.call for leg in list_joined_legs(member)]
+    return next((call for call in calls if call.state == CallState.ACTIVE), None)
+
+
+def _load_calls_once(group_id: UUID) -> list[Call]:
+    """Return the calls that have been live in this transaction; the lock keeps them current."""
+    loaded_group_ids = get_transaction_list("loaded_call_group_ids")
+    calls = get_transaction_list(f"calls:{group_id}")
+    if group_id not in loaded_group_ids:
+        lock_group(group_id)
+        statement = select(Call).where(Call.group_id == group_id, Call.ended_at.is_(None))
+        # Sorted here: ORDER BY would tempt the planner to scan the history index.
+        calls.extend(sorted(db.session.scalars(statement), key=lambda call: call.created_at))
+        loaded_group_ids.append(group_id)
+    return calls

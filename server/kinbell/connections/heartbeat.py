@@ -1,0 +1,58 @@
+"""Repair of socket rows that a failed handler or a killed process left incorrect."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, exists, func, select
+
+from kinbell.clock import get_current_time
+from kinbell.connections.service import PROCESS_ID, local_sockets, synchronize_socket
+from kinbell.extensions import db
+from kinbell.presence.models import SocketConnection, WebProcess
+from kinbell.presence.service import delete_sockets
+
+HEARTBEAT_TIMEOUT = timedelta(seconds=10)
+# After a restart or a database outage, other processes and clients get this long to report back.
+RECOVERY_PERIOD = timedelta(seconds=5)
+# Keeps one poll short, so that it delays neither ring deadlines nor the next heartbeat.
+REPAIR_BATCH_SIZE = 50
+
+
+def record_heartbeat() -> WebProcess:
+    now = get_current_time()
+    process = db.session.get(WebProcess, PROCESS_ID)
+    if process is None:
+        process = WebProcess(id=PROCESS_ID, healthy_since=now)
+        db.session.add(process)
+    elif now - process.heartbeat_at > RECOVERY_PERIOD:
+        process.healthy_since = now
+    process.heartbeat_at = now
+    db.session.commit()
+    return process
+
+
+def reconcile_local_sockets() -> None:
+    """Make this process's socket rows match its open sockets."""
+    stored_ids = db.session.scalar(
+        select(func.array_agg(SocketConnection.id)).where(SocketConnection.process_id == PROCESS_ID)
+    )
+    mismatched_ids = list(local_sockets.keys() ^ (stored_ids or []))
+    for socket_id in mismatched_ids[:REPAIR_BATCH_SIZE]:
+        if socket := local_sockets.get(socket_id) or db.session.get(SocketConnection, socket_id):
+            synchronize_socket(socket_id, socket.group_id)
+
+
+def delete_orphaned_sockets() -> None:
+    """Delete the processes whose heartbeat has stopped, and their sockets."""
+    stale_before = get_current_time() - HEARTBEAT_TIMEOUT
+    db.session.execute(delete(WebProcess).where(WebProcess.heartbeat_at < stale_before))
+    is_orphaned = ~exists().where(WebProcess.id == SocketConnection.process_id)
+    orphans = db.session.execute(
+        select(SocketConnection.id, SocketConnection.group_id)
+        .where(is_orphaned)
+        .limit(REPAIR_BATCH_SIZE)
+    ).all()
+    db.session.commit()
+    for socket_id, group_id in orphans:
+        condition = (SocketConnection.id == socket_id) & is_orphaned
+        delete_sockets(group_id, condition, is_server_failure=True)
+        db.session.commit()
