@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { focusManager } from '@tanstack/react-query';
+import { configureApiClient } from '@api/client';
 import { restoreQueryCache } from '@api/queryClient';
 import { reconnectNow } from '@api/socket';
 import { applyLanguage } from '@i18n';
@@ -8,8 +9,7 @@ import { hydrateStores } from '@store/persistence';
 import { usePreferenceStore } from '@store/preferenceStore';
 import { setUses24HourClock } from '@utils/time';
 import { createControllers } from './index';
-
-const runtimeByAdapters = new WeakMap();
+import { endRevokedSession } from './session';
 
 const observeDevice = ({ connectivity, deviceInfo }) => {
   const applyLocale = () => {
@@ -38,29 +38,41 @@ const observeDevice = ({ connectivity, deviceInfo }) => {
   });
 };
 
-const startRuntime = async (adapters, controllers) => {
-  await Promise.all([
-    hydrateStores(adapters.storage),
-    // The persister discards an unreadable cache; the app starts without it.
-    restoreQueryCache(adapters.storage).catch(
-      adapters.crashReporter.recordError,
-    ),
-  ]);
-  observeDevice(adapters);
-  controllers.session.start();
+/** Makes `create` run once for each `adapters` object. */
+const memoizeByAdapters = create => {
+  const results = new WeakMap();
+  return dependencies => {
+    if (!results.has(dependencies.adapters)) {
+      results.set(dependencies.adapters, create(dependencies));
+    }
+    return results.get(dependencies.adapters);
+  };
 };
+
+/** Loads saved state and configures the API client without connecting, as a background task needs. */
+export const prepareRuntime = memoizeByAdapters(
+  async ({ adapters, config }) => {
+    configureApiClient({
+      serverUrl: config.serverUrl,
+      onUnauthorized: endRevokedSession,
+    });
+    await Promise.all([
+      hydrateStores(adapters.storage),
+      // The persister discards an unreadable cache; the app starts without it.
+      restoreQueryCache(adapters.storage).catch(
+        adapters.crashReporter.recordError,
+      ),
+    ]);
+    observeDevice(adapters);
+  },
+);
 
 /**
  * Returns `{controllers, ready}`, starting them on the first call. Android unmounts React when
  * it destroys the Activity, so the socket and calls live here instead of in a component.
  */
-export const getRuntime = ({ adapters, config }) => {
-  if (!runtimeByAdapters.has(adapters)) {
-    const controllers = createControllers({ adapters, config });
-    runtimeByAdapters.set(adapters, {
-      controllers,
-      ready: startRuntime(adapters, controllers),
-    });
-  }
-  return runtimeByAdapters.get(adapters);
-};
+export const getRuntime = memoizeByAdapters(dependencies => {
+  const controllers = createControllers(dependencies);
+  const ready = prepareRuntime(dependencies).then(controllers.session.start);
+  return { controllers, ready };
+});

@@ -4,6 +4,7 @@ import DialogHost from '@components/app/DialogHost';
 import ErrorBoundary from '@components/app/ErrorBoundary';
 import OfflineBannerFrame from '@components/app/OfflineBannerFrame';
 import ToastHost from '@components/app/ToastHost';
+import LockScreenCover from '@components/push/LockScreenCover';
 import { useAdapters } from '@hooks/useAdapters';
 import { LayerContext, useIsCovered } from '@hooks/useIsCovered';
 import AlertOverlay from '@screens/alerts/AlertOverlay';
@@ -12,7 +13,12 @@ import MonitorOverlay from '@screens/monitor/MonitorOverlay';
 import { useSessionStore } from '@store/sessionStore';
 import RootNavigator from './RootNavigator';
 
-const OVERLAYS_BOTTOM_TO_TOP = [MonitorOverlay, CallOverlay, AlertOverlay];
+const OVERLAYS_BOTTOM_TO_TOP = [
+  MonitorOverlay,
+  LockScreenCover,
+  CallOverlay,
+  AlertOverlay,
+];
 
 /** Stacks the navigator, overlays and toasts. Each layer has its own error boundary, so a broken screen cannot hide a call. */
 const LayerHost = () => {

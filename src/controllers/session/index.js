@@ -1,4 +1,4 @@
-import { configureApiClient, isConnectionError } from '@api/client';
+import { isConnectionError } from '@api/client';
 import { queryClient } from '@api/queryClient';
 import { revokeCurrentSession } from '@api/services/auth';
 import { connectSocket, disconnectSocket } from '@api/socket';
@@ -7,6 +7,11 @@ import { resolveConfirmation } from '@store/dialogStore';
 import { clearSession, useSessionStore } from '@store/sessionStore';
 import { showToast } from '@store/toastStore';
 import { startSynchronization } from './synchronization';
+
+export const endRevokedSession = () => {
+  clearSession();
+  showToast(i18n.t('errors.unauthorized'), 'warning');
+};
 
 /** Runs `featureControllers` and the socket for as long as a member is signed in. */
 export const createSessionController = ({
@@ -17,18 +22,13 @@ export const createSessionController = ({
   let stopSynchronization = null;
   let unsubscribeFromSession;
 
-  const connectionOptions = {
-    serverUrl: config.serverUrl,
-    onUnauthorized: () => {
-      clearSession();
-      showToast(i18n.t('errors.unauthorized'), 'warning');
-    },
-  };
-
   const startFeatures = () => {
     stopSynchronization = startSynchronization(adapters);
     featureControllers.forEach(controller => controller.start());
-    connectSocket(connectionOptions);
+    connectSocket({
+      serverUrl: config.serverUrl,
+      onUnauthorized: endRevokedSession,
+    });
   };
 
   const stopFeatures = () => {
@@ -54,7 +54,6 @@ export const createSessionController = ({
 
   return {
     start() {
-      configureApiClient(connectionOptions);
       unsubscribeFromSession = useSessionStore.subscribe(handleSessionChange);
       if (useSessionStore.getState().member) {
         startFeatures();
