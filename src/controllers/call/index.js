@@ -1,2 +1,169 @@
-// PLACEHOLDER(calls-app)
-export const createCallController = () => ({ start() {}, stop() {} });
+import { AppState } from 'react-native';
+import { isConnectionError } from '@api/client';
+import { reconnectNow, sendCommand, subscribeToEvent } from '@api/socket';
+import { useCallMediaStore } from '@store/callMediaStore';
+import { findCall, resetCallStore, useCallStore } from '@store/callStore';
+import { useConnectionStore } from '@store/connectionStore';
+import { useSessionStore } from '@store/sessionStore';
+import { createCallMedia } from './callMedia';
+import { createCallRegistry } from './callRegistry';
+import { createAutoAnswerTimer, createOfflineTimer } from './callTimers';
+import { createCameraFlips, FLIP_FAILURE_SIGNAL } from './cameraFlips';
+import { createCommands, isRaceError } from './commands';
+import { toDeviceCall } from './deviceCall';
+import { createMesh } from './mesh';
+import { createStatusReporter } from './statusReporter';
+import { createSystemResources } from './systemResources';
+
+/** Each of these events carries the whole call. */
+const CALL_EVENTS = [
+  'call:invite',
+  'call:answer',
+  'call:reject',
+  'call:hold',
+  'call:end',
+  'call:missed',
+  'call:update',
+];
+
+/**
+ * The server owns call state. Events and commands only write it to the call store; media,
+ * timers and system resources are derived from the store, so an empty store is the teardown.
+ */
+export function createCallController({ adapters }) {
+  const { recordError } = adapters.crashReporter;
+
+  /** For signals and reports, which are repeated from the current state if one is lost. */
+  function sendBestEffort(event, payload) {
+    sendCommand(event, payload).catch(error => {
+      if (
+        !isConnectionError(error) &&
+        !isRaceError(error) &&
+        error.code !== 'peer_unavailable'
+      ) {
+        recordError(error);
+      }
+    });
+  }
+  const sendSignal = (callId, toSessionId, data) =>
+    sendBestEffort('call:signal', { callId, toSessionId, data });
+
+  const registry = createCallRegistry();
+  const { leaveCall, rejoinCall, ...commands } = createCommands(registry);
+  const mesh = createMesh({
+    webrtc: adapters.webrtc,
+    sendSignal,
+    onError: recordError,
+  });
+  const callMedia = createCallMedia({ adapters, mesh });
+  const cameraFlips = createCameraFlips({ callMedia, sendSignal });
+  const statusReporter = createStatusReporter(sendBestEffort);
+  const observers = [
+    statusReporter,
+    createSystemResources(adapters),
+    createAutoAnswerTimer(commands.answerCall),
+    createOfflineTimer(registry.dropCall),
+  ];
+  const notificationResponses = new Map();
+  let unsubscribers = [];
+
+  const synchronizeObservers = () =>
+    observers.forEach(observer => observer.synchronize());
+
+  /** A notification's button can start the app, so its response waits for the first call list. */
+  const deferUntilConnected = respond => async callId => {
+    if (findCall(callId) || useConnectionStore.getState().isConnected) {
+      await respond(callId);
+    } else {
+      notificationResponses.set(callId, respond);
+      reconnectNow();
+    }
+  };
+
+  function restoreCall(serverCall) {
+    const { id, isJoined } = toDeviceCall(
+      serverCall,
+      useSessionStore.getState(),
+    );
+    if (isJoined && registry.isSuppressed(id)) {
+      // The user hung up while offline; the camera must not come back on.
+      leaveCall(id);
+    } else if (isJoined && !findCall(id)) {
+      rejoinCall(id);
+    } else {
+      registry.applyCall(serverCall);
+    }
+  }
+
+  function handleCallList({ calls, iceServers }) {
+    mesh.setIceServers(iceServers);
+    mesh.restartInterruptedPeers();
+    useCallStore
+      .getState()
+      .calls.filter(known => !calls.some(({ id }) => id === known.id))
+      .forEach(({ id }) => registry.dropCall(id));
+    statusReporter.reset();
+    calls.forEach(restoreCall);
+    notificationResponses.forEach((respond, callId) => respond(callId));
+    notificationResponses.clear();
+  }
+
+  function handleSignal(signal) {
+    if (signal.data.type === FLIP_FAILURE_SIGNAL) {
+      cameraFlips.handleFlipFailure();
+    } else {
+      mesh.receiveSignal(signal);
+    }
+  }
+
+  function handleAppState(appState) {
+    useCallStore.setState({ isForeground: appState !== 'background' });
+    if (appState === 'active') {
+      callMedia.retryFailedCaptures().catch(recordError);
+    }
+  }
+
+  return {
+    ...commands,
+    answerCall: deferUntilConnected(commands.answerCall),
+    declineCall: deferUntilConnected(commands.declineCall),
+    flipOwnCamera: cameraFlips.flipOwnCamera,
+    flipRemoteCamera: cameraFlips.flipRemoteCamera,
+    toggleMute: () =>
+      useCallStore.setState(({ isMuted }) => ({ isMuted: !isMuted })),
+    toggleVideo: () =>
+      useCallStore.setState(({ isVideoOff }) => ({ isVideoOff: !isVideoOff })),
+    dismissOutcome: () => useCallStore.setState({ outcome: null }),
+
+    start() {
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        handleAppState,
+      );
+      handleAppState(AppState.currentState);
+      unsubscribers = [
+        () => appStateSubscription.remove(),
+        useCallStore.subscribe(callMedia.synchronize),
+        ...[useCallStore, useCallMediaStore, useConnectionStore].map(store =>
+          store.subscribe(synchronizeObservers),
+        ),
+        ...CALL_EVENTS.map(event =>
+          subscribeToEvent(event, registry.applyCall),
+        ),
+        subscribeToEvent('call:state', handleCallList),
+        subscribeToEvent('call:iceServers', ({ iceServers }) =>
+          mesh.setIceServers(iceServers),
+        ),
+        subscribeToEvent('call:signal', handleSignal),
+        subscribeToEvent('call:flipCamera', cameraFlips.handleFlipRequest),
+      ];
+    },
+
+    stop() {
+      resetCallStore();
+      unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+      notificationResponses.clear();
+      registry.clear();
+    },
+  };
+}

@@ -1,4 +1,9 @@
-const createSource = () => ({ isRequested: false, isOpening: false, track: null, failure: null });
+const createSource = () => ({
+  isRequested: false,
+  isOpening: false,
+  track: null,
+  failure: null,
+});
 
 /**
  * Owns the camera and the microphone. Each is opened separately, so that one can fail
@@ -36,7 +41,9 @@ export function createLocalMedia({ webrtc, onChange }) {
 
     if (source.isRequested) {
       // A track ends by itself when its device is unplugged.
-      track?.addEventListener('ended', () => setCaptureResult(source, { failure: 'unavailable' }));
+      track?.addEventListener('ended', () =>
+        setCaptureResult(source, { failure: 'unavailable' }),
+      );
       setCaptureResult(source, { track, failure });
     } else if (track) {
       webrtc.releaseTrack(track);
@@ -58,15 +65,22 @@ export function createLocalMedia({ webrtc, onChange }) {
 
   /** Opens the devices of `kinds` and releases the others. */
   const setKinds = kinds =>
-    Promise.all(Object.keys(sources).map(kind => setRequested(kind, kinds.includes(kind))));
+    Promise.all(
+      Object.keys(sources).map(kind =>
+        setRequested(kind, kinds.includes(kind)),
+      ),
+    );
 
   return {
     getState,
     setKinds,
 
-    /** Reopens each device that failed, for example after a visit to the system settings. */
-    retryFailedKinds: () =>
-      Promise.all(Object.keys(sources).filter(kind => sources[kind].failure).map(openSource)),
+    /** Reopens the device of `kind` if it failed, for example after a visit to the system settings. */
+    async retryCapture(kind) {
+      if (sources[kind].failure) {
+        await openSource(kind);
+      }
+    },
 
     /** Rejects when the device has one camera. Does nothing while the camera is closed. */
     async flipCamera() {

@@ -1,0 +1,125 @@
+import { createPeer, rateQuality } from '@controllers/peer';
+import {
+  getPeerKey,
+  INITIAL_PEER_STATUS,
+  useCallMediaStore,
+} from '@store/callMediaStore';
+
+export const STATISTICS_INTERVAL_MS = 3000;
+
+function updatePeerStatus(key, changes) {
+  useCallMediaStore.setState(({ peers }) => ({
+    peers: {
+      ...peers,
+      [key]: { ...INITIAL_PEER_STATUS, ...peers[key], ...changes },
+    },
+  }));
+}
+
+function removePeerStatus(key) {
+  useCallMediaStore.setState(({ peers: { [key]: removed, ...peers } }) => ({
+    peers,
+  }));
+}
+
+/** Keeps one peer connection for each entry of `planPeers`, and their status in the media store. */
+export function createMesh({ webrtc, sendSignal, onError }) {
+  const linksByKey = new Map();
+  let iceServers = [];
+
+  async function sampleStatistics(link) {
+    const previous = link.statistics;
+    const current = {
+      ...(await link.peer.readStatistics()),
+      expectsVideo: link.plan.expectsVideo,
+    };
+    link.statistics = current;
+    if (previous && linksByKey.get(link.plan.key) === link) {
+      updatePeerStatus(link.plan.key, {
+        quality: rateQuality(previous, current),
+        // Android only logs a camera failure, so missing frames are its one symptom.
+        isVideoStalled:
+          previous.expectsVideo &&
+          current.expectsVideo &&
+          current.framesDecoded === previous.framesDecoded,
+      });
+    }
+  }
+
+  function openLink(plan) {
+    const { key, callId, sessionId, generation, isPolite } = plan;
+    const peer = createPeer({
+      webrtc,
+      iceServers,
+      isPolite,
+      onError,
+      sendSignal: signal =>
+        sendSignal(callId, sessionId, { ...signal, generation }),
+      onStateChange: state => updatePeerStatus(key, { state }),
+      onRemoteTrack: track => {
+        if (track.kind === 'video') {
+          updatePeerStatus(key, { videoTrack: track });
+        }
+      },
+    });
+    const link = { plan, peer, statistics: null };
+    link.statisticsTimer = setInterval(
+      () => sampleStatistics(link).catch(onError),
+      STATISTICS_INTERVAL_MS,
+    );
+    linksByKey.set(key, link);
+    return link;
+  }
+
+  function closeLink({ plan, peer, statisticsTimer }) {
+    linksByKey.delete(plan.key);
+    clearInterval(statisticsTimer);
+    removePeerStatus(plan.key);
+    peer.close();
+  }
+
+  return {
+    setIceServers(nextIceServers) {
+      iceServers = nextIceServers;
+    },
+
+    /** `tracks` is `{ video, audio }`; a null track sends nothing. */
+    applyPlans(plans, tracks) {
+      for (const link of [...linksByKey.values()]) {
+        const { key, generation } = link.plan;
+        if (
+          !plans.some(
+            plan => plan.key === key && plan.generation === generation,
+          )
+        ) {
+          closeLink(link);
+        }
+      }
+      for (const plan of plans) {
+        const link = linksByKey.get(plan.key) ?? openLink(plan);
+        link.plan = plan;
+        link.peer.setLocalTrack('video', plan.isSending ? tracks.video : null);
+        link.peer.setLocalTrack('audio', plan.isSending ? tracks.audio : null);
+        link.peer.negotiateKinds(plan.kinds);
+      }
+    },
+
+    /** Drops a signal for a connection that has been closed or replaced. */
+    receiveSignal({ callId, fromSessionId, data }) {
+      const link = linksByKey.get(getPeerKey(callId, fromSessionId));
+      if (link && link.plan.generation === data.generation) {
+        link.peer.receiveSignal(data);
+      }
+    },
+
+    /** Skips the retry delay of connections whose signals were lost while the socket was down. */
+    restartInterruptedPeers() {
+      const { peers } = useCallMediaStore.getState();
+      for (const [key, { peer }] of linksByKey) {
+        if (peers[key]?.state !== 'connected') {
+          peer.restartIce();
+        }
+      }
+    },
+  };
+}

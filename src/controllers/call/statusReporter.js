@@ -1,0 +1,67 @@
+import {
+  selectIsMediaConnected,
+  useCallMediaStore,
+} from '@store/callMediaStore';
+import { useCallStore } from '@store/callStore';
+import { PROVISIONAL_VERSION } from './deviceCall';
+
+function describeOwnMedia(
+  { isMuted, isVideoOff, isForeground },
+  { audioFailure, videoFailure },
+) {
+  const cameraState = videoFailure ?? (isForeground ? 'on' : 'background');
+  return {
+    audio: audioFailure ?? (isMuted ? 'off' : 'on'),
+    video: isVideoOff ? 'off' : cameraState,
+  };
+}
+
+/** Reports this device's media state whenever the server's copy of it differs. */
+export function createStatusReporter(sendReport) {
+  // The reports that are unanswered. A new version of the call or `reset` permits a repeat.
+  let sentReportKeys = new Set();
+
+  function listDueReports(call) {
+    const mediaState = useCallMediaStore.getState();
+    const reports = [
+      [
+        'call:media',
+        describeOwnMedia(useCallStore.getState(), mediaState.localMedia),
+      ],
+    ];
+    if (call.joinedOthers.length > 0) {
+      reports.push([
+        'call:connection',
+        { isMediaConnected: selectIsMediaConnected(mediaState, call) },
+      ]);
+    }
+    return reports
+      .filter(([, fields]) =>
+        Object.entries(fields).some(
+          ([name, value]) => call.self[name] !== value,
+        ),
+      )
+      .map(([event, fields]) => {
+        const payload = { callId: call.id, ...fields };
+        return { event, payload, key: JSON.stringify([call.version, payload]) };
+      });
+  }
+
+  return {
+    synchronize() {
+      const dueReports = useCallStore
+        .getState()
+        .calls.filter(
+          call => call.isJoined && call.version !== PROVISIONAL_VERSION,
+        )
+        .flatMap(listDueReports);
+      const newReports = dueReports.filter(
+        ({ key }) => !sentReportKeys.has(key),
+      );
+      sentReportKeys = new Set(dueReports.map(({ key }) => key));
+      newReports.forEach(({ event, payload }) => sendReport(event, payload));
+    },
+
+    reset: () => sentReportKeys.clear(),
+  };
+}
