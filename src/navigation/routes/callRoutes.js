@@ -1,4 +1,3 @@
-// PLACEHOLDER(calls-app)
-import { Screen } from '@components/ui';
+import AutoAnswerRulesScreen from '@screens/call/AutoAnswerRulesScreen';
 
-export const callRoutes = { AutoAnswerRules: Screen };
+export const callRoutes = { AutoAnswerRules: AutoAnswerRulesScreen };

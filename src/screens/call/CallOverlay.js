@@ -1,4 +1,41 @@
-// PLACEHOLDER(calls-app)
-const CallOverlay = () => null;
+import { useShallow } from 'zustand/react/shallow';
+import { useWakeLock } from '@hooks/useWakeLock';
+import {
+  selectCurrentCall,
+  selectIncomingCalls,
+  selectIsCallShowing,
+  useCallStore,
+} from '@store/callStore';
+import { useCurrentMember } from '@store/sessionStore';
+import CallSounds from './components/CallSounds';
+import PatientCallView from './patient/PatientCallView';
+import StaffCallView from './staff/StaffCallView';
+
+const WakeLock = () => {
+  useWakeLock();
+  return null;
+};
+
+/** Shows every call state above the navigator, so that no navigation can drop a call. */
+const CallOverlay = () => {
+  const member = useCurrentMember();
+  const currentCall = useCallStore(selectCurrentCall);
+  const incomingCalls = useCallStore(useShallow(selectIncomingCalls));
+  const outcome = useCallStore(state => state.outcome);
+  const isCallShowing = useCallStore(selectIsCallShowing);
+  const CallView = member.role === 'patient' ? PatientCallView : StaffCallView;
+
+  return (
+    <>
+      <CallSounds />
+      {isCallShowing && <WakeLock />}
+      <CallView
+        currentCall={currentCall}
+        incomingCalls={incomingCalls}
+        outcome={outcome}
+      />
+    </>
+  );
+};
 
 export default CallOverlay;

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useAdapters } from '@hooks/useAdapters';
+import { useRingtoneUri } from '@hooks/useRingtoneUri';
+import {
+  selectCurrentCall,
+  selectIncomingCalls,
+  useCallStore,
+} from '@store/callStore';
+
+function selectSoundName(state) {
+  const currentCall = selectCurrentCall(state);
+  const [incomingCall] = selectIncomingCalls(state);
+  if (!state.isForeground) {
+    // The notification rings while the app is in the background.
+    return null;
+  }
+  if (!incomingCall) {
+    return currentCall?.joinedOthers.length === 0 ? 'ringback' : null;
+  }
+  if (incomingCall.isEmergency) {
+    return 'alarm';
+  }
+  return currentCall || incomingCall.isAutoAnswering ? 'chime' : 'ring';
+}
+
+/** Stays mounted between calls, so that the member's ringtone is cached before it is needed. */
+const CallSounds = () => {
+  const { soundPlayer, crashReporter } = useAdapters();
+  const soundName = useCallStore(selectSoundName);
+  const hasCurrentCall = useCallStore(state =>
+    Boolean(selectCurrentCall(state)),
+  );
+  const ringtoneUri = useRingtoneUri();
+  const [failedSources, setFailedSources] = useState([]);
+  if (!soundName) {
+    return null;
+  }
+
+  const usesRingtone =
+    soundName === 'ring' && ringtoneUri && !failedSources.includes(ringtoneUri);
+  const source = usesRingtone ? ringtoneUri : soundName;
+  const handleError = error => {
+    crashReporter.recordError(error);
+    setFailedSources([...failedSources, source]);
+  };
+
+  return (
+    <soundPlayer.SoundPlayer
+      key={source}
+      source={source}
+      isLooping={soundName !== 'chime'}
+      overlapsCall={hasCurrentCall}
+      onError={handleError}
+    />
+  );
+};
+
+export default CallSounds;

@@ -1,0 +1,34 @@
+import { Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+
+// A longer title would wrap at the largest size and push the button off a TV screen.
+const MAX_DISPLAY_TITLE_LENGTH = 16;
+
+const PatientCallText = ({ title, message }) => {
+  const { isCompact } = useLayout();
+  const wideTitleVariant =
+    title.length > MAX_DISPLAY_TITLE_LENGTH ? 'patientTitle' : 'patientDisplay';
+  return (
+    <>
+      <Typography
+        role="heading"
+        variant={isCompact ? 'patientHeading' : wideTitleVariant}
+        color="onDark"
+        align="center"
+      >
+        {title}
+      </Typography>
+      {message ? (
+        <Typography
+          variant={isCompact ? 'patientSmall' : 'patientBody'}
+          color="onDark"
+          align="center"
+        >
+          {message}
+        </Typography>
+      ) : null}
+    </>
+  );
+};
+
+export default PatientCallText;

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { useIsConnected } from '@store/connectionStore';
+import { radii, spacing } from '@theme';
+import { formatShortNames } from '@utils/callText';
+import CallAvatars, { BADGES } from '../components/CallAvatars';
+import CallStatusLayout from '../components/CallStatusLayout';
+import { useOutcomeTimeout } from '../useOutcomeTimeout';
+import PatientCallButton from './PatientCallButton';
+import PatientCallText from './PatientCallText';
+
+// "Call ended" has no button: a late press that was meant for Hang up must not start a call.
+const OUTCOMES = {
+  away: { badge: 'away', timeoutMs: 12_000, canCall: true },
+  disconnected: { badge: 'disconnected', timeoutMs: 12_000, canCall: true },
+  connectionLost: { badge: 'disconnected', timeoutMs: 12_000, canCall: true },
+  missed: { badge: 'missed', timeoutMs: 12_000, canCall: true },
+  ended: { badge: 'ended', timeoutMs: 3000 },
+};
+
+const OutcomeIcon = ({ badge }) => {
+  const { icon, background, foreground } = BADGES[badge];
+  return (
+    <View
+      testID={`${badge}-icon`}
+      style={[styles.icon, { backgroundColor: background }]}
+    >
+      <Icon name={icon} size={68} color={foreground} />
+    </View>
+  );
+};
+
+const PatientOutcomeScreen = ({ outcome }) => {
+  const { t } = useTranslation();
+  const { startBroadcast, dismissOutcome } = useControllers().call;
+  const isConnected = useIsConnected();
+  const { type, members } = outcome;
+  const { badge, timeoutMs, canCall } = OUTCOMES[type];
+  const hasButton = canCall && isConnected;
+  useOutcomeTimeout(outcome, timeoutMs);
+
+  return (
+    <CallStatusLayout
+      onBack={dismissOutcome}
+      picture={
+        members.length > 0 ? (
+          <CallAvatars members={members} badge={badge} />
+        ) : (
+          <OutcomeIcon badge={badge} />
+        )
+      }
+      actions={hasButton && <PatientCallButton onPress={startBroadcast} />}
+    >
+      <PatientCallText
+        title={t(`calls.patient.outcome.${type}.title`, {
+          name: formatShortNames(members),
+        })}
+        message={hasButton && t(`calls.patient.outcome.${type}.message`)}
+      />
+    </CallStatusLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  icon: {
+    borderRadius: radii.pill,
+    marginBottom: spacing.sm,
+    padding: spacing.xxl,
+  },
+});
+
+export default PatientOutcomeScreen;

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullScreenOverlay } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+import { useOpenSnapshot } from '@hooks/useOpenSnapshot';
+import { colors, spacing } from '@theme';
+import RemoteTiles from '../components/RemoteTiles';
+import SelfView, { useSelfViewSize } from '../components/SelfView';
+import SnapshotStage from '../components/SnapshotStage';
+import CallBars from './CallBars';
+import CallControls, { SIDE_PANEL_WIDTH } from './CallControls';
+import CallStatusLabel from './CallStatusLabel';
+import HeldStage from './HeldStage';
+
+const VideoStage = ({ call }) => {
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const selfViewSize = useSelfViewSize();
+  const leftMargin = { marginLeft: insets.left };
+  // In portrait the controls are below the stage and clear the home bar themselves.
+  const bottomMargin = { marginBottom: isLandscape ? insets.bottom : 0 };
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.row]}>
+      <View style={styles.fill}>
+        <View style={styles.fill}>
+          {call.state === 'held' ? (
+            <HeldStage call={call} />
+          ) : (
+            <RemoteTiles
+              call={call}
+              labelStyle={leftMargin}
+              bottomLabelStyle={[
+                bottomMargin,
+                { marginRight: selfViewSize.width + spacing.sm },
+              ]}
+            />
+          )}
+          <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
+          <View style={[styles.status, leftMargin, { marginTop: insets.top }]}>
+            <CallStatusLabel call={call} />
+          </View>
+          <SelfView style={[styles.selfView, bottomMargin]} />
+        </View>
+        <CallBars style={[leftMargin, bottomMargin]} />
+      </View>
+      <CallControls call={call} />
+    </View>
+  );
+};
+
+const ActiveCallScreen = ({ call, waitingBadge }) => {
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const snapshot = useOpenSnapshot(call.id);
+  const controlsWidth = isLandscape && !snapshot ? SIDE_PANEL_WIDTH : 0;
+
+  return (
+    <FullScreenOverlay>
+      {snapshot ? (
+        <SnapshotStage call={call} snapshot={snapshot} />
+      ) : (
+        <VideoStage call={call} />
+      )}
+      <View
+        style={[
+          styles.waitingBadge,
+          { marginRight: insets.right + controlsWidth, marginTop: insets.top },
+        ]}
+      >
+        {waitingBadge}
+      </View>
+    </FullScreenOverlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  statusBarBackdrop: {
+    backgroundColor: colors.backdrop,
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+  },
+  status: { left: spacing.md, position: 'absolute', top: spacing.md },
+  selfView: { bottom: spacing.md, position: 'absolute', right: spacing.md },
+  waitingBadge: { position: 'absolute', right: spacing.md, top: spacing.md },
+});
+
+export default ActiveCallScreen;

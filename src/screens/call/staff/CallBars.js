@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Icon } from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { selectBackgroundCall, useCallStore } from '@store/callStore';
+import { formatShortNames } from '@utils/callText';
+import { useCaptureFailure } from '../useCaptureFailure';
+import CallBar from './CallBar';
+
+const HeldCallBar = ({ call }) => {
+  const { t } = useTranslation();
+  const { resumeCall } = useControllers().call;
+  const members = [...call.joinedOthers, ...call.ringingOthers];
+  return (
+    <CallBar
+      leading={<Avatar member={members[0]} size={36} />}
+      text={t('calls.hold.holdingTitle', {
+        name: formatShortNames(members),
+        count: members.length,
+      })}
+      actionLabel={t('calls.hold.swap')}
+      onAction={() => resumeCall(call.id)}
+    />
+  );
+};
+
+/** The call that waits on hold, and a failed camera or microphone. */
+const CallBars = ({ style }) => {
+  const { t } = useTranslation();
+  const backgroundCall = useCallStore(selectBackgroundCall);
+  const captureFailure = useCaptureFailure();
+  if (!backgroundCall && !captureFailure) {
+    return null;
+  }
+
+  return (
+    <View style={style}>
+      {backgroundCall && <HeldCallBar call={backgroundCall} />}
+      {captureFailure && (
+        <CallBar
+          leading={<Icon name={captureFailure.icon} color="warningBright" />}
+          text={captureFailure.message}
+          actionLabel={t('common.openSettings')}
+          onAction={captureFailure.openSettings}
+        />
+      )}
+    </View>
+  );
+};
+
+export default CallBars;

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Typography } from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { useLayout } from '@hooks/useLayout';
+import { useIsConnected } from '@store/connectionStore';
+import { spacing } from '@theme';
+import { formatShortNames } from '@utils/callText';
+import { navigateTo } from '@utils/navigation';
+import CallAvatars from '../components/CallAvatars';
+import CallStatusLayout from '../components/CallStatusLayout';
+import { useOutcomeTimeout } from '../useOutcomeTimeout';
+
+const OUTCOMES = {
+  away: { badge: 'away', canRetry: true },
+  disconnected: { badge: 'disconnected', canRetry: true },
+  connectionLost: { badge: 'disconnected', canRetry: true },
+  answeredElsewhere: { badge: 'answered', timeoutMs: 6000 },
+};
+
+const CallOutcomeScreen = ({ outcome }) => {
+  const { t } = useTranslation();
+  const { startCall, dismissOutcome } = useControllers().call;
+  const { isLandscape } = useLayout();
+  const isConnected = useIsConnected();
+  const { type, members } = outcome;
+  const { badge, canRetry, timeoutMs } = OUTCOMES[type];
+  const textValues = { name: formatShortNames(members), count: members.length };
+  const canLeaveMessage = members.length === 1 && members[0].role === 'patient';
+  useOutcomeTimeout(outcome, timeoutMs);
+
+  const leaveMessage = () => {
+    dismissOutcome();
+    navigateTo('ComposeMessage', { patientId: members[0].memberId });
+  };
+
+  return (
+    <CallStatusLayout
+      onBack={dismissOutcome}
+      picture={<CallAvatars members={members} badge={badge} />}
+      actions={
+        <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+          {canRetry && (
+            <Button
+              icon="video"
+              label={t('calls.outcome.callAgain')}
+              variant="accent"
+              disabled={!isConnected}
+              onPress={() => startCall(members.map(({ memberId }) => memberId))}
+            />
+          )}
+          {canLeaveMessage && (
+            <Button
+              icon="message-text-outline"
+              label={t('calls.outcome.leaveMessage')}
+              variant="translucent"
+              onPress={leaveMessage}
+            />
+          )}
+          <Button
+            hasPreferredFocus
+            label={t('common.close')}
+            variant="textOnDark"
+            onPress={dismissOutcome}
+          />
+        </View>
+      }
+    >
+      <Typography
+        role="heading"
+        variant="display"
+        color="onDark"
+        align="center"
+      >
+        {t(`calls.outcome.${type}.title`, textValues)}
+      </Typography>
+      <Typography
+        variant="subheading"
+        color="onDarkMuted"
+        align="center"
+        style={styles.message}
+      >
+        {t(`calls.outcome.${type}.message`, textValues)}
+      </Typography>
+    </CallStatusLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.md },
+  landscapeActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  message: { fontWeight: '400' },
+});
+
+export default CallOutcomeScreen;

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
+import { useIsConnected } from '@store/connectionStore';
+import OverlayLabel from '../components/OverlayLabel';
+import { useElapsedTime } from './useElapsedTime';
+
+/** Ordered from worst to best. */
+const QUALITY_ICONS = {
+  poor: 'signal-cellular-1',
+  fair: 'signal-cellular-2',
+  good: 'signal-cellular-3',
+};
+
+/** The call's duration and its worst connection quality, or "Reconnecting". */
+const CallStatusLabel = ({ call }) => {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const time = useElapsedTime(call.answeredAt);
+  const mediaState = useCallMediaStore();
+  const peers = call.joinedOthers.map(participant =>
+    selectPeerStatus(mediaState, call, participant),
+  );
+
+  if (!isConnected || peers.every(({ state }) => state === 'reconnecting')) {
+    return (
+      <OverlayLabel
+        aria-live="polite"
+        icon="wifi-sync"
+        iconColor="warningBright"
+        text={t('calls.tile.reconnecting')}
+      />
+    );
+  }
+
+  const quality = Object.keys(QUALITY_ICONS).find(level =>
+    peers.some(peer => peer.quality === level),
+  );
+  const description = `${time} · ${t(`calls.active.quality.${quality}`)}`;
+  return (
+    <OverlayLabel
+      role="timer"
+      aria-label={description}
+      icon={QUALITY_ICONS[quality]}
+      iconColor={quality === 'good' ? 'onDark' : 'warningBright'}
+      text={quality === 'poor' ? description : time}
+    />
+  );
+};
+
+export default CallStatusLabel;

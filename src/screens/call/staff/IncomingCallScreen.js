@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Typography } from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { useAlertStore } from '@store/alertStore';
+import { useIsConnected } from '@store/connectionStore';
+import { colors, radii } from '@theme';
+import { formatShortNames } from '@utils/callText';
+import CallAvatars from '../components/CallAvatars';
+import CallStatusLayout from '../components/CallStatusLayout';
+import OverlayLabel from '../components/OverlayLabel';
+import RoundButton from './RoundButton';
+import { useElapsedTime } from './useElapsedTime';
+
+function useCallDescription(call) {
+  const { t } = useTranslation();
+  const source = useAlertStore(
+    state => state.alertsById[call.nurseCallId]?.sourceLabel,
+  );
+  const thirdParties = [...call.joinedOthers, ...call.ringingOthers].filter(
+    other => other !== call.inviter,
+  );
+  if (thirdParties.length > 0) {
+    return t('calls.incoming.withOthers', {
+      name: formatShortNames(thirdParties),
+    });
+  }
+  if (call.isEmergency) {
+    return source
+      ? t('calls.incoming.pressedNamedButton', { source })
+      : t('calls.incoming.pressedButton');
+  }
+  return t(`calls.incoming.${call.kind}`);
+}
+
+const BroadcastProgress = ({ call }) => {
+  const { t } = useTranslation();
+  const time = useElapsedTime(call.startedAt);
+  return (
+    <Typography
+      aria-live="off"
+      color="onDarkDimmed"
+      align="center"
+      style={styles.progress}
+    >
+      {t('calls.incoming.ringingStaff', { count: call.recipientCount, time })}
+    </Typography>
+  );
+};
+
+const IncomingCallScreen = ({ call, waitingBadge }) => {
+  const { t } = useTranslation();
+  const { answerCall, declineCall } = useControllers().call;
+  const isConnected = useIsConnected();
+  const description = useCallDescription(call);
+
+  return (
+    <CallStatusLayout
+      gradient={call.isEmergency ? 'emergency' : 'call'}
+      corner={waitingBadge}
+      picture={
+        <>
+          <OverlayLabel
+            icon={call.isEmergency ? 'alarm-light' : 'video'}
+            text={t(
+              call.isEmergency
+                ? 'calls.incoming.emergencyCall'
+                : 'calls.incoming.videoCall',
+            )}
+            style={styles.kindLabel}
+          />
+          <CallAvatars members={[call.inviter]} />
+        </>
+      }
+      actions={
+        <View style={styles.actions}>
+          <RoundButton
+            isLarge
+            icon="phone-hangup"
+            label={t('calls.controls.decline')}
+            variant={call.isEmergency ? 'plain' : 'danger'}
+            onPress={() => declineCall(call.id)}
+          />
+          <RoundButton
+            isLarge
+            hasPreferredFocus
+            icon="video"
+            label={t('calls.controls.answer')}
+            variant="answer"
+            disabled={!isConnected}
+            onPress={() => answerCall(call.id)}
+          />
+        </View>
+      }
+    >
+      <Typography
+        role="heading"
+        variant="display"
+        color="onDark"
+        align="center"
+      >
+        {call.inviter.displayName}
+      </Typography>
+      <Typography variant="lead" color="onDark" align="center">
+        {isConnected ? description : t('calls.tile.reconnecting')}
+      </Typography>
+      {call.kind === 'broadcast' && !call.answeredAt && (
+        <BroadcastProgress call={call} />
+      )}
+    </CallStatusLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  kindLabel: { backgroundColor: colors.darkControl, borderRadius: radii.pill },
+  progress: { fontVariant: ['tabular-nums'] },
+  actions: { flexDirection: 'row', justifyContent: 'space-around' },
+});
+
+export default IncomingCallScreen;

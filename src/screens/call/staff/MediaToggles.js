@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useControllers } from '@hooks/useControllers';
+import { useCallStore } from '@store/callStore';
+import RoundButton from './RoundButton';
+
+const MediaToggles = ({ buttonStyle }) => {
+  const { t } = useTranslation();
+  const { toggleMute, toggleVideo } = useControllers().call;
+  const isMuted = useCallStore(state => state.isMuted);
+  const isVideoOff = useCallStore(state => state.isVideoOff);
+
+  return (
+    <>
+      <RoundButton
+        icon={isMuted ? 'microphone-off' : 'microphone'}
+        label={t(isMuted ? 'calls.controls.unmute' : 'calls.controls.mute')}
+        variant={isMuted ? 'active' : 'plain'}
+        onPress={toggleMute}
+        style={buttonStyle}
+      />
+      <RoundButton
+        icon={isVideoOff ? 'video-off' : 'video'}
+        label={t(
+          isVideoOff ? 'calls.controls.videoOn' : 'calls.controls.videoOff',
+        )}
+        variant={isVideoOff ? 'active' : 'plain'}
+        onPress={toggleVideo}
+        style={buttonStyle}
+      />
+    </>
+  );
+};
+
+export default MediaToggles;

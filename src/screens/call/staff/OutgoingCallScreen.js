@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Typography } from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { useIsConnected } from '@store/connectionStore';
+import { formatShortNames } from '@utils/callText';
+import CallAvatars from '../components/CallAvatars';
+import CallStatusLayout from '../components/CallStatusLayout';
+import SelfView from '../components/SelfView';
+import MediaToggles from './MediaToggles';
+import RoundButton from './RoundButton';
+
+const OutgoingCallScreen = ({ call, waitingBadge }) => {
+  const { t } = useTranslation();
+  const { hangUp } = useControllers().call;
+  const isConnected = useIsConnected();
+  const callees = call.ringingOthers;
+  const progressKey = call.ringExpiresAt
+    ? 'calls.tile.ringing'
+    : 'calls.tile.connecting';
+
+  return (
+    <CallStatusLayout
+      gradient="call"
+      corner={waitingBadge ?? <SelfView />}
+      picture={<CallAvatars members={callees} />}
+      actions={
+        <View style={styles.actions}>
+          <MediaToggles buttonStyle={styles.button} />
+          <RoundButton
+            icon="phone-hangup"
+            label={t('calls.controls.hangUp')}
+            variant="danger"
+            onPress={hangUp}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <Typography
+        role="heading"
+        variant="display"
+        color="onDark"
+        align="center"
+      >
+        {callees.length === 1
+          ? callees[0].displayName
+          : formatShortNames(callees)}
+      </Typography>
+      <Typography variant="lead" color="onDarkDimmed" align="center">
+        {t(isConnected ? progressKey : 'calls.tile.reconnecting')}
+      </Typography>
+    </CallStatusLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', justifyContent: 'center' },
+  button: { width: 104 },
+});
+
+export default OutgoingCallScreen;

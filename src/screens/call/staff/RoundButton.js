@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Touchable, Typography } from '@components/ui';
+import { colors, radii, spacing } from '@theme';
+
+const VARIANTS = {
+  plain: { background: colors.darkControl, foreground: colors.onDark },
+  active: { background: colors.onDark, foreground: colors.darkBackground },
+  answer: { background: colors.onDark, foreground: colors.success },
+  danger: { background: colors.dangerBright, foreground: colors.onDark },
+};
+// Four captions share a row, so they cannot double in size.
+const MAX_CAPTION_SCALE = 1.4;
+
+const RoundButton = ({
+  icon,
+  label,
+  variant = 'plain',
+  isLarge = false,
+  style,
+  ...touchableProps
+}) => {
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      isOnDark
+      accessibilityLabel={label}
+      style={[styles.button, style]}
+      {...touchableProps}
+    >
+      <View
+        style={[
+          styles.circle,
+          isLarge && styles.largeCircle,
+          { backgroundColor: background },
+        ]}
+      >
+        <Icon name={icon} size={isLarge ? 38 : 26} color={foreground} />
+      </View>
+      <Typography
+        variant={isLarge ? 'subheading' : 'small'}
+        color="onDark"
+        align="center"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', borderRadius: radii.lg, gap: spacing.xs },
+  circle: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    height: 52,
+    justifyContent: 'center',
+    width: 52,
+  },
+  largeCircle: { height: 80, width: 80 },
+});
+
+export default RoundButton;

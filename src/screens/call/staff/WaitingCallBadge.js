@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Icon,
+  SlideIn,
+  Touchable,
+  Typography,
+} from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { colors, radii, shadows, spacing } from '@theme';
+import { getShortName } from '@utils/names';
+
+/** A second incoming call. A tap shows its actions; an emergency shows them at once. */
+const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
+  const { t } = useTranslation();
+  const { answerCall, declineCall } = useControllers().call;
+  const [isOpened, setIsOpened] = useState(false);
+  const { isEmergency, inviter } = call;
+  const isExpanded = isEmergency || isOpened;
+  const textColor = isEmergency ? 'onDark' : 'text';
+  const status = t(
+    isEmergency ? 'calls.waiting.needsHelp' : 'calls.waiting.isCalling',
+  );
+
+  return (
+    <SlideIn
+      offset={-24}
+      testID="waiting-call"
+      role="alert"
+      aria-live="assertive"
+      style={[styles.badge, isEmergency && styles.emergency]}
+    >
+      <Touchable
+        accessibilityLabel={`${inviter.displayName} ${status}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsOpened(!isOpened)}
+        style={styles.summary}
+      >
+        <Avatar member={inviter} size={40} />
+        <View style={styles.texts}>
+          <Typography variant="bodyStrong" color={textColor} numberOfLines={1}>
+            {getShortName(inviter.displayName)}
+          </Typography>
+          <Typography variant="small" color={textColor}>
+            {status}
+          </Typography>
+        </View>
+        <Icon
+          name={isEmergency ? 'alarm-light' : 'phone-ring'}
+          color={isEmergency ? 'onDark' : 'success'}
+        />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.actions}>
+          <Button
+            size="small"
+            icon="video"
+            label={t(
+              holdsCurrentCall
+                ? 'calls.waiting.holdAndAnswer'
+                : 'calls.controls.answer',
+            )}
+            variant={isEmergency ? 'light' : 'success'}
+            onPress={() => answerCall(call.id)}
+            style={styles.action}
+          />
+          <Button
+            size="small"
+            label={t('calls.controls.decline')}
+            variant={isEmergency ? 'translucent' : 'dangerTinted'}
+            onPress={() => declineCall(call.id)}
+            style={styles.action}
+          />
+        </View>
+      )}
+    </SlideIn>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: colors.surface,
+    borderRadius: 28,
+    maxWidth: 216,
+    ...shadows.floating,
+  },
+  emergency: {
+    backgroundColor: colors.danger,
+    borderColor: colors.dangerBorder,
+    borderWidth: 1,
+  },
+  summary: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  actions: { gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
+  action: { borderRadius: radii.xl },
+});
+
+export default WaitingCallBadge;

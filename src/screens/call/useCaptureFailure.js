@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@hooks/useAdapters';
+import { useCallMediaStore } from '@store/callMediaStore';
+import { showErrorToast } from '@store/toastStore';
+
+/**
+ * Describes this device's failed camera or microphone as `{ icon, message, openSettings }`, or
+ * returns null. `openSettings` is present only if a permission is the cause.
+ */
+export function useCaptureFailure() {
+  const { t } = useTranslation();
+  const { permissions } = useAdapters();
+  const { videoFailure, audioFailure } = useCallMediaStore(
+    state => state.localMedia,
+  );
+  if (!videoFailure && !audioFailure) {
+    return null;
+  }
+
+  const failure = audioFailure ?? videoFailure;
+  const device = audioFailure ? 'microphone' : 'camera';
+  const isDenied = [videoFailure, audioFailure].includes('denied');
+  return {
+    icon: audioFailure ? 'microphone-off' : 'video-off',
+    message: t(
+      `calls.capture.${failure}.${videoFailure === audioFailure ? 'both' : device}`,
+    ),
+    openSettings: isDenied
+      ? () => permissions.openSettings().catch(showErrorToast)
+      : undefined,
+  };
+}
