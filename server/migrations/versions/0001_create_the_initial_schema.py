@@ -289,6 +289,31 @@ def upgrade() -> None:
         op.f("ix_device_sessions_member_id"), "device_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "inactivity_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("hours", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_inactivity_rules_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["members.id"],
+            name=op.f("fk_inactivity_rules_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inactivity_rules")),
+        sa.UniqueConstraint("patient_id", name=op.f("uq_inactivity_rules_patient_id")),
+    )
+    op.create_index(
+        op.f("ix_inactivity_rules_group_id"), "inactivity_rules", ["group_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -1202,6 +1227,8 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_inactivity_rules_group_id"), table_name="inactivity_rules")
+    op.drop_table("inactivity_rules")
     op.drop_index(op.f("ix_device_sessions_member_id"), table_name="device_sessions")
     op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
