@@ -401,6 +401,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_next_attempt_at"), "media", ["next_attempt_at"], unique=False)
     op.create_index(op.f("ix_media_subject_id"), "media", ["subject_id"], unique=False)
     op.create_table(
+        "bluetooth_presses",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("press_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_bluetooth_presses_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "press_id", name=op.f("pk_bluetooth_presses")),
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -757,6 +769,13 @@ def upgrade() -> None:
         "nurse_calls",
         ["patient_id", "received_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_nurse_calls_unclosed",
+        "nurse_calls",
+        ["patient_id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_index(
         "uq_nurse_calls_open_emergency",
@@ -1186,6 +1205,11 @@ def downgrade() -> None:
         table_name="nurse_calls",
         postgresql_where=sa.text("state = 'open' AND kind = 'emergency'"),
     )
+    op.drop_index(
+        "ix_nurse_calls_unclosed",
+        table_name="nurse_calls",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
     op.drop_index(op.f("ix_nurse_calls_patient_id_received_at_id"), table_name="nurse_calls")
     op.drop_index(
         op.f("ix_nurse_calls_next_alert_at"),
@@ -1220,6 +1244,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_group_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_table("bluetooth_presses")
     op.drop_index(op.f("ix_media_subject_id"), table_name="media")
     op.drop_index(op.f("ix_media_next_attempt_at"), table_name="media")
     op.drop_index(op.f("ix_media_group_id"), table_name="media")
