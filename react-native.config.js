@@ -1,0 +1,23 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const FIREBASE_CONFIG_PATHS = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/GoogleService-Info.plist',
+};
+
+// Firebase fails the build without its configuration file. A null platform is not autolinked.
+const platforms = Object.fromEntries(
+  Object.entries(FIREBASE_CONFIG_PATHS)
+    .filter(
+      ([, configPath]) => !fs.existsSync(path.join(__dirname, configPath)),
+    )
+    .map(([platform]) => [platform, null]),
+);
+
+module.exports = {
+  dependencies: {
+    '@react-native-firebase/app': { platforms },
+    '@react-native-firebase/crashlytics': { platforms },
+  },
+};
