@@ -3,32 +3,62 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
+from kinbell.calls.models import CallState
+from kinbell.calls.queries import list_live_calls
+from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
+from kinbell.emergencies.dispatch import dispatch_emergency
 from kinbell.extensions import db
-from kinbell.groups.models import Member
+from kinbell.groups.models import Presence
 from kinbell.groups.queries import lock_group
-from kinbell.nurse_calls.emission import emit_current_nurse_calls
-from kinbell.nurse_calls.escalation import escalate_nurse_call
-from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind
-from kinbell.nurse_calls.queries import select_open_nurse_calls
+from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind, NurseCallState
 from kinbell.nurse_calls.service import count_press, create_nurse_call
+
+# After this, a call from the responder is an ordinary call, even if the emergency is not closed.
+CALL_BACK_PERIOD = timedelta(minutes=30)
 
 
 def trigger_emergency(device: Device, delay: timedelta = timedelta()) -> NurseCall:
+    """Store a press of `device`, then ring or alert staff. Does not commit.
+
+    `delay` is the time between the press and its arrival at the server.
+    """
     lock_group(device.group_id)
-    emergency = db.session.scalar(
-        select_open_nurse_calls(device.group_id).filter_by(
-            kind=NurseCallKind.EMERGENCY, patient_id=device.patient_id
-        )
-    )
-    if emergency:
+    emergency = _find_latest_emergency(device.patient_id)
+    if emergency and (emergency.is_open or _is_responder_calling_back(emergency)):
         count_press(emergency, device)
     else:
         emergency = create_nurse_call(device, NurseCallKind.EMERGENCY, delay)
-    escalate_nurse_call(emergency, NoCallReason.CALL_FAILED)
+    dispatch_emergency(emergency, preferred_session_id=device.session_id)
     return emergency
 
 
-def synchronize_device(member: Member, session_id: UUID) -> None:
-    lock_group(member.group_id)
-    emit_current_nurse_calls(member, session_id)
+def resume_emergency(patient_id: UUID, session_id: UUID) -> None:
+    """Start the call that could not start while the patient was offline. Does not commit."""
+    emergency = _find_latest_emergency(patient_id)
+    if emergency and emergency.is_open and emergency.no_call_reason == NoCallReason.PATIENT_OFFLINE:
+        dispatch_emergency(emergency, preferred_session_id=session_id)
+
+
+def _find_latest_emergency(patient_id: UUID) -> NurseCall | None:
+    """Return the patient's open emergency, or else one acknowledged within CALL_BACK_PERIOD."""
+    is_recent = NurseCall.acknowledged_at > get_current_time() - CALL_BACK_PERIOD
+    return db.session.scalar(
+        select(NurseCall)
+        .filter_by(patient_id=patient_id, kind=NurseCallKind.EMERGENCY, closed_at=None)
+        .where((NurseCall.state == NurseCallState.OPEN) | is_recent)
+        .order_by(NurseCall.acknowledged_at.desc().nulls_first())
+        .limit(1)
+    )
+
+
+def _is_responder_calling_back(emergency: NurseCall) -> bool:
+    """Whether the responder's call rings for the patient, or is answered and still connecting."""
+    return emergency.patient.presence == Presence.ONLINE and any(
+        leg.member_id == emergency.patient_id and not leg.left_at and not leg.has_media_connected
+        for call in list_live_calls(emergency.group_id)
+        if emergency.acknowledged_by_id in call.joined_member_ids and call.state != CallState.HELD
+        for leg in call.participants
+    )

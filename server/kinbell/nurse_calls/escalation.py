@@ -24,24 +24,18 @@ def list_staff_ids(group_id: UUID) -> list[UUID]:
 
 
 def escalate_nurse_call(nurse_call: NurseCall, reason: NoCallReason | None) -> None:
-    """Alert the recipients now. `reason` is None for a routed nurse call. Does not commit."""
+    """Alert the recipients now. `reason` is None for a routed nurse call. Does not commit.
+
+    One that is already escalated keeps its deadline, so that presses cannot postpone widening.
+    """
     now = get_current_time()
-    is_alarm_sounding = (
-        nurse_call.is_escalated
-        and nurse_call.last_alert_at is not None
-        and now - nurse_call.last_alert_at < MIN_ALERT_INTERVAL
-    )
-    # A further press keeps the deadline, so that it cannot postpone widening to all staff.
+    nurse_call.no_call_reason = reason
     if not nurse_call.is_escalated:
         nurse_call.next_alert_at = now + ALERT_INTERVAL
-    nurse_call.is_escalated = True
-    nurse_call.no_call_reason = reason
-    if not is_alarm_sounding:
-        nurse_call.alert_count += 1
-        nurse_call.last_alert_at = now
-        push_alert(nurse_call)
-        mail_recipients(nurse_call)
-    emit_nurse_call_change(nurse_call)
+    elif nurse_call.last_alert_at and now - nurse_call.last_alert_at < MIN_ALERT_INTERVAL:
+        emit_nurse_call_change(nurse_call)
+        return
+    _alert_recipients(nurse_call)
 
 
 def escalate_overdue_nurse_calls(group_id: UUID) -> None:
@@ -50,9 +44,19 @@ def escalate_overdue_nurse_calls(group_id: UUID) -> None:
     now = get_current_time()
     statement = select_open_nurse_calls(group_id).where(NurseCall.next_alert_at <= now)
     for nurse_call in db.session.scalars(statement).all():
+        if not nurse_call.is_escalated:
+            # Its call neither connected nor ended in time.
+            nurse_call.no_call_reason = NoCallReason.CALL_FAILED
         nurse_call.recipient_ids = list_staff_ids(group_id)
         nurse_call.next_alert_at = now + ALERT_INTERVAL
-        # Not escalated at its deadline: its call neither connected nor reported an end.
-        reason = nurse_call.no_call_reason if nurse_call.is_escalated else NoCallReason.CALL_FAILED
-        escalate_nurse_call(nurse_call, reason)
+        _alert_recipients(nurse_call)
     db.session.commit()
+
+
+def _alert_recipients(nurse_call: NurseCall) -> None:
+    nurse_call.is_escalated = True
+    nurse_call.alert_count += 1
+    nurse_call.last_alert_at = get_current_time()
+    emit_nurse_call_change(nurse_call)
+    push_alert(nurse_call)
+    mail_recipients(nurse_call)

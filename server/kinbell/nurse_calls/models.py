@@ -48,6 +48,7 @@ class NurseCall(GroupRecord):
             postgresql_where=text("state = 'open' AND kind = 'emergency'"),
         ),
         Index(None, "next_alert_at", postgresql_where=text("next_alert_at IS NOT NULL")),
+        Index("ix_nurse_calls_unclosed", "patient_id", postgresql_where=text("closed_at IS NULL")),
         Index(None, "group_id", "state", "received_at"),
         Index(None, "group_id", "received_at", "id"),
         Index(None, "patient_id", "received_at", "id"),

@@ -1,0 +1,47 @@
+"""How the progress of an emergency's call changes the emergency.
+
+The caller holds the group lock, and commits.
+"""
+
+from datetime import timedelta
+
+from kinbell.calls.models import Call, EndReason
+from kinbell.extensions import db
+from kinbell.nurse_calls.escalation import escalate_nurse_call
+from kinbell.nurse_calls.models import NoCallReason, NurseCall
+from kinbell.nurse_calls.responses import record_acknowledgement
+
+# The emergency's deadline follows its call's, so it expires only if the call fails to time out.
+DEADLINE_MARGIN = timedelta(seconds=2)
+
+
+def apply_call_change(call: Call) -> None:
+    emergency = db.session.get(NurseCall, call.nurse_call_id) if call.nurse_call_id else None
+    if emergency is None or not emergency.is_open:
+        return
+    connected_staff = [leg.member for leg in call.connected_participants if leg.member.is_staff]
+    if connected_staff:
+        record_acknowledgement(emergency, connected_staff[0])
+    elif not call.is_live:
+        escalate_nurse_call(emergency, _get_no_call_reason(call))
+    elif call.expires_at and (call.is_broadcasting or not emergency.is_escalated):
+        emergency.is_escalated = False
+        emergency.no_call_reason = None
+        emergency.next_alert_at = call.expires_at + DEADLINE_MARGIN
+
+
+def _get_no_call_reason(call: Call) -> NoCallReason:
+    is_ended_by_patient = call.ended_by_id == call.caller_id
+    match call.end_reason:
+        case EndReason.CANCELLED | EndReason.HUNG_UP if is_ended_by_patient:
+            return NoCallReason.PATIENT_HUNG_UP
+        case EndReason.DISCONNECTED if is_ended_by_patient:
+            return NoCallReason.PATIENT_OFFLINE
+        case _ if call.answered_at:
+            return NoCallReason.MEDIA_FAILED
+        case EndReason.DISCONNECTED:
+            return NoCallReason.NO_STAFF_REACHABLE
+        case EndReason.DECLINED:
+            return NoCallReason.DECLINED
+        case _:
+            return NoCallReason.NO_ANSWER

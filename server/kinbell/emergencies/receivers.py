@@ -1,0 +1,14 @@
+from kinbell.auth.models import DeviceSession
+from kinbell.calls.signals import call_changed
+from kinbell.emergencies.call_progress import apply_call_change
+from kinbell.emergencies.service import resume_emergency
+from kinbell.groups.models import Member
+from kinbell.presence.signals import session_online
+
+call_changed.connect(apply_call_change)
+
+
+@session_online.connect
+def resume_patient_emergency(session: DeviceSession, member: Member) -> None:
+    if not member.is_staff:
+        resume_emergency(member.id, session.id)

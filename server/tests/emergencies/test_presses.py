@@ -1,0 +1,201 @@
+"""A press while the patient is in no other call."""
+
+import pytest
+from sqlalchemy import event, text
+
+from kinbell.calls.models import Call
+from kinbell.calls.signals import call_changed
+from kinbell.extensions import db
+from tests.support.calls import connect_device, get_participant
+from tests.support.nurse_calls import (
+    Button,
+    acknowledge_nurse_call,
+    fetch_nurse_call,
+    get_escalation,
+    list_nurse_calls,
+    receive_nurse_call,
+)
+from tests.support.push import list_pushes, register_push
+
+
+def test_press_rings_every_online_staff_device(ringing_call, other_phone):
+    [call] = other_phone.socket.receive_events("call:invite")
+
+    assert (call["id"], call["kind"], call["state"]) == (ringing_call["id"], "broadcast", "ringing")
+
+
+def test_press_opens_an_emergency_for_all_staff(ringing_call, phone, admin, staff):
+    emergency = receive_nurse_call(phone.socket)
+
+    assert emergency["id"] == ringing_call["nurseCallId"]
+    assert (emergency["kind"], emergency["sourceLabel"]) == ("emergency", "Bedroom")
+    assert set(emergency["recipients"]) == {admin.member_id, staff.member_id}
+    assert get_escalation(emergency) == ("open", False, None)
+
+
+def test_press_rings_a_closed_app_by_push(button, tv, staff, database):
+    register_push(staff)
+
+    button.press()
+
+    [push] = list_pushes(database, staff)
+    assert (push["kind"], push["isEmergency"]) == ("call", True)
+
+
+def test_call_starts_from_the_tv_before_a_phone(button, group, patient, phone):
+    television = connect_device(group.add_session(patient.member_id, kind="tv"))
+    connect_device(patient)
+
+    button.press()
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert get_participant(call, television)["sessionId"] == television.session_id
+
+
+def test_call_starts_from_the_last_active_phone(button, group, patient, phone):
+    connect_device(patient)
+    latest_phone = connect_device(group.add_session(patient.member_id))
+
+    button.press()
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert get_participant(call, latest_phone)["sessionId"] == latest_phone.session_id
+
+
+def test_ten_presses_give_one_ringing_call(button, tv, phone, admin, database):
+    for _ in range(10):
+        button.press()
+
+    assert database.fetch_one(Call).state == "ringing"
+    assert fetch_nurse_call(admin)["pressCount"] == 10
+
+
+def test_second_button_of_a_patient_joins_the_open_emergency(ringing_call, admin, patient):
+    Button(admin, patient, label="Bathroom").press()
+
+    emergency = fetch_nurse_call(admin)
+    assert (emergency["pressCount"], emergency["sourceLabel"]) == (2, "Bathroom")
+
+
+def test_each_patient_has_their_own_emergency(ringing_call, admin, group):
+    Button(admin, group.add_patient("Edith Moore")).press()
+
+    assert {row["patientName"] for row in list_nurse_calls(admin)} == {"Haru Sato", "Edith Moore"}
+
+
+def test_press_while_the_call_connects_only_raises_the_count(ringing_call, button, phone, admin):
+    phone.answer(ringing_call)
+
+    button.press()
+
+    emergency = fetch_nurse_call(admin)
+    assert (emergency["pressCount"], emergency["isEscalated"]) == (2, False)
+
+
+def test_press_after_a_missed_call_rings_again(advance_time, ringing_call, button, phone, admin):
+    advance_time(seconds=30)
+
+    button.press()
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert call["id"] != ringing_call["id"]
+    assert call["nurseCallId"] == ringing_call["nurseCallId"]
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", False, None)
+
+
+def test_press_after_an_acknowledgement_rings_again(ringing_call, button, tv, phone, admin):
+    tv.end(ringing_call)
+    acknowledge_nurse_call(admin, fetch_nurse_call(admin))
+
+    button.press()
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert {row["id"]: row["state"] for row in list_nurse_calls(admin)} == {
+        ringing_call["nurseCallId"]: "acknowledged",
+        call["nurseCallId"]: "open",
+    }
+
+
+def test_press_with_no_patient_device_online_escalates_at_once(button, phone):
+    button.press()
+
+    assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "patientOffline")
+
+
+def test_press_wakes_an_offline_patient_device(button, patient, database):
+    register_push(patient)
+
+    button.press()
+
+    assert list_pushes(database, patient) == [{"kind": "wake"}]
+
+
+def test_call_starts_when_the_patient_device_comes_online(button, patient, phone, admin):
+    button.press()
+
+    connect_device(patient)
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert call["nurseCallId"] == fetch_nurse_call(admin)["id"]
+
+
+def test_acknowledged_emergency_does_not_ring_when_the_device_returns(
+    button, patient, phone, admin
+):
+    button.press()
+    acknowledge_nurse_call(admin, fetch_nurse_call(admin))
+
+    connect_device(patient)
+
+    assert phone.receive_calls() == []
+
+
+def test_press_with_no_staff_reachable_escalates_at_once(button, tv):
+    button.press()
+
+    assert get_escalation(receive_nurse_call(tv.socket)) == ("open", True, "noStaffReachable")
+
+
+def raise_python_error(_call):
+    raise RuntimeError("Simulated failure.")
+
+
+def raise_database_error(_call):
+    db.session.execute(text("SELECT 1 / 0"))
+
+
+@pytest.mark.parametrize("failing_receiver", [raise_python_error, raise_database_error])
+def test_press_escalates_if_starting_the_call_raises(
+    failing_receiver, button, tv, phone, admin, database
+):
+    with call_changed.connected_to(failing_receiver):
+        button.press()
+
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "callFailed")
+    assert receive_nurse_call(phone.socket)["isEscalated"]
+    assert phone.receive_calls() == database.fetch_all(Call) == []
+
+
+def count_press_statements(group, staff_count):
+    patient = group.add_patient()
+    button = Button(group.admin, patient)
+    connect_device(patient)
+    for _ in range(staff_count):
+        register_push(connect_device(group.add_staff()).client)
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    with group.app.app_context():
+        engine = db.engine
+    event.listen(engine, "before_cursor_execute", record_statement)
+    try:
+        button.press()
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+def test_statement_count_of_a_press_does_not_grow_with_the_staff(group, other_group):
+    assert count_press_statements(group, 2) == count_press_statements(other_group, 12)

@@ -1,0 +1,155 @@
+"""A press while the patient has a call ringing, active or held."""
+
+import pytest
+
+from kinbell.presence.signals import call_ringing
+from tests.support.calls import establish_call
+from tests.support.nurse_calls import (
+    acknowledge_nurse_call,
+    fetch_nurse_call,
+    get_escalation,
+    receive_nurse_call,
+)
+
+
+@pytest.fixture
+def acknowledged_emergency(advance_time, ringing_call, tv, admin):
+    tv.end(ringing_call)
+    return acknowledge_nurse_call(admin, fetch_nurse_call(admin)).json
+
+
+def test_ringing_broadcast_becomes_the_emergency_call(button, tv, phone, admin):
+    broadcast = tv.invite()
+
+    button.press()
+
+    call, emergency = phone.receive_latest(broadcast), fetch_nurse_call(admin)
+    assert (call["state"], call["nurseCallId"]) == ("ringing", emergency["id"])
+    assert get_escalation(emergency) == ("open", False, None)
+
+
+def test_press_answers_a_ringing_staff_call(button, tv, phone):
+    call = phone.invite(tv)
+
+    button.press()
+
+    assert phone.receive_latest(call)["state"] == "active"
+
+
+def test_press_that_answers_a_call_alerts_all_other_staff(button, tv, phone, other_phone):
+    phone.invite(tv)
+
+    button.press()
+
+    emergency = receive_nurse_call(other_phone.socket)
+    assert get_escalation(emergency) == ("open", True, "patientInCall")
+    assert emergency["recipients"] == [other_phone.member_id]
+
+
+def test_caller_is_alerted_if_there_is_no_other_staff(button, tv, phone):
+    phone.invite(tv)
+
+    button.press()
+
+    assert receive_nurse_call(phone.socket)["recipients"] == [phone.member_id]
+
+
+def test_ordinary_call_that_connects_does_not_acknowledge(button, tv, phone, admin):
+    call = phone.invite(tv)
+    button.press()
+
+    phone.report_connected(call)
+
+    assert fetch_nurse_call(admin)["state"] == "open"
+
+
+def test_presses_answer_a_call_back_and_alert_no_one(
+    acknowledged_emergency, button, tv, phone, admin
+):
+    call = phone.invite(tv)
+
+    button.press()
+    button.press()
+
+    emergency = fetch_nurse_call(admin)
+    assert phone.receive_latest(call)["state"] == "active"
+    assert (emergency["state"], emergency["pressCount"]) == ("acknowledged", 3)
+
+
+def test_call_from_another_staff_member_is_no_call_back(
+    acknowledged_emergency, button, tv, phone, other_phone
+):
+    other_phone.invite(tv)
+
+    button.press()
+
+    assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "patientInCall")
+
+
+def test_call_long_after_the_acknowledgement_is_no_call_back(
+    acknowledged_emergency, advance_time, button, tv, phone, other_phone
+):
+    advance_time(minutes=31)
+    phone.invite(tv)
+
+    button.press()
+
+    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
+
+
+def test_press_in_a_connected_call_back_alerts_all_staff(
+    acknowledged_emergency, button, tv, phone, other_phone
+):
+    establish_call(phone, tv)
+
+    button.press()
+
+    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
+
+
+def test_press_in_an_active_call_alerts_all_staff(button, tv, phone, other_phone):
+    establish_call(phone, tv)
+
+    button.press()
+
+    emergency = receive_nurse_call(phone.socket)
+    assert get_escalation(emergency) == ("open", True, "patientInCall")
+    assert set(emergency["recipients"]) == {phone.member_id, other_phone.member_id}
+
+
+def test_active_call_goes_on_after_a_press(button, tv, phone):
+    call = establish_call(phone, tv)
+
+    button.press()
+
+    assert phone.receive_latest(call)["state"] == "active"
+
+
+def test_press_ends_a_held_call_and_rings_all_staff(button, tv, phone, other_phone):
+    held_call = phone.hold(establish_call(phone, tv))
+
+    button.press()
+
+    [call] = other_phone.socket.receive_events("call:invite")
+    assert phone.receive_latest(held_call)["state"] == "ended"
+    assert (call["kind"], call["state"]) == ("broadcast", "ringing")
+
+
+def test_press_rings_staff_who_are_in_another_call(button, tv, phone, other_phone):
+    establish_call(phone, other_phone)
+
+    button.press()
+
+    assert phone.socket.receive_events("call:invite")[-1]["callerId"] == tv.member_id
+
+
+def test_press_sends_the_signal_that_ends_monitor_sessions(button, tv, phone):
+    caller_ids = []
+
+    def record_caller(_group_id, caller_id, callee_ids):
+        caller_ids.append(str(caller_id))
+
+    with call_ringing.connected_to(record_caller):
+        button.press()
+
+    assert caller_ids == [tv.member_id]
