@@ -29,8 +29,8 @@ const LAYERS = [
   ['screens'],
   ['components', 'hooks'],
   ['controllers'],
-  ['api', 'store'],
-  ['assets', 'config', 'i18n', 'platform', 'theme', 'utils'],
+  ['api', 'platform', 'store'],
+  ['assets', 'config', 'i18n', 'theme', 'utils'],
 ];
 
 const toSourcePaths = directories => directories.map(name => `./src/${name}`);

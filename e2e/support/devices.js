@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
   closeWebSocketsWhenOffline,
   instrumentPeerConnections,
@@ -24,11 +25,23 @@ export async function createPage(browser, { viewport, iceTransportPolicy }) {
   return context.newPage();
 }
 
-async function waitForSocketConnection(page) {
-  const socket = await page.waitForEvent('websocket', { timeout: 60_000 });
-  await socket.waitForEvent('framereceived', ({ payload }) =>
-    SOCKET_IO_CONNECT_PACKET.test(payload),
+/** Resolves once the server has accepted `expectedCount` sockets that `page` opens from now on. */
+export async function waitForSocketConnections(page, expectedCount) {
+  let connectionCount = 0;
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({ payload }) => {
+      if (SOCKET_IO_CONNECT_PACKET.test(payload)) {
+        connectionCount++;
+      }
+    }),
   );
+  await expect
+    .poll(() => connectionCount, {
+      message: 'accepted socket connections',
+      intervals: [50],
+      timeout: 45_000,
+    })
+    .toBeGreaterThanOrEqual(expectedCount);
 }
 
 /** Loads the app. With a member's `session`, resolves once the device is online. */
@@ -42,7 +55,7 @@ export async function loadApp(
   ]);
   const fragment = session ? encodeURIComponent(JSON.stringify(session)) : '';
   await Promise.all([
-    session?.member && waitForSocketConnection(page),
+    session?.member && waitForSocketConnections(page, 1),
     page.goto(`/preview/device.html?${query}#${fragment}`),
   ]);
 }
