@@ -40,7 +40,8 @@ def create_api(app: Flask) -> Api:
             "security": [{"sessionToken": []}],
         },
     )
-    api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    for scheme_name in ("sessionToken", "gatewayKey"):
+        api.spec.components.security_scheme(scheme_name, {"type": "http", "scheme": "bearer"})
     app.register_error_handler(ApiError, _build_error_response)
     app.register_error_handler(OperationalError, _handle_database_error)
     app.register_error_handler(RecursionError, _handle_recursion_error)

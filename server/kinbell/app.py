@@ -30,6 +30,7 @@ FEATURE_PACKAGES = (
     "presence",
     "push",
     "media",
+    "notices",
     "nurse_calls",
     "monitoring",
     "calls",

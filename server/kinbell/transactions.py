@@ -1,6 +1,7 @@
 """State and callbacks scoped to the current database transaction."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from typing import Any
 
 from sqlalchemy import event
@@ -20,6 +21,20 @@ def get_transaction_list(key: str) -> list[Any]:
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Call `callback` if the current transaction commits. It must not use the database."""
     get_transaction_list("commit_callbacks").append(callback)
+
+
+@contextmanager
+def begin_savepoint() -> Iterator[None]:
+    """If the block raises, undo its writes, bus messages and callbacks, and keep earlier ones."""
+    session = db.session()
+    saved_state = {key: list(values) for key, values in session.info.items()}
+    try:
+        with session.begin_nested():
+            yield
+    except Exception:
+        session.info.clear()
+        session.info.update(saved_state)
+        raise
 
 
 @event.listens_for(db.session, "after_commit")

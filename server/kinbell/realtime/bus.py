@@ -9,6 +9,7 @@ import json
 import logging
 from collections import defaultdict
 from collections.abc import Callable
+from threading import Event
 from typing import Any
 
 import psycopg
@@ -35,6 +36,8 @@ _NOTIFY_STATEMENT = text(
 )
 _subscribers: defaultdict[str, list[Subscriber]] = defaultdict(list)
 
+listener_connected = Event()
+
 
 def subscribe(topic: str) -> Callable[[Subscriber], Subscriber]:
     """Call the decorated function in every web process for each message on `topic`.
@@ -56,8 +59,8 @@ def publish_on_commit(topic: str, message: Any) -> None:
 
 @event.listens_for(db.session, "before_commit")
 def _send_messages(session: Session) -> None:
-    messages = session.info.pop("bus_messages", None)
-    if not messages:
+    messages = session.info.get("bus_messages")
+    if not messages or session.in_nested_transaction():
         return
     body = json.dumps(messages, separators=(",", ":"))
     parts = [body[i : i + MAX_CHUNK_LENGTH] for i in range(0, len(body), MAX_CHUNK_LENGTH)]
@@ -108,8 +111,10 @@ def listen_forever(app: Flask) -> None:
         try:
             listener = Listener(app)
             with listener.connection:
+                listener_connected.set()
                 listener.dispatch_message(RESYNCHRONIZE_TOPIC, None)
                 listener.dispatch_messages()
         except psycopg.Error as error:
+            listener_connected.clear()
             logger.error("The bus listener lost its database connection: %s", error)
             socketio.sleep(RECONNECT_DELAY_SECONDS)

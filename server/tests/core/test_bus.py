@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from kinbell.realtime.bus import publish_on_commit, subscribe
+from kinbell.transactions import begin_savepoint
 from tests.support.clients import dispatch_bus_messages
 
 
@@ -45,6 +46,18 @@ def test_rolled_back_message_is_discarded(database, topic, receive_messages):
         publish_on_commit(topic, "committed")
 
     assert receive_messages() == ["committed"]
+
+
+def test_failed_savepoint_discards_only_its_own_messages(database, topic, receive_messages):
+    with database.begin_transaction():
+        publish_on_commit(topic, "before")
+        with begin_savepoint():
+            publish_on_commit(topic, "released")
+        with pytest.raises(RuntimeError), begin_savepoint():
+            publish_on_commit(topic, "rolled back")
+            raise RuntimeError
+
+    assert receive_messages() == ["before", "released"]
 
 
 def test_message_larger_than_a_notify_payload_arrives_whole(database, topic, receive_messages):

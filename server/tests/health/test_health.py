@@ -1,0 +1,45 @@
+import requests
+
+from kinbell.deadlines import run_deadline_handlers
+from kinbell.health.tasks import record_worker_heartbeat
+from tests.support.live_server import run_live_server
+
+
+def test_liveness_passes_after_a_deadline_poll(app, anonymous):
+    run_deadline_handlers(app)
+
+    assert anonymous.get("/health/live").status_code == 204
+
+
+def test_liveness_fails_when_the_deadline_poll_stalls(app, anonymous, advance_time):
+    run_deadline_handlers(app)
+
+    advance_time(seconds=31)
+
+    assert anonymous.get("/health/live").status_code == 503
+
+
+def test_readiness_fails_without_the_bus_listener(app, anonymous):
+    run_deadline_handlers(app)
+
+    assert anonymous.get("/health/ready").json["message"] == "Failed checks: busListener."
+
+
+def test_running_server_is_ready_without_a_celery_worker(environment):
+    with run_live_server(environment) as server:
+        assert requests.get(f"{server.url}/health/ready").status_code == 204
+        assert requests.get(f"{server.url}/health/worker").status_code == 503
+
+
+def test_worker_check_passes_after_a_heartbeat(anonymous):
+    record_worker_heartbeat()
+
+    assert anonymous.get("/health/worker").status_code == 204
+
+
+def test_worker_check_fails_when_heartbeats_stop(anonymous, advance_time):
+    record_worker_heartbeat()
+
+    advance_time(seconds=61)
+
+    assert anonymous.get("/health/worker").status_code == 503
