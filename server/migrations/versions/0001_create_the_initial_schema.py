@@ -765,17 +765,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_alert_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_nurse_calls_patient_id_kind_acknowledged_at"),
+        "nurse_calls",
+        ["patient_id", "kind", "acknowledged_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_nurse_calls_patient_id_received_at_id"),
         "nurse_calls",
         ["patient_id", "received_at", "id"],
         unique=False,
-    )
-    op.create_index(
-        "ix_nurse_calls_unclosed",
-        "nurse_calls",
-        ["patient_id"],
-        unique=False,
-        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_index(
         "uq_nurse_calls_open_emergency",
@@ -1205,12 +1205,12 @@ def downgrade() -> None:
         table_name="nurse_calls",
         postgresql_where=sa.text("state = 'open' AND kind = 'emergency'"),
     )
+    op.drop_index(op.f("ix_nurse_calls_patient_id_received_at_id"), table_name="nurse_calls")
     op.drop_index(
-        "ix_nurse_calls_unclosed",
+        op.f("ix_nurse_calls_patient_id_kind_acknowledged_at"),
         table_name="nurse_calls",
         postgresql_where=sa.text("closed_at IS NULL"),
     )
-    op.drop_index(op.f("ix_nurse_calls_patient_id_received_at_id"), table_name="nurse_calls")
     op.drop_index(
         op.f("ix_nurse_calls_next_alert_at"),
         table_name="nurse_calls",
