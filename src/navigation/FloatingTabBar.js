@@ -1,81 +1,115 @@
-import { useContext, useState } from 'react';
+import { useContext } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useSpringValue } from '@hooks/useSpringValue';
 import { colors, maxWidths, radii, shadows, spacing } from '@theme';
 import TabBarItem from './TabBarItem';
 
-const FloatingTabBar = ({ state, navigation, insets }) => {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+const TabList = ({ state, navigation, isVertical }) => {
   const openAlertCount = useOpenAlerts().length;
-  const [rowWidth, setRowWidth] = useState(0);
-  const tabWidth = rowWidth / state.routes.length;
-  const translateX = useSpringValue(state.index).interpolate({
+  const [{ width, height }, onLayout] = useMeasuredSize();
+  const tabLength = (isVertical ? height : width) / state.routes.length;
+  const offset = useSpringValue(state.index).interpolate({
     inputRange: [0, 1],
-    outputRange: [0, tabWidth],
+    outputRange: [0, tabLength],
   });
+  const indicatorFrame = isVertical
+    ? { height: tabLength, width, transform: [{ translateY: offset }] }
+    : { height, width: tabLength, transform: [{ translateX: offset }] };
 
   return (
     <View
-      onLayout={event => reportHeight(event.nativeEvent.layout.height)}
       style={[
-        styles.container,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        styles.bar,
+        isVertical ? styles.verticalBar : styles.horizontalBar,
       ]}
     >
-      <View style={styles.bar}>
-        <View
-          role="tablist"
-          onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
-          style={styles.row}
-        >
-          <Animated.View
-            style={[
-              styles.indicator,
-              { width: tabWidth, transform: [{ translateX }] },
-            ]}
+      <View
+        role="tablist"
+        onLayout={onLayout}
+        style={isVertical ? styles.column : styles.row}
+      >
+        <Animated.View style={[styles.indicator, indicatorFrame]} />
+        {state.routes.map(({ key, name }, index) => (
+          <TabBarItem
+            key={key}
+            name={name}
+            isSelected={index === state.index}
+            badgeCount={name === 'Alerts' ? openAlertCount : 0}
+            onPress={() => navigation.navigate(name)}
           />
-          {state.routes.map(({ key, name }, index) => (
-            <TabBarItem
-              key={key}
-              name={name}
-              isSelected={index === state.index}
-              badgeCount={name === 'Alerts' ? openAlertCount : 0}
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </View>
+        ))}
       </View>
     </View>
   );
 };
 
+/** Floats over the bottom of the screen or, with `isVertical`, stands at its left edge. */
+const FloatingTabBar = ({ insets, ...listProps }) => {
+  const reportCoveredHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  return listProps.isVertical ? (
+    // The negative margin cancels the left inset that the screen beside it applies again.
+    <View
+      onLayout={() => reportCoveredHeight(insets.bottom)}
+      style={[
+        styles.side,
+        {
+          marginRight: -insets.left,
+          paddingLeft: Math.max(insets.left, spacing.md),
+        },
+      ]}
+    >
+      <TabList {...listProps} />
+    </View>
+  ) : (
+    <View
+      onLayout={event => reportCoveredHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.bottom,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
+      <View style={styles.contentMask} />
+      <TabList {...listProps} />
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
-  container: {
+  side: { justifyContent: 'center', zIndex: 1 },
+  bottom: {
     alignItems: 'center',
     bottom: 0,
     left: 0,
     paddingHorizontal: spacing.md,
-    pointerEvents: 'box-none',
     position: 'absolute',
     right: 0,
+  },
+  contentMask: {
+    backgroundColor: colors.background,
+    bottom: 0,
+    left: 0,
+    position: 'absolute',
+    right: 0,
+    top: spacing.xxxl,
   },
   bar: {
     ...shadows.floating,
     backgroundColor: colors.surface,
     borderRadius: radii.xxl,
-    maxWidth: maxWidths.form,
     padding: 6,
-    width: '100%',
   },
+  horizontalBar: { maxWidth: maxWidths.content, width: '100%' },
+  verticalBar: { height: 284, width: 88 },
   row: { flexDirection: 'row' },
+  column: { flex: 1 },
   indicator: {
     backgroundColor: colors.primaryTint,
     borderRadius: 18,
-    bottom: 0,
     position: 'absolute',
-    top: 0,
   },
 });
 

@@ -14,9 +14,9 @@ import { Icon, Typography } from '../ui';
 import AnalogFace from './AnalogFace';
 
 const PERIOD_ICONS = {
-  morning: 'weather-sunset-up',
-  afternoon: 'weather-sunny',
-  evening: 'weather-sunset-down',
+  morning: 'weather-sunny',
+  afternoon: 'white-balance-sunny',
+  evening: 'weather-sunset',
   night: 'weather-night',
 };
 
@@ -62,7 +62,7 @@ const Clock = ({ clockStyle, isDimmed = false, align = 'center' }) => {
   const captions = isLarge ? LARGE_CAPTIONS : SMALL_CAPTIONS;
   const captionHeight =
     typography[captions.period].lineHeight +
-    spacing.xs +
+    spacing.sm +
     (hasDate ? typography[captions.date].lineHeight : 0);
   const maxFaceSize = Math.min(
     area.height - captionHeight,
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   digits: {
     color: colors.text,

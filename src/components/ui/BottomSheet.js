@@ -1,14 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '@hooks/useDragToDismiss';
+import { useSpringValue } from '@hooks/useSpringValue';
 import { colors, maxWidths, radii, spacing } from '@theme';
 import { getDiscardDialogProps } from '@utils/forms';
 import ConfirmDialog from './ConfirmDialog';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
-import SlideIn from './SlideIn';
 import Typography from './Typography';
+
+const ENTRY_OFFSET = 240;
+
+/** Rises on mount, and can be dragged down by its header. */
+const Panel = ({ header, onDismiss, children }) => {
+  const entryOffset = useSpringValue(0, ENTRY_OFFSET);
+  const drag = useDragToDismiss(onDismiss);
+  const transform = [{ translateY: entryOffset }, { translateY: drag.offset }];
+
+  return (
+    <Animated.View style={[styles.sheet, { transform }]}>
+      <View {...drag.handleProps}>
+        <View style={styles.handle} />
+        {header}
+      </View>
+      {children}
+    </Animated.View>
+  );
+};
 
 /** With `isDirty`, the sheet asks before it closes over typed text. */
 const BottomSheet = ({
@@ -31,44 +51,47 @@ const BottomSheet = ({
     onClose();
   };
 
+  const lastSection = [
+    styles.section,
+    { paddingBottom: insets.bottom + spacing.lg },
+  ];
+  const header = (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.titles}>
+        <Typography role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="small" color="textMuted">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        variant="muted"
+        onPress={requestClose}
+      />
+    </View>
+  );
+
   return (
     <ModalFrame
       isVisible={isVisible}
       onClose={requestClose}
       style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
     >
-      <SlideIn
-        offset={240}
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}
-      >
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          {leading}
-          <View style={styles.titles}>
-            <Typography role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </Typography>
-            {subtitle ? (
-              <Typography variant="small" color="textMuted">
-                {subtitle}
-              </Typography>
-            ) : null}
-          </View>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            variant="muted"
-            onPress={requestClose}
-          />
-        </View>
+      <Panel header={header} onDismiss={requestClose}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.section}
+          contentContainerStyle={footer ? styles.section : lastSection}
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.section}>{footer}</View>}
-      </SlideIn>
+        {footer && <View style={lastSection}>{footer}</View>}
+      </Panel>
       <ConfirmDialog
         {...getDiscardDialogProps()}
         isVisible={isConfirming}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { colors, radii, shadows, spacing, tones } from '@theme';
 import Button from './Button';
 import Card from './Card';
@@ -19,10 +20,12 @@ const EmptyState = ({
 }) => {
   const Container = isCompact ? Card : View;
   const { foreground, background, border } = tones[tone];
+  const layout = useLayout();
+  const isShortWindow = layout.isCompact && layout.isLandscape;
 
   return (
     <Container style={[styles.container, !isCompact && styles.fullScreen]}>
-      {isCompact ? (
+      {isCompact || isShortWindow ? (
         <IconTile icon={icon} tone={tone} />
       ) : (
         <View

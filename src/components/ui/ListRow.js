@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { radii, spacing } from '@theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-/** A pressable row shows a chevron unless it has `trailing` content. */
+/** A pressable row shows a chevron unless it has `trailing` content. Children go below the subtitle. */
 const ListRow = ({
   title,
   subtitle,
@@ -18,8 +19,21 @@ const ListRow = ({
   isDestructive = false,
   hasChevron = Boolean(onPress) && !trailing && !isDestructive,
   style,
+  children,
   ...containerProps
 }) => {
+  const { hasLargeText } = useLayout();
+  const valueText = value !== undefined && (
+    <Typography
+      variant="small"
+      color="textMuted"
+      numberOfLines={2}
+      style={!hasLargeText && styles.value}
+    >
+      {value}
+    </Typography>
+  );
+
   const content = (
     <>
       {icon ? (
@@ -35,7 +49,7 @@ const ListRow = ({
         <Typography
           variant="subheading"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </Typography>
@@ -44,18 +58,10 @@ const ListRow = ({
             {subtitle}
           </Typography>
         ) : null}
+        {hasLargeText && valueText}
+        {children}
       </View>
-      {value !== undefined && (
-        <Typography
-          variant="small"
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      )}
+      {!hasLargeText && valueText}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (
         <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
@@ -91,7 +97,7 @@ const styles = StyleSheet.create({
   },
   focused: { outlineOffset: -4 },
   texts: { flex: 1 },
-  value: { maxWidth: '38%' },
+  value: { maxWidth: '38%', textAlign: 'right' },
   trailing: { maxWidth: '50%' },
   chevron: { marginHorizontal: -spacing.xs },
 });

@@ -49,7 +49,8 @@ const Touchable = ({
         style,
         pressed && styles.pressed,
         isTv &&
-          isFocused && [
+          isFocused &&
+          isFocusable && [
             styles.focused,
             isOnDark && styles.focusedOnDark,
             focusStyle,

@@ -16,9 +16,12 @@ import { spacing } from '@theme';
 import CodeSignInForm from './components/CodeSignInForm';
 import PasswordSignInForm from './components/PasswordSignInForm';
 
+const MIN_HEIGHT_FOR_LARGE_LOGO = 720;
+
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
+  const { height, isLandscape } = useLayout();
+  const hasLargeLogo = isLandscape || height >= MIN_HEIGHT_FOR_LARGE_LOGO;
   const methods = useAdapters().deviceInfo.isTv
     ? ['code', 'email']
     : ['email', 'code'];
@@ -40,10 +43,12 @@ const SignInScreen = ({ navigation }) => {
     <Screen width={isLandscape ? 'wide' : 'form'}>
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <View style={[styles.brand, isLandscape && styles.landscapeColumn]}>
-          <IconTile icon="bell" size={80} isFilled />
-          <Typography role="heading" variant="display">
-            {t('common.appName')}
-          </Typography>
+          <View style={hasLargeLogo ? styles.stackedLogo : styles.inlineLogo}>
+            <IconTile icon="bell" size={hasLargeLogo ? 80 : 48} isFilled />
+            <Typography role="heading" variant="display">
+              {t('common.appName')}
+            </Typography>
+          </View>
           <Typography color="textMuted" align="center">
             {t('auth.signIn.tagline')}
           </Typography>
@@ -74,12 +79,21 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.xxl,
-    justifyContent: 'center',
-    paddingTop: spacing.sm,
   },
   landscapeContent: { alignItems: 'center', flexDirection: 'row' },
   landscapeColumn: { flex: 1 },
   landscapeSignUp: { marginTop: spacing.xl },
+  stackedLogo: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xxxl,
+  },
+  inlineLogo: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
   brand: { alignItems: 'center', gap: spacing.sm },
 });
 

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.huge,
   },
-  portraitMain: { flex: 1, gap: spacing.md },
+  portraitMain: { flex: 1, gap: spacing.lg },
   clock: { alignSelf: 'stretch', borderRadius: radii.xxl, flex: 3 },
   landscapeButton: {
     height: '100%',

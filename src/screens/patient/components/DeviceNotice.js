@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useGroup } from '@api/services/groups';
 import PatientNotice from '@components/PatientNotice';
 import { usePermission } from '@hooks/usePermission';
+import { useButtonFeedbackStore } from '@store/buttonStore';
 import { useIsOffline } from '@store/connectionStore';
 
 /** Says what keeps this device from making a full call: its connection or a permission. */
@@ -11,6 +12,12 @@ const DeviceNotice = ({ isDimmed }) => {
   const phoneNumber = useGroup().data?.phoneNumber;
   const camera = usePermission('camera');
   const microphone = usePermission('microphone');
+  const hasUnsentPress = useButtonFeedbackStore(state => state.hasSendFailed);
+
+  // EmergencyNotice already reports the lost connection, with the phone number.
+  if (hasUnsentPress) {
+    return null;
+  }
 
   if (isOffline) {
     return (

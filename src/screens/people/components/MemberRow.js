@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MemberStatusChip from '@components/MemberStatusChip';
 import { Avatar, GroupedRow, Icon, ListRow } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { colors, radii, spacing } from '@theme';
 
 const MemberRow = ({
@@ -14,6 +15,9 @@ const MemberRow = ({
   onSelect,
 }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
+  const statusChip = <MemberStatusChip member={member} />;
+
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <ListRow
@@ -33,10 +37,13 @@ const MemberRow = ({
             )}
           </View>
         }
-        trailing={<MemberStatusChip member={member} />}
+        trailing={!hasLargeText && statusChip}
+        hasChevron={false}
         onPress={() => onSelect(member.id)}
         testID="member-row"
-      />
+      >
+        {hasLargeText && statusChip}
+      </ListRow>
     </GroupedRow>
   );
 };
