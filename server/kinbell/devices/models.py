@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinbell.groups.models import GroupRecord, Member
@@ -56,7 +56,7 @@ class Device(GroupRecord):
         ForeignKey("members.id", ondelete="CASCADE"), index=True
     )
     type: Mapped[DeviceType]
-    # For a gateway device, the result of `normalize_external_id`.
+    # For a gateway device, normalized by `ExternalIdField`.
     external_id: Mapped[str]
     label: Mapped[str]
     # The session that a `tv` is, or that a `btButton` is paired with. Revoking it deletes the row.
@@ -64,12 +64,12 @@ class Device(GroupRecord):
         ForeignKey("device_sessions.id", ondelete="CASCADE"), index=True
     )
     enocean_profile: Mapped[EnOceanProfile | None]
-    # Null for a device that transmits only when it is used.
-    report_interval_minutes: Mapped[int | None]
+    # Null turns off the notice about silence.
+    silence_timeout_hours: Mapped[int | None]
 
     last_seen_at: Mapped[datetime | None]
-    # When the device counts as silent; null once that has been reported.
-    silence_deadline: Mapped[datetime | None] = mapped_column(index=True)
+    # Set by the first heartbeat or reading. A batteryless button transmits only when pressed.
+    reports_regularly: Mapped[bool] = mapped_column(default=False)
     battery_percent: Mapped[int | None]
     battery_volts: Mapped[float | None]
     is_battery_low: Mapped[bool] = mapped_column(default=False)
@@ -83,7 +83,10 @@ class UnknownDevice(GroupRecord):
     """A device that a gateway heard but that no admin has added."""
 
     __tablename__ = "unknown_devices"
-    __table_args__ = (UniqueConstraint("group_id", "external_id"),)
+    __table_args__ = (
+        UniqueConstraint("group_id", "external_id"),
+        Index(None, "group_id", "last_seen_at"),
+    )
 
     external_id: Mapped[str]
     gateway_format: Mapped[GatewayFormat]

@@ -1,0 +1,1 @@
+"""Parsers that turn a request body into an `Uplink`."""

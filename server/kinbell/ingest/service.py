@@ -1,0 +1,137 @@
+"""What a gateway's message does: alarm, record readings, or mark a device as heard."""
+
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.exc import OperationalError
+from tenacity import RetryCallState, retry, retry_if_exception_type, stop_after_delay, wait_fixed
+
+from kinbell.clock import get_current_time
+from kinbell.devices.gateway_keys import authenticate_gateway
+from kinbell.devices.models import BUTTON_TYPES, Device, DeviceType
+from kinbell.devices.service import consume_test_press, emit_device_update, find_device
+from kinbell.devices.unknown_devices import record_unknown_device
+from kinbell.emergencies.service import trigger_emergency
+from kinbell.extensions import db
+from kinbell.groups.queries import lock_group
+from kinbell.ingest.deduplication import record_receipt
+from kinbell.ingest.formats.enocean_profiles import decode_telegram
+from kinbell.ingest.message import GatewayMessage
+from kinbell.ingest.schemas import Outcome
+from kinbell.ingest.uplink import Payload, Signal, Uplink
+from kinbell.notices.service import report_fault
+from kinbell.nurse_calls.service import open_routed_nurse_call
+from kinbell.sensors.kinds import SensorKind
+from kinbell.sensors.readings import Reading, record_readings
+
+logger = logging.getLogger(__name__)
+
+Parser = Callable[[GatewayMessage], Uplink | None]
+
+# Longer than a gateway's 5 s timeout: a press still alarms after its sender stops waiting.
+RETRY_TIMEOUT_SECONDS = 30
+RETRY_INTERVAL_SECONDS = 0.1
+
+
+@dataclass(frozen=True)
+class IngestResult:
+    outcome: Outcome
+    ignored_fields: dict[str, Any]
+
+
+def _prepare_retry(state: RetryCallState) -> None:
+    if state.attempt_number == 1:
+        logger.warning("The database is unavailable; retrying a gateway message.")
+    db.session.rollback()
+
+
+@retry(
+    retry=retry_if_exception_type(OperationalError),
+    stop=stop_after_delay(RETRY_TIMEOUT_SECONDS),
+    wait=wait_fixed(RETRY_INTERVAL_SECONDS),
+    before_sleep=_prepare_retry,
+    reraise=True,
+)
+def ingest_message(
+    secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
+) -> IngestResult:
+    """Authenticate, parse and apply one message in one transaction.
+
+    Every attempt has the same `received_at`, so the retry of a commit whose reply was lost is
+    recognized as a duplicate.
+    """
+    group_id = authenticate_gateway(secret)
+    message = GatewayMessage(data, received_at)
+    uplink = parse_uplink(message)
+    outcome = _apply_uplink(group_id, uplink, message) if uplink else Outcome.IGNORED
+    db.session.commit()
+    return IngestResult(outcome, message.ignored_fields)
+
+
+def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Outcome:
+    lock_group(group_id)
+    device = find_device(group_id, uplink.external_id)
+    payload = _decode_content(uplink, device)
+    if device is None:
+        is_press = payload.signal == Signal.PRESS
+        record_unknown_device(group_id, uplink.external_id, uplink.gateway_format, is_press)
+        return Outcome.UNKNOWN_DEVICE
+    outcome = _apply_signal(device, payload.signal, uplink)
+    _update_device_status(device, payload, message.received_at)
+    record_readings(device, _filter_readings(device, payload, message))
+    return outcome
+
+
+def _decode_content(uplink: Uplink, device: Device | None) -> Payload:
+    if isinstance(uplink.content, Payload):
+        return uplink.content
+    profile = device.enocean_profile if device else None
+    return decode_telegram(uplink.content, profile, uplink.occurred_at)
+
+
+def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
+    if signal in (Signal.HEARTBEAT, Signal.OTHER):
+        return Outcome.RECORDED
+    if signal == Signal.UNDECODABLE and device.type not in BUTTON_TYPES:
+        return Outcome.IGNORED
+    if not record_receipt(device, signal, uplink.identity):
+        return Outcome.DUPLICATE
+    if signal == Signal.UNDECODABLE:
+        report_fault(device)
+        return Outcome.FAULT
+    if consume_test_press(device, uplink.occurred_at):
+        return Outcome.TEST
+    if device.type == DeviceType.NURSE_CALL:
+        open_routed_nurse_call(device)
+    else:
+        # Also for a sensor: a wristband can have a button, and an admin can pick the wrong type.
+        trigger_emergency(device, delay=get_current_time() - uplink.occurred_at)
+    return Outcome.PRESS
+
+
+def _update_device_status(device: Device, payload: Payload, received_at: datetime) -> None:
+    device.last_seen_at = received_at
+    if payload.signal == Signal.HEARTBEAT:
+        device.reports_regularly = True
+    if battery := payload.battery:
+        device.battery_percent = battery.percent
+        device.battery_volts = battery.volts
+        if battery.is_low is not None:
+            device.is_battery_low = battery.is_low
+    emit_device_update(device)
+
+
+def _filter_readings(device: Device, payload: Payload, message: GatewayMessage) -> list[Reading]:
+    """Drop a room's temperature, which would be reported as hypothermia."""
+    readings = [
+        reading
+        for reading in payload.readings
+        if reading.kind != SensorKind.TEMPERATURE or device.type == DeviceType.VITAL
+    ]
+    if len(readings) < len(payload.readings):
+        message.ignored_fields["readings"] = ["Only a vital device can report temperature."]
+    return readings
