@@ -4,14 +4,17 @@
  *   name, kind, locale  The device. Each name has its own storage.
  *   login               A key of dev/demoGroup.json to sign in as.
  *   deny                A permission to refuse; repeatable.
+ *   closed              Start with the app closed: only the push handlers run until it is opened.
  *   #fragment           A login reply to use as the session, from the end-to-end tests.
  */
 import { AppRegistry } from 'react-native';
 import { createConfig } from '@config';
+import { registerBackgroundHandlers } from '@controllers/push/background';
 import { hydrateStores } from '@store/persistence';
 import { setSession, useSessionStore } from '@store/sessionStore';
 import App from '../App';
 import { name as appName } from '../app.json';
+import { waitUntilOpened } from './preview/closedApp';
 import { isTokenValid, logInAsDemoMember } from './preview/demoLogin';
 import { createStandInAdapters } from './standIns';
 
@@ -43,6 +46,10 @@ async function signInFromUrl() {
 }
 
 await signInFromUrl();
+registerBackgroundHandlers({ adapters, config });
+if (query.has('closed')) {
+  await waitUntilOpened();
+}
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('root'),

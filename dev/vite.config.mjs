@@ -16,6 +16,8 @@ const jsxInJsFiles = {
 
 export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
+  // Vite allows one process per command and cache directory, so each test run sets its own.
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   base: '/preview/',
   appType: 'mpa',
   plugins: [jsxInJsFiles],

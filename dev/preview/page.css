@@ -81,7 +81,7 @@ iframe {
   width: var(--width);
   height: var(--height);
   border: 0;
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: top left;
 }
 

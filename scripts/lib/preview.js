@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { LOOPBACK_HOST, findFreePort, waitForPort } = require('./network');
 const { resolveNodeTool } = require('./paths');
 const { runCommand, startService } = require('./processes');
@@ -5,12 +6,12 @@ const { createTemporaryDirectory } = require('./script');
 
 const VITE_ARGS = ['--config=dev/vite.config.mjs', '--logLevel=error'];
 
-async function startVite(args, { port, serverUrl, writeLog }) {
+async function startVite(args, { port, env, writeLog }) {
   startService({
     name: 'preview',
     command: resolveNodeTool('vite'),
     args: [...args, ...VITE_ARGS, `--host=${LOOPBACK_HOST}`, `--port=${port}`],
-    env: { SERVER_URL: serverUrl },
+    env,
     writeLog,
   });
   await waitForPort(LOOPBACK_HOST, port);
@@ -19,15 +20,25 @@ async function startVite(args, { port, serverUrl, writeLog }) {
 
 /** Serves the preview from source, reloading on change. Returns its URL. */
 function startLivePreview({ port, serverUrl, writeLog }) {
-  return startVite(['serve'], { port, serverUrl, writeLog });
+  const env = { SERVER_URL: serverUrl };
+  return startVite(['serve'], { port, env, writeLog });
 }
 
 /** Serves a fresh build of the preview, which later edits do not affect. Returns its URL. */
 async function startStaticPreview({ serverUrl, writeLog }) {
-  const outputArg = `--outDir=${createTemporaryDirectory()}`;
-  await runCommand(resolveNodeTool('vite'), ['build', outputArg, ...VITE_ARGS]);
+  const directory = createTemporaryDirectory();
+  const outputArg = `--outDir=${path.join(directory, 'build')}`;
+  const env = {
+    SERVER_URL: serverUrl,
+    PREVIEW_CACHE_DIRECTORY: path.join(directory, 'cache'),
+  };
+  await runCommand(
+    resolveNodeTool('vite'),
+    ['build', outputArg, ...VITE_ARGS],
+    { env },
+  );
   const port = await findFreePort();
-  return startVite(['preview', outputArg], { port, serverUrl, writeLog });
+  return startVite(['preview', outputArg], { port, env, writeLog });
 }
 
 module.exports = { startLivePreview, startStaticPreview };
