@@ -1,2 +1,5 @@
-// PLACEHOLDER(media)
-export const createFakeVideoPlayer = () => ({});
+import { View } from 'react-native';
+
+const VideoView = props => <View testID="video-player" {...props} />;
+
+export const createFakeVideoPlayer = () => ({ VideoView });

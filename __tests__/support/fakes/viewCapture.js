@@ -1,2 +1,3 @@
-// PLACEHOLDER(media)
-export const createFakeViewCapture = () => ({});
+export const createFakeViewCapture = () => ({
+  captureView: jest.fn(async () => 'file:///tmp/capture.jpg'),
+});

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useAdapters } from '@hooks/useAdapters';
+import { useCachedMedia } from '@hooks/useCachedMedia';
+import { useIsAppActive } from '@hooks/useIsAppActive';
+import { useIsCovered } from '@hooks/useIsCovered';
+import { useNow } from '@hooks/useNow';
+import { useOpenAlerts } from '@hooks/useOpenAlerts';
+import {
+  finishPlayback,
+  interruptPlayback,
+  startPlayback,
+  usePlaybackStore,
+} from '@store/playbackStore';
+import { colors, radii } from '@theme';
+import { isVideoDue } from './familyMessages/isVideoDue';
+import {
+  hasPlayableVideo,
+  useShowingMessages,
+} from './familyMessages/useShowingMessages';
+
+const Playlist = ({ isMuted }) => {
+  const { VideoView } = useAdapters().videoPlayer;
+  const messages = useShowingMessages().filter(hasPlayableVideo);
+  const { playingMessageId, playedAtByMessageId } = usePlaybackStore();
+  const now = useNow();
+  const message =
+    messages.find(({ id }) => id === playingMessageId) ??
+    messages.find(({ id }) => isVideoDue(playedAtByMessageId[id], now));
+  const { data: uri } = useCachedMedia(message?.videoUrl, 'mp4');
+  const messageId = uri ? message.id : null;
+
+  useEffect(() => {
+    startPlayback(messageId);
+    return interruptPlayback;
+  }, [messageId]);
+
+  return uri ? (
+    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      <VideoView
+        key={messageId}
+        uri={uri}
+        isMuted={isMuted}
+        onEnd={() => finishPlayback(messageId)}
+        onError={() => finishPlayback(messageId)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  ) : null;
+};
+
+/** Plays family videos over its parent by itself: silently at night, and never during a call. */
+const FamilyVideoStage = ({ isDimmed }) => {
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const isCovered = useIsCovered();
+  const hasEmergency = useOpenAlerts().length > 0;
+  return isFocused && isAppActive && !isCovered && !hasEmergency ? (
+    <Playlist isMuted={isDimmed} />
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  stage: {
+    backgroundColor: colors.darkBackground,
+    borderRadius: radii.xxl,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});
+
+export default FamilyVideoStage;

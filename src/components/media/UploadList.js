@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ConfirmDialog,
+  IconButton,
+  ListGroup,
+  ListRow,
+  ProgressBar,
+} from '@components/ui';
+import { useControllers } from '@hooks/useControllers';
+import { useUploadProgress } from '@store/uploadStore';
+import { spacing } from '@theme';
+import { getErrorMessage } from '@utils/errors';
+
+const MAX_REFUSED_ROW_COUNT = 2;
+
+const useUploadTitle = ({ kind, target }) => {
+  const { t } = useTranslation();
+  return target.name || target.text || t(`media.uploads.kinds.${kind}`);
+};
+
+const DiscardButton = ({ uploadId }) => {
+  const { t } = useTranslation();
+  const controller = useControllers().upload;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label={t('media.uploads.discard')}
+        variant="muted"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('media.uploads.discardTitle')}
+        message={t('media.uploads.discardMessage')}
+        confirmLabel={t('common.discard.confirm')}
+        isDestructive
+        onConfirm={() => controller.removeUpload(uploadId)}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};
+
+const PendingRow = ({ upload, followingCount }) => {
+  const { t } = useTranslation();
+  const title = useUploadTitle(upload);
+  const progress = useUploadProgress(upload.id);
+  const isSending = progress !== null;
+
+  return (
+    <View>
+      <ListRow
+        icon={isSending ? 'cloud-upload-outline' : 'cloud-clock-outline'}
+        tone={isSending ? 'primary' : 'warning'}
+        title={
+          followingCount > 0
+            ? t('media.uploads.andMore', { title, moreCount: followingCount })
+            : title
+        }
+        subtitle={
+          isSending
+            ? t('media.uploads.sending', {
+                percent: Math.round(progress * 100),
+              })
+            : t('media.uploads.waiting')
+        }
+        trailing={<DiscardButton uploadId={upload.id} />}
+        style={styles.row}
+      />
+      {isSending && (
+        <ProgressBar
+          progress={progress}
+          label={title}
+          style={styles.progress}
+        />
+      )}
+    </View>
+  );
+};
+
+const RefusedRow = ({ upload }) => {
+  const { t } = useTranslation();
+  const controller = useControllers().upload;
+  return (
+    <ListRow
+      icon="alert-circle-outline"
+      tone="danger"
+      title={useUploadTitle(upload)}
+      subtitle={getErrorMessage({ code: upload.errorCode })}
+      trailing={
+        <View style={styles.buttons}>
+          <IconButton
+            icon="refresh"
+            label={t('common.retry')}
+            variant="muted"
+            onPress={() => controller.retryUpload(upload.id)}
+          />
+          <DiscardButton uploadId={upload.id} />
+        </View>
+      }
+      style={styles.row}
+    />
+  );
+};
+
+/** Shows the next of the queued `uploads` with its progress, and those that were refused. */
+const UploadList = ({ uploads, style }) => {
+  const [next, ...following] = uploads.filter(({ errorCode }) => !errorCode);
+  const refusedUploads = uploads.filter(({ errorCode }) => errorCode);
+  if (uploads.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup style={style}>
+      {next && (
+        <PendingRow
+          key={next.id}
+          upload={next}
+          followingCount={following.length}
+        />
+      )}
+      {refusedUploads.slice(0, MAX_REFUSED_ROW_COUNT).map(upload => (
+        <RefusedRow key={upload.id} upload={upload} />
+      ))}
+    </ListGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.xs },
+  buttons: { flexDirection: 'row' },
+  progress: { marginBottom: spacing.lg, marginHorizontal: spacing.lg },
+});
+
+export default UploadList;

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+import { colors, spacing } from '@theme';
+import RoundAction from './RoundAction';
+
+/** The dark frame around a photo, a video or the camera. `actions` are RoundAction props. */
+const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        isLandscape && styles.landscapeFrame,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingTop: insets.top,
+        },
+      ]}
+    >
+      <StatusBar barStyle="light-content" />
+      <View style={styles.fill}>
+        <View style={styles.header}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            variant="translucent"
+            hasPreferredFocus
+            onPress={onClose}
+          />
+          <View style={styles.fill}>
+            <Typography
+              role="heading"
+              variant="subheading"
+              color="onDark"
+              numberOfLines={1}
+            >
+              {title}
+            </Typography>
+            {subtitle ? (
+              <Typography variant="small" color="onDarkMuted" numberOfLines={2}>
+                {subtitle}
+              </Typography>
+            ) : null}
+          </View>
+        </View>
+        {children}
+      </View>
+      {actions.length > 0 && (
+        <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+          {actions.map(action => (
+            <RoundAction key={action.label} {...action} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'stretch',
+    backgroundColor: colors.darkBackground,
+    flex: 1,
+  },
+  landscapeFrame: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  landscapeActions: { flexDirection: 'column' },
+});
+
+export default ViewerFrame;

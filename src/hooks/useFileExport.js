@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { downloadFile } from '@api/downloads';
+import { showErrorToast, showToast } from '@store/toastStore';
+import { useAdapters } from './useAdapters';
+
+const UNSAFE_NAME_CHARACTERS = /[\s/\\:*?"<>|#%]+/g;
+
+/**
+ * Returns `saveFile` and `shareFile`, which take `{path, params?, fileName, mimeType}`, download
+ * the server `path` and report the outcome in a toast. An optional `uri` names a local copy.
+ */
+export const useFileExport = () => {
+  const { t } = useTranslation();
+  const { fileSystem } = useAdapters();
+
+  const fetchFile = async ({ uri, mimeType, ...download }) => {
+    const fileName = download.fileName.replace(UNSAFE_NAME_CHARACTERS, '-');
+    return {
+      uri: uri ?? (await downloadFile(fileSystem, { ...download, fileName })),
+      fileName,
+      mimeType,
+    };
+  };
+
+  const saving = useMutation({
+    mutationFn: async file => {
+      if (await fileSystem.saveFile(await fetchFile(file))) {
+        showToast(t('media.export.saved'));
+      }
+    },
+    onError: showErrorToast,
+  });
+  const sharing = useMutation({
+    mutationFn: async file => fileSystem.shareFile(await fetchFile(file)),
+    onError: showErrorToast,
+  });
+
+  return {
+    saveFile: saving.mutate,
+    shareFile: sharing.mutate,
+    isSaving: saving.isPending,
+    isSharing: sharing.isPending,
+  };
+};

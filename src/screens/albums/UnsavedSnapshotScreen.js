@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AnnotationCanvas from '@components/media/annotation/AnnotationCanvas';
+import { getDiscardSnapshotProps } from '@components/media/annotation/discardDialog';
+import SaveSnapshotSheet from '@components/media/annotation/SaveSnapshotSheet';
+import ViewerFrame from '@components/media/ViewerFrame';
+import { requestConfirmation } from '@store/dialogStore';
+
+/** Lets staff save a snapshot that was still open when its call ended. */
+const UnsavedSnapshotScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { snapshot } = route.params;
+  const canvasRef = useRef(null);
+  const isSaved = useRef(false);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  usePreventRemove(true, async ({ data }) => {
+    if (
+      isSaved.current ||
+      (await requestConfirmation(getDiscardSnapshotProps()))
+    ) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const closeAfterSave = () => {
+    isSaved.current = true;
+    setIsSaving(false);
+    navigation.goBack();
+  };
+
+  return (
+    <ViewerFrame
+      title={t('media.snapshot.unsavedTitle')}
+      subtitle={t('media.snapshot.unsavedMessage')}
+      onClose={() => navigation.goBack()}
+      actions={[
+        {
+          icon: 'tray-arrow-down',
+          label: t('common.save'),
+          variant: 'accent',
+          disabled: !isLoaded,
+          onPress: () => setIsSaving(true),
+        },
+      ]}
+    >
+      <AnnotationCanvas
+        ref={canvasRef}
+        snapshot={snapshot}
+        isEditable={false}
+        onLoad={() => setIsLoaded(true)}
+      />
+      {isSaving && (
+        <SaveSnapshotSheet
+          snapshot={snapshot}
+          canvasRef={canvasRef}
+          onSaved={closeAfterSave}
+          onClose={() => setIsSaving(false)}
+        />
+      )}
+    </ViewerFrame>
+  );
+};
+
+export default UnsavedSnapshotScreen;

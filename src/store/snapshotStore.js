@@ -1,0 +1,6 @@
+import { create } from 'zustand';
+
+export const useSnapshotStore = create(() => ({
+  snapshot: null,
+  isCapturing: false,
+}));
