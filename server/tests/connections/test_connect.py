@@ -1,0 +1,97 @@
+import hmac
+from base64 import b64decode
+from threading import Semaphore
+
+import pytest
+
+from kinbell.clock import get_current_time
+from kinbell.connections import events
+from kinbell.presence.models import SocketConnection
+from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
+from tests.support.calls import connect_device
+from tests.support.clients import Socket
+
+TURN_SECRET = "turn-secret"
+TURN_URLS = ["turn:127.0.0.1:3478"]
+
+
+@pytest.fixture
+def turn_settings(app, monkeypatch):
+    monkeypatch.setitem(app.config, "TURN_URLS", TURN_URLS)
+    monkeypatch.setitem(app.config, "TURN_SECRET", TURN_SECRET)
+
+
+def get_remaining_hours(ice_server):
+    expiry = int(ice_server["username"].split(":")[0])
+    return round((expiry - get_current_time().timestamp()) / 3600)
+
+
+@pytest.mark.parametrize("token", [None, "", "not-a-token", 7, {}])
+def test_invalid_token_is_refused(app, database, token):
+    assert not Socket(app, token).is_connected()
+    assert database.fetch_all(SocketConnection) == []
+
+
+def test_revoked_session_is_refused(staff):
+    staff.post("/auth/logout")
+
+    assert not staff.connect_socket().is_connected()
+
+
+def test_revocation_closes_only_the_sockets_of_that_session(group, staff):
+    revoked_socket = staff.connect_socket()
+    other_socket = group.add_session(staff.member_id).connect_socket()
+
+    staff.post("/auth/logout")
+
+    assert not revoked_socket.is_connected()
+    assert other_socket.is_connected()
+
+
+def test_removing_a_member_closes_their_socket(admin, patient, database):
+    socket = patient.connect_socket()
+
+    admin.delete(f"/members/{patient.member_id}")
+
+    assert not socket.is_connected()
+    assert database.fetch_all(SocketConnection) == []
+
+
+def test_socket_is_refused_when_the_connect_queue_times_out(staff, monkeypatch):
+    monkeypatch.setattr(events, "_connect_semaphore", Semaphore(0))
+    monkeypatch.setattr(events, "CONNECT_QUEUE_TIMEOUT_SECONDS", 0)
+
+    assert not staff.connect_socket().is_connected()
+
+
+def test_resynchronization_resends_the_state(app, admin, patient):
+    callee = connect_device(patient)
+    call = connect_device(admin).invite(callee)
+
+    app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+
+    assert [live_call["id"] for live_call in callee.receive_state()["calls"]] == [call["id"]]
+
+
+def test_there_is_no_default_ice_server(staff):
+    assert connect_device(staff).receive_state()["iceServers"] == []
+
+
+@pytest.mark.usefixtures("turn_settings")
+def test_turn_credential_is_signed_with_the_shared_secret(staff):
+    [server] = connect_device(staff).receive_state()["iceServers"]
+
+    expected_digest = hmac.digest(TURN_SECRET.encode(), server["username"].encode(), "sha1")
+    assert b64decode(server["credential"]) == expected_digest
+    assert (server["urls"], get_remaining_hours(server)) == (TURN_URLS, 24)
+
+
+@pytest.mark.usefixtures("turn_settings")
+def test_turn_credential_is_refreshed_before_it_expires(patient, advance_time):
+    socket = patient.connect_socket()
+
+    advance_time(hours=6)
+    advance_time(seconds=1)
+
+    [event] = socket.receive_events("call:iceServers")
+    assert get_remaining_hours(event["iceServers"][0]) == 24
