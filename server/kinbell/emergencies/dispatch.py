@@ -3,6 +3,8 @@
 import logging
 from uuid import UUID
 
+from sqlalchemy.exc import DBAPIError
+
 from kinbell.calls.answers import join_call
 from kinbell.calls.broadcasts import link_nurse_call, start_broadcast
 from kinbell.calls.models import Call
@@ -23,11 +25,16 @@ def dispatch_emergency(emergency: NurseCall, preferred_session_id: UUID | None) 
     """Start a call for `emergency`, or escalate it. Does not commit."""
     try:
         with begin_savepoint():
-            no_call_reason = _start_call(emergency, preferred_session_id)
-    except Exception:
+            _notify_staff(emergency, _start_call(emergency, preferred_session_id))
+    except Exception as error:
+        # A lost connection takes the whole transaction with it, so the caller must retry the press.
+        if isinstance(error, DBAPIError) and error.connection_invalidated:
+            raise
         logger.exception("Could not start the call of emergency %s.", emergency.id)
-        no_call_reason = NoCallReason.CALL_FAILED
+        _notify_staff(emergency, NoCallReason.CALL_FAILED)
 
+
+def _notify_staff(emergency: NurseCall, no_call_reason: NoCallReason | None) -> None:
     if no_call_reason and emergency.is_open:
         escalate_nurse_call(emergency, no_call_reason)
     else:

@@ -5,15 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kinbell.calls.models import CallState
-from kinbell.calls.queries import list_live_calls
+from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
 from kinbell.emergencies.dispatch import dispatch_emergency
 from kinbell.extensions import db
 from kinbell.groups.models import Presence
 from kinbell.groups.queries import lock_group
-from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind, NurseCallState
+from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind
 from kinbell.nurse_calls.service import count_press, create_nurse_call
 
 # After this, a call from the responder is an ordinary call, even if the emergency is not closed.
@@ -43,22 +42,22 @@ def resume_emergency(patient_id: UUID, session_id: UUID) -> None:
 
 
 def _find_latest_emergency(patient_id: UUID) -> NurseCall | None:
-    """Return the patient's open emergency, or else one acknowledged within CALL_BACK_PERIOD."""
-    is_recent = NurseCall.acknowledged_at > get_current_time() - CALL_BACK_PERIOD
+    """Return the patient's open emergency, or else the last acknowledged one that is not closed."""
     return db.session.scalar(
         select(NurseCall)
         .filter_by(patient_id=patient_id, kind=NurseCallKind.EMERGENCY, closed_at=None)
-        .where((NurseCall.state == NurseCallState.OPEN) | is_recent)
         .order_by(NurseCall.acknowledged_at.desc().nulls_first())
         .limit(1)
     )
 
 
 def _is_responder_calling_back(emergency: NurseCall) -> bool:
-    """Whether the responder's call rings for the patient, or is answered and still connecting."""
-    return emergency.patient.presence == Presence.ONLINE and any(
-        leg.member_id == emergency.patient_id and not leg.left_at and not leg.has_media_connected
-        for call in list_live_calls(emergency.group_id)
-        if emergency.acknowledged_by_id in call.joined_member_ids and call.state != CallState.HELD
-        for leg in call.participants
-    )
+    """Whether the responder's call rings on an online device of the patient, or is connecting."""
+    patient, acknowledged_at = emergency.patient, emergency.acknowledged_at
+    if acknowledged_at is None or get_current_time() - acknowledged_at > CALL_BACK_PERIOD:
+        return False
+    call = find_incoming_call(patient) or find_active_call(patient)
+    if call is None or emergency.acknowledged_by_id not in call.joined_member_ids:
+        return False
+    connected_ids = [leg.member_id for leg in call.participants if leg.has_media_connected]
+    return patient.presence == Presence.ONLINE and patient.id not in connected_ids

@@ -176,6 +176,20 @@ def test_press_escalates_if_starting_the_call_raises(
     assert phone.receive_calls() == database.fetch_all(Call) == []
 
 
+def test_press_rings_once_if_the_database_connection_drops_midway(button, tv, phone, admin):
+    pending_statements = ["SELECT pg_terminate_backend(pg_backend_pid())"]
+
+    def drop_own_connection_once(_call):
+        if pending_statements:
+            db.session.execute(text(pending_statements.pop()))
+
+    with call_changed.connected_to(drop_own_connection_once):
+        button.press()
+
+    [call] = phone.socket.receive_events("call:invite")
+    assert call["nurseCallId"] == fetch_nurse_call(admin)["id"]
+
+
 def count_press_statements(group, staff_count):
     patient = group.add_patient()
     button = Button(group.admin, patient)
