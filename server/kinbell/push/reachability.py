@@ -61,8 +61,10 @@ def list_staff_reachability(group_id: UUID) -> list[StaffReachability]:
 
 
 def is_listening(registration: PushRegistration) -> bool:
-    cutoff = get_current_time() - STREAM_LIFETIME - RECONNECT_GRACE_PERIOD
-    return registration.stream_opened_at is not None and registration.stream_opened_at > cutoff
+    """Return whether the device's next stream is not yet overdue."""
+    opened_at = registration.stream_opened_at
+    next_stream_due_at = opened_at + STREAM_LIFETIME if opened_at else registration.created_at
+    return get_current_time() < next_stream_due_at + RECONNECT_GRACE_PERIOD
 
 
 def emit_reachability_change(group_id: UUID) -> None:

@@ -5,6 +5,7 @@ from flask import Response, request
 from flask_smorest import Blueprint
 
 from kinbell.auth.models import DeviceSession
+from kinbell.errors import NotFoundError
 from kinbell.groups.access import Access, Actor, require_access
 from kinbell.push.reachability import StaffReachability, list_staff_reachability
 from kinbell.push.registration import WakeSettings, register_device
@@ -15,8 +16,8 @@ from kinbell.push.schemas import (
     StaffReachabilitySchema,
     WakeSettingsSchema,
 )
-from kinbell.push.service import send_test_push
 from kinbell.push.stream import open_stream
+from kinbell.push.tasks import schedule_test_push
 
 STREAM_MEDIA_TYPE = "application/x-ndjson"
 
@@ -37,7 +38,8 @@ def register_for_push(settings: WakeSettings, actor: Actor) -> DeviceSession:
 @blueprint.response(200, {"type": "string"}, content_type=STREAM_MEDIA_TYPE)
 def stream_pushes(after_id: int) -> Response:
     """Stream this device's pushes. The bearer token is the push token, not the session token."""
-    lines = open_stream(request.authorization and request.authorization.token, after_id)
+    push_token = request.authorization.token if request.authorization else None
+    lines = open_stream(push_token, after_id)
     headers = {"Cache-Control": "no-store, no-transform", "X-Accel-Buffering": "no"}
     return Response(lines, mimetype=STREAM_MEDIA_TYPE, headers=headers)
 
@@ -47,8 +49,10 @@ def stream_pushes(after_id: int) -> Response:
 @blueprint.arguments(PushRequestSchema)
 @blueprint.response(204)
 def create_push(_body: dict[str, Any], actor: Actor, member_id: UUID) -> None:
-    """Send a test alert to one's own devices."""
-    send_test_push(actor, member_id)
+    """Send a test alert to one's own devices, after five seconds."""
+    if member_id != actor.member_id:
+        raise NotFoundError("Member")
+    schedule_test_push(actor.group_id, member_id)
 
 
 @blueprint.get("/push/reachability")

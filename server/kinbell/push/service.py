@@ -7,11 +7,9 @@ from flask import current_app
 from sqlalchemy import select
 
 from kinbell.auth.models import DeviceSession
-from kinbell.errors import NotFoundError
 from kinbell.extensions import db
-from kinbell.groups.access import Actor
 from kinbell.push.gateway import PushGateway
-from kinbell.push.messages import PushMessage, build_test_push
+from kinbell.push.messages import PushMessage
 
 
 def send_push(group_id: UUID, member_ids: Iterable[UUID], message: PushMessage) -> None:
@@ -32,10 +30,3 @@ def filter_pushable_members(member_ids: Iterable[UUID]) -> set[UUID]:
         )
     )
     return {member_id for member_id in pushable_ids if member_id}
-
-
-def send_test_push(actor: Actor, member_id: UUID) -> None:
-    if member_id != actor.member_id:
-        raise NotFoundError("Member")
-    send_push(actor.group_id, [member_id], build_test_push())
-    db.session.commit()
