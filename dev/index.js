@@ -2,6 +2,7 @@
  * The browser entry point: one simulated device, described by its URL.
  *
  *   name, kind, locale  The device. Each name has its own storage.
+ *   platform            android or ios, as reported to the app and the server.
  *   login               A key of dev/demoGroup.json to sign in as.
  *   deny                A permission to refuse; repeatable.
  *   closed              Start with the app closed: only the push handlers run until it is opened.
@@ -22,12 +23,14 @@ const query = new URLSearchParams(location.search);
 const device = {
   name: query.get('name') ?? 'Browser',
   kind: query.get('kind') ?? 'phone',
+  platform: query.get('platform') ?? 'android',
 };
 
 const adapters = createStandInAdapters({
   storagePrefix: `${device.name}:`,
   deviceKind: device.kind,
   deviceName: device.name,
+  platform: device.platform,
   locale: query.get('locale') ?? navigator.language,
   deniedPermissions: query.getAll('deny'),
 });

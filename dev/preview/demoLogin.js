@@ -7,7 +7,7 @@ const createClient = token =>
 async function logIn(credentials, device) {
   const response = await axios.post('/auth/login', {
     ...credentials,
-    device: { ...device, platform: 'android' },
+    device,
   });
   return response.data;
 }
@@ -22,6 +22,7 @@ async function createPatientCode(key) {
   const admin = await logInAsStaff(demoGroup.admin, {
     name: 'Preview',
     kind: 'phone',
+    platform: 'android',
   });
   const client = createClient(admin.token);
   const { data: members } = await client.get('/members');

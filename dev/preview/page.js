@@ -22,7 +22,11 @@ async function postButtonPress() {
   try {
     await axios.post(
       '/ingest/events',
-      { deviceId: button.externalId, event: 'press' },
+      {
+        deviceId: button.externalId,
+        event: 'press',
+        eventId: crypto.randomUUID(),
+      },
       { headers: { Authorization: `Bearer ${demoDevices.gatewayKey}` } },
     );
     status.textContent = `The gateway reported a press at ${new Date().toLocaleTimeString()}.`;

@@ -47,10 +47,17 @@ export async function waitForSocketConnections(page, expectedCount) {
 /** Loads the app. With a member's `session`, resolves once the device is online. */
 export async function loadApp(
   page,
-  { session, kind, name = DEVICE_NAMES[kind], locale, deniedPermissions = [] },
+  {
+    session,
+    kind,
+    name = DEVICE_NAMES[kind],
+    platform = 'android',
+    locale,
+    deniedPermissions = [],
+  },
 ) {
   const query = new URLSearchParams([
-    ...Object.entries({ kind, name, locale }),
+    ...Object.entries({ kind, name, platform, locale }),
     ...deniedPermissions.map(permission => ['deny', permission]),
   ]);
   const fragment = session ? encodeURIComponent(JSON.stringify(session)) : '';
