@@ -64,6 +64,9 @@ export function createCallRegistry() {
     /** Ends a call whose last transition this device did not receive. */
     dropCall(callId) {
       const call = findCall(callId);
+      if (call.isJoined) {
+        suppressedCallIds.add(callId);
+      }
       removeCall(callId);
       announceCallEnd(call, { ...call, endReason: 'disconnected' });
     },

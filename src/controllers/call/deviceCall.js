@@ -1,6 +1,3 @@
-/** The server's versions start at 1. */
-export const PROVISIONAL_VERSION = 0;
-
 /** Adds to the server's `call` what it means for the device of `member` and `sessionId`. */
 export function toDeviceCall(call, { member, sessionId }) {
   const findParticipant = id =>
@@ -32,7 +29,8 @@ export function toDeviceCall(call, { member, sessionId }) {
 export function buildProvisionalCall(callId, callees, { member, sessionId }) {
   return {
     id: callId,
-    version: PROVISIONAL_VERSION,
+    version: 0,
+    isProvisional: true,
     kind: callees ? 'direct' : 'broadcast',
     state: 'ringing',
     callerId: member.id,

@@ -81,14 +81,19 @@ export function createCallController({ adapters }) {
   };
 
   function restoreCall(serverCall) {
-    const { id, isJoined } = toDeviceCall(
+    const { id, isJoined, self } = toDeviceCall(
       serverCall,
       useSessionStore.getState(),
     );
     if (isJoined && registry.isSuppressed(id)) {
-      // The user hung up while offline; the camera must not come back on.
+      // This device left while offline; the camera must not come back on.
       leaveCall(id);
     } else if (isJoined && !findCall(id)) {
+      // The app restarted during the call.
+      useCallStore.setState({
+        isMuted: self.audio === 'off',
+        isVideoOff: self.video === 'off',
+      });
       rejoinCall(id);
     } else {
       registry.applyCall(serverCall);
@@ -100,7 +105,10 @@ export function createCallController({ adapters }) {
     mesh.restartInterruptedPeers();
     useCallStore
       .getState()
-      .calls.filter(known => !calls.some(({ id }) => id === known.id))
+      .calls.filter(
+        known =>
+          !known.isProvisional && !calls.some(({ id }) => id === known.id),
+      )
       .forEach(({ id }) => registry.dropCall(id));
     statusReporter.reset();
     calls.forEach(restoreCall);

@@ -26,6 +26,7 @@ function removePeerStatus(key) {
 export function createMesh({ webrtc, sendSignal, onError }) {
   const linksByKey = new Map();
   let iceServers = [];
+  let localTracks = { video: null, audio: null };
 
   async function sampleStatistics(link) {
     const previous = link.statistics;
@@ -62,7 +63,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
         }
       },
     });
-    const link = { plan, peer, statistics: null };
+    const link = { plan, peer, hasReceivedOffer: false, statistics: null };
     link.statisticsTimer = setInterval(
       () => sampleStatistics(link).catch(onError),
       STATISTICS_INTERVAL_MS,
@@ -78,6 +79,34 @@ export function createMesh({ webrtc, sendSignal, onError }) {
     peer.close();
   }
 
+  function applyPlan(plan) {
+    const link = linksByKey.get(plan.key) ?? openLink(plan);
+    link.plan = plan;
+    link.peer.setLocalTrack('video', plan.isSending ? localTracks.video : null);
+    link.peer.setLocalTrack('audio', plan.isSending ? localTracks.audio : null);
+    link.peer.negotiateKinds(plan.kinds);
+    return link;
+  }
+
+  function replaceLink(link) {
+    closeLink(link);
+    return applyPlan(link.plan);
+  }
+
+  /** A device that was offline while ringing can leave one side with a connection that the other has closed. */
+  function receiveOffer(link, offer) {
+    const { callId, sessionId, generation } = link.plan;
+    const isFirstOffer = offer.offerNumber === 1;
+    if (!isFirstOffer && !link.hasReceivedOffer) {
+      sendSignal(callId, sessionId, { type: 'reset', generation });
+      return;
+    }
+    const currentLink =
+      isFirstOffer && link.hasReceivedOffer ? replaceLink(link) : link;
+    currentLink.hasReceivedOffer = true;
+    currentLink.peer.receiveSignal(offer);
+  }
+
   return {
     setIceServers(nextIceServers) {
       iceServers = nextIceServers;
@@ -85,6 +114,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
 
     /** `tracks` is `{ video, audio }`; a null track sends nothing. */
     applyPlans(plans, tracks) {
+      localTracks = tracks;
       for (const link of [...linksByKey.values()]) {
         const { key, generation } = link.plan;
         if (
@@ -95,19 +125,20 @@ export function createMesh({ webrtc, sendSignal, onError }) {
           closeLink(link);
         }
       }
-      for (const plan of plans) {
-        const link = linksByKey.get(plan.key) ?? openLink(plan);
-        link.plan = plan;
-        link.peer.setLocalTrack('video', plan.isSending ? tracks.video : null);
-        link.peer.setLocalTrack('audio', plan.isSending ? tracks.audio : null);
-        link.peer.negotiateKinds(plan.kinds);
-      }
+      plans.forEach(applyPlan);
     },
 
     /** Drops a signal for a connection that has been closed or replaced. */
     receiveSignal({ callId, fromSessionId, data }) {
       const link = linksByKey.get(getPeerKey(callId, fromSessionId));
-      if (link && link.plan.generation === data.generation) {
+      if (!link || link.plan.generation !== data.generation) {
+        return;
+      }
+      if (data.type === 'offer') {
+        receiveOffer(link, data);
+      } else if (data.type === 'reset') {
+        replaceLink(link);
+      } else {
         link.peer.receiveSignal(data);
       }
     },

@@ -3,7 +3,6 @@ import {
   useCallMediaStore,
 } from '@store/callMediaStore';
 import { useCallStore } from '@store/callStore';
-import { PROVISIONAL_VERSION } from './deviceCall';
 
 function describeOwnMedia(
   { isMuted, isVideoOff, isForeground },
@@ -51,9 +50,7 @@ export function createStatusReporter(sendReport) {
     synchronize() {
       const dueReports = useCallStore
         .getState()
-        .calls.filter(
-          call => call.isJoined && call.version !== PROVISIONAL_VERSION,
-        )
+        .calls.filter(call => call.isJoined && !call.isProvisional)
         .flatMap(listDueReports);
       const newReports = dueReports.filter(
         ({ key }) => !sentReportKeys.has(key),

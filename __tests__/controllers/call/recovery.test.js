@@ -1,0 +1,165 @@
+import { OFFLINE_TIMEOUT_MS } from '@controllers/call/callTimers';
+import {
+  selectCurrentCall,
+  selectIsCallRinging,
+  useCallStore,
+} from '@store/callStore';
+import {
+  buildActiveCall,
+  buildCall,
+  buildJoinedLeg,
+  buildRingingCall,
+  haru,
+  ken,
+  maria,
+} from '../../support/callFactories';
+import {
+  acknowledgeCommand,
+  advanceTime,
+  disconnectSocket,
+  listSentPayloads,
+  receiveCall,
+  receiveOffer,
+  reconnectSocket,
+  runAction,
+  startCallController,
+} from '../../support/callHarness';
+
+jest.mock('@api/socket', () => require('../../support/stubSocket'));
+
+async function connectCall() {
+  const device = startCallController(maria);
+  await receiveCall(buildActiveCall([maria, haru]));
+  await receiveOffer(haru);
+  const [connection] = device.webrtc.connections;
+  await runAction(() => connection.setConnectionState('connected'));
+  return { ...device, connection };
+}
+
+it('keeps established media through a long server outage', async () => {
+  const { webrtc, connection } = await connectCall();
+
+  await disconnectSocket();
+  await advanceTime(3 * OFFLINE_TIMEOUT_MS);
+  await reconnectSocket([buildActiveCall([maria, haru])]);
+
+  expect(webrtc.connections).toHaveLength(1);
+  expect(connection.connectionState).toBe('connected');
+});
+
+it("keeps the connection while the other party's socket is replaced", async () => {
+  const { connection } = await connectCall();
+
+  await receiveCall(
+    buildCall([
+      buildJoinedLeg(maria),
+      buildJoinedLeg(haru, { isOnline: false }),
+    ]),
+  );
+  await receiveCall(buildActiveCall([maria, haru]));
+
+  expect(connection.connectionState).toBe('connected');
+});
+
+it('ends a call that has had neither socket nor media for the timeout', async () => {
+  const { connection } = await connectCall();
+  await disconnectSocket();
+  await runAction(() => connection.setConnectionState('failed'));
+
+  await advanceTime(OFFLINE_TIMEOUT_MS);
+
+  expect(useCallStore.getState()).toMatchObject({
+    calls: [],
+    outcome: { type: 'connectionLost' },
+  });
+});
+
+it('does not rejoin a call that it has shown as disconnected', async () => {
+  const { connection } = await connectCall();
+  await disconnectSocket();
+  await runAction(() => connection.setConnectionState('failed'));
+  await advanceTime(OFFLINE_TIMEOUT_MS);
+
+  await reconnectSocket([buildActiveCall([maria, haru])]);
+
+  expect(listSentPayloads('call:rejoin')).toEqual([]);
+});
+
+it("does not replay an offline command, and shows the server's state", async () => {
+  const { controller } = await connectCall();
+  await disconnectSocket();
+
+  await runAction(() => controller.holdCall('call-1'));
+  await reconnectSocket([buildActiveCall([maria, haru])]);
+
+  expect(listSentPayloads('call:hold')).toEqual([]);
+  expect(selectCurrentCall(useCallStore.getState()).state).toBe('active');
+});
+
+it('rings again after reconnecting if the decline was not delivered', async () => {
+  const { controller } = startCallController(maria);
+  const call = buildRingingCall(ken, maria);
+  await receiveCall(call);
+  await disconnectSocket();
+
+  await runAction(() => controller.declineCall('call-1'));
+  await reconnectSocket([call]);
+
+  expect(selectIsCallRinging(useCallStore.getState())).toBe(true);
+});
+
+it('leaves on reconnect, with the camera off, a call that was hung up offline', async () => {
+  const { controller, webrtc } = await connectCall();
+  await disconnectSocket();
+  await runAction(controller.hangUp);
+
+  await reconnectSocket([buildActiveCall([maria, haru])]);
+
+  expect(listSentPayloads('call:end')).toEqual([{ callId: 'call-1' }]);
+  expect(webrtc.getOpenKinds()).toEqual([]);
+});
+
+it('reports on reconnect a mute that was set offline', async () => {
+  const { controller } = startCallController(maria);
+  const call = buildActiveCall([maria, haru]);
+  await receiveCall(call);
+  await disconnectSocket();
+  await runAction(controller.toggleMute);
+
+  await reconnectSocket([call]);
+
+  expect(listSentPayloads('call:media')).toMatchObject([{ audio: 'off' }]);
+});
+
+describe('after an app restart', () => {
+  it('rejoins the call', async () => {
+    startCallController(maria);
+
+    await reconnectSocket([buildActiveCall([maria, haru])]);
+
+    expect(listSentPayloads('call:rejoin')).toEqual([{ callId: 'call-1' }]);
+  });
+
+  it('keeps mute and video off', async () => {
+    const { webrtc } = startCallController(maria);
+    const call = buildCall([
+      buildJoinedLeg(ken),
+      buildJoinedLeg(maria, { audio: 'off', video: 'off' }),
+    ]);
+
+    await reconnectSocket([call]);
+    await acknowledgeCommand('call:rejoin', call);
+
+    expect(webrtc.connections[0].getSentKinds()).toEqual([]);
+  });
+
+  it("sends a notification's answer once the call list has arrived", async () => {
+    const { controller } = startCallController(maria);
+    await disconnectSocket();
+
+    await runAction(() => controller.answerCall('call-1'));
+    await reconnectSocket([buildRingingCall(ken, maria)]);
+
+    expect(listSentPayloads('call:answer')).toEqual([{ callId: 'call-1' }]);
+  });
+});

@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { AUTO_ANSWER_DELAY_MS } from '@controllers/call/callTimers';
+import { REPEATED_PRESS_INTERVAL_MS } from '@screens/call/patient/PatientHangUpButton';
+import {
+  pressButton,
+  renderCallOverlay,
+} from '../../support/renderCallOverlay';
+import {
+  buildActiveCall,
+  buildAutoAnswerCall,
+  buildBroadcast,
+  buildEndedCall,
+  buildRingingCall,
+  haru,
+  maria,
+} from '../../support/callFactories';
+import {
+  advanceTime,
+  listSentPayloads,
+  receiveCall,
+} from '../../support/callHarness';
+
+jest.mock('@api/socket', () => require('../../support/stubSocket'));
+
+it('answers with the Call button', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildRingingCall(maria, haru));
+
+  await pressButton('Call');
+
+  expect(listSentPayloads('call:answer')).toEqual([{ callId: 'call-1' }]);
+});
+
+describe('auto-answer', () => {
+  it('chimes and names the caller before the camera opens', async () => {
+    const { adapters } = renderCallOverlay(haru);
+
+    await receiveCall(buildAutoAnswerCall(maria, haru));
+
+    expect(screen.getByTestId('sound-chime')).toBeOnTheScreen();
+    expect(screen.getByText('Maria is calling')).toBeOnTheScreen();
+    expect(adapters.webrtc.capturedTracks).toEqual([]);
+  });
+
+  it.each([
+    [1, 'with a rule', buildAutoAnswerCall(maria, haru)],
+    [0, 'without a rule', buildRingingCall(maria, haru)],
+  ])('sends %i answers %s', async (expectedCount, _description, call) => {
+    renderCallOverlay(haru);
+    await receiveCall(call);
+
+    await advanceTime(AUTO_ANSWER_DELAY_MS);
+
+    expect(listSentPayloads('call:answer')).toHaveLength(expectedCount);
+  });
+
+  it('does not answer a call that was cancelled during the chime', async () => {
+    renderCallOverlay(haru);
+    await receiveCall(buildAutoAnswerCall(maria, haru));
+
+    await receiveCall(buildEndedCall([maria, haru], 'cancelled'));
+    await advanceTime(AUTO_ANSWER_DELAY_MS);
+
+    expect(listSentPayloads('call:answer')).toEqual([]);
+  });
+});
+
+describe('Hang up', () => {
+  it('ignores a series of quick presses, however long it lasts', async () => {
+    renderCallOverlay(haru);
+    await receiveCall(buildBroadcast(haru));
+
+    for (let pressCount = 0; pressCount < 6; pressCount += 1) {
+      await advanceTime(REPEATED_PRESS_INTERVAL_MS / 2);
+      await pressButton('Hang up');
+    }
+
+    expect(listSentPayloads('call:end')).toEqual([]);
+  });
+
+  it('accepts a press after a pause', async () => {
+    renderCallOverlay(haru);
+    await receiveCall(buildBroadcast(haru));
+
+    await advanceTime(REPEATED_PRESS_INTERVAL_MS);
+    await pressButton('Hang up');
+
+    expect(listSentPayloads('call:end')).toEqual([{ callId: 'call-1' }]);
+  });
+
+  it('is the only button during a call', async () => {
+    renderCallOverlay(haru);
+
+    await receiveCall(buildActiveCall([maria, haru]));
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Hang up');
+  });
+});
+
+it('names the staff who are ringing and counts the rest', async () => {
+  renderCallOverlay(haru);
+
+  await receiveCall(buildBroadcast(haru, { recipientCount: 5 }));
+
+  expect(screen.getByText('Ringing Maria, Ken and 3 others')).toBeOnTheScreen();
+});
+
+it('shows "away" and then dismisses it without a press', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildBroadcast(haru));
+  await receiveCall(buildEndedCall([haru], 'away'));
+  expect(screen.getByText('Everyone is away right now')).toBeOnTheScreen();
+
+  await advanceTime(15_000);
+
+  expect(screen.queryByText('Everyone is away right now')).toBeNull();
+});
+
+it('leaves an unanswered emergency to the home screen', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildBroadcast(haru, { nurseCallId: 'alert-1' }));
+
+  await receiveCall(buildEndedCall([haru], 'away', { nurseCallId: 'alert-1' }));
+
+  expect(screen.queryByRole('heading')).toBeNull();
+});

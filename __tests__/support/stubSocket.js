@@ -1,0 +1,37 @@
+/** Replaces `@api/socket` through `jest.mock`, so that a test decides the order of events and acknowledgements. */
+import { ApiError } from '@api/ApiError';
+import { useConnectionStore } from '@store/connectionStore';
+
+const subscriptions = new Set();
+
+/** Each entry is `{ event, payload, resolve, reject }`. */
+export const sentCommands = [];
+
+export const sendCommand = (event, payload) =>
+  new Promise((resolve, reject) => {
+    if (useConnectionStore.getState().isConnected) {
+      sentCommands.push({ event, payload, resolve, reject });
+    } else {
+      reject(
+        new ApiError({
+          code: 'offline',
+          message: 'The socket is disconnected.',
+        }),
+      );
+    }
+  });
+
+export function subscribeToEvent(event, handler) {
+  const subscription = { event, handler };
+  subscriptions.add(subscription);
+  return () => subscriptions.delete(subscription);
+}
+
+export const dispatchSocketEvent = (event, payload) =>
+  [...subscriptions]
+    .filter(subscription => subscription.event === event)
+    .forEach(({ handler }) => handler(payload));
+
+export const reconnectNow = () => {};
+
+export const requestFastReconnect = () => () => {};
