@@ -1,2 +1,13 @@
-// PLACEHOLDER(native)
-export const callService = {};
+import { NativeModules, Platform } from 'react-native';
+
+const { KinbellCallService } = NativeModules;
+
+/** Keeps capture running while a call is in the background. Start it with the app in front. */
+export const callService = Platform.select({
+  android: {
+    start: () => KinbellCallService.start(),
+    stop: () => KinbellCallService.stop(),
+  },
+  // The `audio` background mode does this on iOS.
+  ios: { start: async () => {}, stop: () => {} },
+});

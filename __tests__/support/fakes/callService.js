@@ -1,2 +1,12 @@
-// PLACEHOLDER(native)
-export const createFakeCallService = () => ({});
+export const createFakeCallService = () => {
+  const callService = {
+    isRunning: false,
+    start: jest.fn(async () => {
+      callService.isRunning = true;
+    }),
+    stop: jest.fn(() => {
+      callService.isRunning = false;
+    }),
+  };
+  return callService;
+};

@@ -1,2 +1,83 @@
-// PLACEHOLDER(native)
-export const createPushController = () => ({ start() {}, stop() {} });
+import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { isConnectionError, resolveServerUrl } from '@api/client';
+import { putPushRegistration } from '@api/services/push';
+import { subscribeToEvent } from '@api/socket';
+import { resetPushStore, usePushStore } from '@store/pushStore';
+import { useSessionStore } from '@store/sessionStore';
+
+/** Keeps this device registered for push while a member is signed in. See background.js for delivery. */
+export const createPushController = ({ adapters }) => {
+  const {
+    crashReporter,
+    deviceInfo,
+    notifications,
+    permissions,
+    pushGateway,
+    systemSettings,
+  } = adapters;
+  let reportedSettings = null;
+  let unsubscribers = [];
+
+  const registerDevice = async () => {
+    const { sessionId, member } = useSessionStore.getState();
+    const { canNotify, canUseFullScreen, isBatteryExempt } =
+      await systemSettings.getWakeSettings();
+    const settings = { canNotify, canUseFullScreen, isBatteryExempt };
+    if (shallow(settings, reportedSettings)) {
+      return;
+    }
+    const { pushToken } = await putPushRegistration(settings);
+    if (sessionId !== useSessionStore.getState().sessionId) {
+      return;
+    }
+    reportedSettings = settings;
+    usePushStore.setState({ isRegistered: true });
+    if (pushToken) {
+      pushGateway.register({
+        streamUrl: resolveServerUrl('/push/stream'),
+        pushToken,
+        opensAtBoot: member.role === 'patient',
+      });
+    }
+  };
+
+  const updateRegistration = () =>
+    registerDevice().catch(error => {
+      // The next connection registers again, and the API client handles a 401.
+      if (!isConnectionError(error) && error.status !== 401) {
+        crashReporter.recordError(error);
+      }
+    });
+
+  return {
+    start() {
+      // The user returns to the app after changing a setting or answering a permission prompt.
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        appState => {
+          if (appState === 'active') {
+            updateRegistration();
+          }
+        },
+      );
+      unsubscribers = [
+        () => appStateSubscription.remove(),
+        subscribeToEvent('connect', updateRegistration),
+      ];
+      if (!deviceInfo.isTv) {
+        permissions
+          .requestPermission('notifications')
+          .catch(crashReporter.recordError);
+      }
+    },
+
+    stop() {
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      reportedSettings = null;
+      resetPushStore();
+      pushGateway.unregister();
+      notifications.cancelAll().catch(crashReporter.recordError);
+    },
+  };
+};

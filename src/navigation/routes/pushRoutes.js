@@ -1,4 +1,3 @@
-// PLACEHOLDER(native)
-import { Screen } from '@components/ui';
+import ReachabilityScreen from '@screens/reachability/ReachabilityScreen';
 
-export const pushRoutes = { Reachability: Screen };
+export const pushRoutes = { Reachability: ReachabilityScreen };

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, StatusChip, Typography } from '@components/ui';
+import { spacing } from '@theme';
+
+const STATUS_STYLES = {
+  reachable: { icon: 'check-circle', tone: 'success' },
+  restricted: { icon: 'clock-alert', tone: 'warning' },
+  emailOnly: { icon: 'email', tone: 'warning' },
+  notificationsOff: { icon: 'bell-off', tone: 'danger' },
+  disconnected: { icon: 'cloud-off-outline', tone: 'danger' },
+  signedOut: { icon: 'logout', tone: 'neutral' },
+};
+
+const StaffReachabilityRow = ({ member, status }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible style={styles.row}>
+      <Avatar member={member} size={40} />
+      <View style={styles.details}>
+        <View style={styles.heading}>
+          <Typography variant="subheading" style={styles.name}>
+            {member.displayName}
+          </Typography>
+          <StatusChip
+            {...STATUS_STYLES[status]}
+            label={t(`push.staff.${status}.label`)}
+          />
+        </View>
+        {status !== 'reachable' && (
+          <Typography variant="small" color="textMuted">
+            {t(`push.staff.${status}.hint`)}
+          </Typography>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: { flex: 1, gap: spacing.xs },
+  heading: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    justifyContent: 'space-between',
+  },
+  name: { flexShrink: 1 },
+});
+
+export default StaffReachabilityRow;
