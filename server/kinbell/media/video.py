@@ -54,7 +54,7 @@ def transcode_video(directory: Path) -> FileProperties:
 
 def _encode_streams(source: InputContainer, output: OutputContainer, size: tuple[int, int]) -> None:
     video = output.add_stream("libx264", FRAME_RATE, options={"preset": "veryfast", "threads": "2"})
-    video.width, video.height = size
+    video.cctx.width, video.cctx.height = size
     source_audio = source.streams.audio[:1]
     audio = output.add_stream("aac", AUDIO_SAMPLE_RATE) if source_audio else None
     last_frame_index = -1
@@ -79,9 +79,9 @@ def _encode_streams(source: InputContainer, output: OutputContainer, size: tuple
 
 def _read_first_image(container: InputContainer) -> Image.Image:
     stream = container.streams.video[0] if container.streams.video else None
-    if stream is None or stream.codec_context is None:
+    if stream is None or stream.cctx is None:
         raise UnsupportedFileError("a video")
-    if stream.width * stream.height > MAX_VIDEO_MEGAPIXELS * 1_000_000:
+    if stream.cctx.width * stream.cctx.height > MAX_VIDEO_MEGAPIXELS * 1_000_000:
         raise FileTooLargeError(f"{MAX_VIDEO_MEGAPIXELS} megapixels a frame")
     for frame in container.decode(stream):
         return _convert_frame(frame)
