@@ -40,7 +40,7 @@ def count_press(nurse_call: NurseCall, device: Device) -> None:
     _set_source(nurse_call, device)
 
 
-def open_routed_nurse_call(device: Device) -> NurseCall:
+def open_routed_nurse_call(device: Device, delay: timedelta = timedelta()) -> NurseCall:
     """Alert the route of a `nurseCall` device, or all staff if it is empty. Does not commit."""
     lock_group(device.group_id)
     nurse_call = db.session.scalar(
@@ -51,7 +51,7 @@ def open_routed_nurse_call(device: Device) -> NurseCall:
     if nurse_call:
         count_press(nurse_call, device)
     else:
-        nurse_call = create_nurse_call(device, NurseCallKind.NURSE_CALL)
+        nurse_call = create_nurse_call(device, NurseCallKind.NURSE_CALL, delay)
         route = db.session.get(NurseRoute, device.id)
         if route and route.staff_ids:
             nurse_call.recipient_ids = route.staff_ids
