@@ -57,9 +57,12 @@ function startService({ name, command, args, env, cwd, writeLog }) {
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   for (const input of [child.stdout, child.stderr]) {
-    readline
-      .createInterface({ input })
-      .on('line', line => writeLog(`[${name}] ${line}`));
+    readline.createInterface({ input }).on('line', line => {
+      // After a stop request the output is only shutdown notices and interrupt tracebacks.
+      if (!child.killed) {
+        writeLog(`[${name}] ${line}`);
+      }
+    });
   }
   child.once('close', (exitCode, signal) => {
     if (!child.killed) {
