@@ -15,7 +15,7 @@ blueprint = Blueprint("notices", __name__)
 @require_access(Access.STAFF)
 @blueprint.response(200, NoticeSchema(many=True))
 def list_notices(actor: Actor) -> Sequence[Notice]:
-    """List up to 100 undismissed notices, unresolved ones first."""
+    """List up to 100 notices that are unresolved or undismissed."""
     return service.list_notices(actor.group_id)
 
 
@@ -23,5 +23,5 @@ def list_notices(actor: Actor) -> Sequence[Notice]:
 @require_access(Access.STAFF)
 @blueprint.response(204)
 def dismiss_notice(actor: Actor, notice_id: UUID) -> None:
-    """Remove a notice from every staff member's list."""
+    """Dismiss a notice for all staff."""
     service.dismiss_notice(actor.group_id, notice_id)

@@ -23,4 +23,5 @@ class NoticeSchema(CamelCaseSchema):
     device_label = fields.String(attribute="device.label")
     details = fields.Nested(NoticeDetailsSchema, required=True)
     created_at = TimestampField(required=True)
+    is_dismissed = fields.Boolean(required=True)
     resolved_at = TimestampField(required=True, allow_none=True)

@@ -78,10 +78,10 @@ def resolve_notice(group_id: UUID, kind: NoticeKind, subject_id: UUID) -> None:
 
 
 def list_notices(group_id: UUID) -> Sequence[Notice]:
-    """Return the undismissed notices: unresolved ones first, then newest first."""
+    """Return the notices that are unresolved or undismissed: unresolved first, then newest."""
     return db.session.scalars(
         select(Notice)
-        .filter_by(group_id=group_id, is_dismissed=False)
+        .where(Notice.group_id == group_id, Notice.resolved_at.is_(None) | ~Notice.is_dismissed)
         .order_by(Notice.resolved_at.is_not(None), Notice.created_at.desc())
         .limit(MAX_LISTED_COUNT)
     ).all()

@@ -10,6 +10,8 @@ const deviceListQuery = {
   /** @returns {Promise<Device[]>} */
   queryFn: async () => (await apiClient.get('/devices')).data,
   staleTime: 30_000,
+  // A TV's last-seen time changes without an event.
+  refetchInterval: 60_000,
   meta: { persist: true },
 };
 

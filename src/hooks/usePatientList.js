@@ -1,0 +1,10 @@
+import { useMemberList } from '@api/services/members';
+
+/** The member list query, with only the patients as its data. */
+export const usePatientList = () => {
+  const query = useMemberList();
+  return {
+    ...query,
+    data: query.data?.filter(({ role }) => role === 'patient'),
+  };
+};

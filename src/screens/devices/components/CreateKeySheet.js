@@ -1,0 +1,50 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateGatewayKey } from '@api/services/gatewayKeys';
+import { BottomSheet, Button, FormError, FormField } from '@components/ui';
+import {
+  createSubmitHandler,
+  getRequiredRules,
+  MAX_NAME_LENGTH,
+} from '@utils/forms';
+
+const CreateKeySheet = ({ onCreated, onClose }) => {
+  const { t } = useTranslation();
+  const creation = useCreateGatewayKey();
+  const form = useForm({ defaultValues: { label: '' } });
+  const submit = createSubmitHandler(form, async values => {
+    onCreated(await creation.mutateAsync(values));
+    onClose();
+  });
+
+  return (
+    <BottomSheet
+      isVisible
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      title={t('devices.keys.create')}
+      footer={
+        <Button
+          label={t('devices.keys.submit')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="label"
+        rules={getRequiredRules()}
+        label={t('devices.keys.label')}
+        hint={t('devices.keys.labelHint')}
+        icon="router-wireless"
+        maxLength={MAX_NAME_LENGTH}
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+    </BottomSheet>
+  );
+};
+
+export default CreateKeySheet;

@@ -1,0 +1,72 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSetThresholds } from '@api/services/sensors';
+import { BottomSheet, Button, FormError, FormField } from '@components/ui';
+import { showToast } from '@store/toastStore';
+import { createSubmitHandler } from '@utils/forms';
+import { parseThreshold } from '@utils/sensors';
+
+const parseThresholds = values => ({
+  highThreshold: parseThreshold(values.highThreshold),
+  lowThreshold: parseThreshold(values.lowThreshold),
+});
+
+const ThresholdSheet = ({ sensor, onClose }) => {
+  const { t } = useTranslation();
+  const update = useSetThresholds(sensor.id);
+  const form = useForm({
+    defaultValues: {
+      highThreshold: String(sensor.highThreshold ?? ''),
+      lowThreshold: String(sensor.lowThreshold ?? ''),
+    },
+  });
+  const submit = createSubmitHandler(form, async values => {
+    await update.mutateAsync(parseThresholds(values));
+    onClose();
+    showToast(t('sensors.thresholds.saved'));
+  });
+
+  const validateNumber = text =>
+    !Number.isNaN(parseThreshold(text)) || t('sensors.thresholds.notNumber');
+  const validateOrder = (_text, values) => {
+    const { highThreshold, lowThreshold } = parseThresholds(values);
+    const isReversed =
+      (highThreshold ?? Infinity) <= (lowThreshold ?? -Infinity);
+    return !isReversed || t('sensors.thresholds.order');
+  };
+  const renderField = (name, validate) => (
+    <FormField
+      control={form.control}
+      name={name}
+      rules={{ validate }}
+      label={`${t(`sensors.thresholds.${name}`)} (${t(`sensors.unit.${sensor.kind}`)})`}
+      placeholder={t('sensors.thresholds.off')}
+      inputMode="decimal"
+      onSubmitEditing={submit}
+    />
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      title={t('sensors.thresholds.title')}
+      subtitle={t('sensors.thresholds.hint')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      {renderField('highThreshold', { validateNumber, validateOrder })}
+      {renderField('lowThreshold', validateNumber)}
+      <FormError control={form.control} />
+    </BottomSheet>
+  );
+};
+
+export default ThresholdSheet;
