@@ -1,7 +1,9 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '@api/queryClient';
 import { applyLanguage } from '@i18n';
+import { useAlertStore } from '@store/alertStore';
+import { useButtonFeedbackStore, useButtonStore } from '@store/buttonStore';
 import { useConnectionStore } from '@store/connectionStore';
 import { useDialogStore } from '@store/dialogStore';
 import { usePreferenceStore } from '@store/preferenceStore';
@@ -26,6 +28,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
 // Garbage collection timers would keep the Jest process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -39,6 +44,9 @@ notifyManager.setNotifyFunction(notify =>
 );
 
 const SHARED_STORES = [
+  useAlertStore,
+  useButtonFeedbackStore,
+  useButtonStore,
   useConnectionStore,
   useDialogStore,
   usePreferenceStore,

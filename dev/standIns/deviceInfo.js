@@ -2,10 +2,11 @@ export const createDeviceInfoStandIn = ({
   deviceKind,
   deviceName,
   locale,
+  platform = 'android',
 }) => ({
   name: deviceName,
   isTv: deviceKind === 'tv',
-  platform: 'android',
+  platform,
   getLocale: () => locale,
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   uses24HourClock: () =>

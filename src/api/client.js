@@ -5,7 +5,7 @@ import { ApiError } from './ApiError';
 
 export { ApiError, isConnectionError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 import { createAlertController } from './alert';
 import { createButtonController } from './button';
 import { createCallController } from './call';
+import { createDeviceController } from './device';
 import { createMonitorController } from './monitor';
 import { createPushController } from './push';
 import { createSessionController } from './session';
@@ -19,6 +20,7 @@ export const createControllers = ({ adapters, config }) => {
     upload: createUploadController(dependencies),
     snapshot: createSnapshotController(dependencies),
     monitor: createMonitorController(dependencies),
+    device: createDeviceController(dependencies),
   };
   const session = createSessionController({
     adapters,

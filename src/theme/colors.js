@@ -12,6 +12,7 @@ export const colors = {
   inputBorder: '#74878F',
   text: '#1A2B32',
   textMuted: '#4A5C64',
+  disabled: '#45555C',
   placeholder: '#66787F',
 
   danger: '#A81B25',

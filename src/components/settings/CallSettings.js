@@ -2,17 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '../ui';
 
-const CallSettings = () => {
+const CallSettings = ({ children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListGroup>
-      <ListRow
-        icon="bell-badge"
-        tone="success"
-        title={t('settings.rows.reachability')}
-        onPress={() => navigation.navigate('Reachability')}
-      />
+      {children}
       <ListRow
         icon="music-note"
         tone="success"

@@ -5,6 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 import EmergencyNotice from '@components/alerts/EmergencyNotice';
 import Clock from '@components/clock/Clock';
 import FamilyMessageBanner from '@components/media/FamilyMessageBanner';
+import FamilyVideoStage from '@components/media/FamilyVideoStage';
 import { GradientBackground, Touchable, Typography } from '@components/ui';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useControllers } from '@hooks/useControllers';
@@ -68,6 +69,7 @@ const PatientHomeScreen = ({ navigation }) => {
             isDimmed={isDimmed}
             align={isLandscape ? 'flex-start' : 'center'}
           />
+          <FamilyVideoStage isDimmed={isDimmed} />
           {gesture.isHintVisible && (
             <View style={styles.hint}>
               <Typography variant="patientLabel" color="onDark" align="center">

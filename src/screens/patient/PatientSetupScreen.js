@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import WakeSettingList from '@components/push/WakeSettingList';
 import CallSettings from '@components/settings/CallSettings';
 import DisplaySettings from '@components/settings/DisplaySettings';
 import SignOutRow from '@components/settings/SignOutRow';
@@ -46,6 +47,7 @@ const PatientSetupScreen = ({ navigation }) => {
           <SectionLabel>{t('settings.sections.display')}</SectionLabel>
           <DisplaySettings />
           <SectionLabel>{t('patient.setup.thisDevice')}</SectionLabel>
+          <WakeSettingList />
           <ListGroup>
             <SignOutRow
               warning={t('patient.setup.signOutWarning', { name: displayName })}

@@ -60,7 +60,15 @@ const SettingsScreen = ({ navigation }) => {
       )}
 
       <SectionLabel>{t('settings.sections.calls')}</SectionLabel>
-      <CallSettings />
+      <CallSettings>
+        <ListRow
+          icon="bell-badge"
+          tone="success"
+          title={t('push.reachability.title')}
+          subtitle={t('settings.rows.reachabilityHint')}
+          onPress={() => navigation.navigate('Reachability')}
+        />
+      </CallSettings>
 
       <SectionLabel>{t('settings.sections.display')}</SectionLabel>
       <DisplaySettings />

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.patientTouchTarget,
   },
   inline: { borderRadius: spacing.xxxl, flexDirection: 'row', gap: spacing.md },
-  disabled: { backgroundColor: colors.textMuted, opacity: 1 },
+  disabled: { backgroundColor: colors.disabled, opacity: 1 },
   focused: { outlineOffset: 6, outlineWidth: 6 },
 });
 

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, EmptyState, ListRow } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
 import { usePermission } from '@hooks/usePermission';
+import { showErrorToast } from '@store/toastStore';
 import { colors } from '@theme';
 
 /** The preview is in a sheet, which unmounts and releases the camera when a call covers it. */
 const CameraAimRow = () => {
   const { t } = useTranslation();
-  const { CameraPreview } = useAdapters().camera;
+  const { CameraPreview, useCameraCount } = useAdapters().camera;
+  const hasCamera = useCameraCount() > 0;
   const { status, isRefused, requestPermission } = usePermission('camera');
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -34,9 +36,12 @@ const CameraAimRow = () => {
           />
         }
       >
-        {status === 'granted' ? (
+        {status === 'granted' && hasCamera ? (
           <View style={styles.preview}>
-            <CameraPreview style={StyleSheet.absoluteFill} />
+            <CameraPreview
+              onError={showErrorToast}
+              style={StyleSheet.absoluteFill}
+            />
           </View>
         ) : (
           <EmptyState

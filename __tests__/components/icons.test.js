@@ -1,0 +1,11 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { findInSource } from '../support/sourceFiles';
+
+test('every icon named in the source is in the font', () => {
+  const iconNames = findInSource(
+    /(?:\b(?:icon|actionIcon)(?:="|: ')|<Icon\s+name=")([\w-]+)/g,
+  );
+
+  expect(iconNames).toContain('arrow-left');
+  expect(iconNames.filter(name => !(name in glyphMap))).toEqual([]);
+});
