@@ -105,11 +105,12 @@ def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
         return Outcome.FAULT
     if consume_test_press(device, uplink.occurred_at):
         return Outcome.TEST
+    delay = get_current_time() - uplink.occurred_at
     if device.type == DeviceType.NURSE_CALL:
-        open_routed_nurse_call(device)
+        open_routed_nurse_call(device, delay)
     else:
         # Also for a sensor: a wristband can have a button, and an admin can pick the wrong type.
-        trigger_emergency(device, delay=get_current_time() - uplink.occurred_at)
+        trigger_emergency(device, delay)
     return Outcome.PRESS
 
 

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import GatewayKeysScreen from '@screens/devices/GatewayKeysScreen';
+
+import { renderScreen } from '../../support/render';
+
+const key = {
+  id: 'key',
+  label: 'Hallway',
+  secretSuffix: '9f2c',
+  lastUsedAt: null,
+};
+
+const createKey = async () => {
+  const view = renderScreen(GatewayKeysScreen, {
+    api: {
+      'GET /gateway-keys': [key],
+      'POST /gateway-keys': {
+        key,
+        secret: 'kbg_9f2c',
+        ingestUrl: 'https://care.example.org/ingest',
+      },
+    },
+  });
+  fireEvent.press(await screen.findByText('Create a key'));
+  fireEvent.changeText(screen.getByLabelText('Gateway name'), 'Hallway');
+  fireEvent.press(screen.getByText('Create key'));
+  await screen.findByText('Bearer kbg_9f2c');
+  return view;
+};
+
+test('the shared settings have the URL of the chosen gateway kind', async () => {
+  const { adapters } = await createKey();
+
+  fireEvent.press(screen.getByText('ChirpStack'));
+  fireEvent.press(screen.getByText('Copy or share'));
+
+  expect(adapters.sharing.shareText).toHaveBeenCalledWith(
+    'URL: https://care.example.org/ingest/chirpstack\nHeader name: Authorization\nHeader value: Bearer kbg_9f2c',
+  );
+});
+
+test('the secret is not shown again after Done', async () => {
+  await createKey();
+
+  fireEvent.press(screen.getByText('Done'));
+
+  expect(screen.getByText(/Ends in 9f2c/)).toBeOnTheScreen();
+  expect(screen.queryByText(/kbg_/)).toBeNull();
+});

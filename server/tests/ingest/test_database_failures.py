@@ -1,0 +1,62 @@
+import pytest
+from sqlalchemy import event, text
+from sqlalchemy.exc import OperationalError
+
+from kinbell.extensions import db
+from kinbell.ingest import service
+from tests.support.devices import count_presses, format_time_ago
+
+
+def test_press_survives_a_terminated_connection(gateway, button, database, monkeypatch):
+    def terminate_connection(*_arguments):
+        monkeypatch.setattr(service, "record_readings", record_readings)
+        db.session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+    record_readings = service.record_readings
+    monkeypatch.setattr(service, "record_readings", terminate_connection)
+
+    assert gateway.send_event(button, event="press").json["outcome"] == "press"
+    assert count_presses(database) == 1
+
+
+def test_lost_commit_reply_does_not_double_the_press(
+    gateway, button, database, monkeypatch, advance_time
+):
+    def commit_and_lose_reply():
+        monkeypatch.setattr(db.session, "commit", commit)
+        commit()
+        advance_time(seconds=4)
+        raise OperationalError("COMMIT", None, ConnectionResetError())
+
+    commit = db.session.commit
+    monkeypatch.setattr(db.session, "commit", commit_and_lose_reply)
+
+    assert gateway.send_event(button, event="press").status_code == 200
+    assert count_presses(database) == 1
+
+
+@pytest.fixture
+def statements(app):
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    statements = []
+    with app.app_context():
+        engine = db.engine
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+
+def test_statement_count_is_independent_of_the_reading_count(gateway, button, statements):
+    def count_statements(ages):
+        statements.clear()
+        readings = [
+            {"kind": "pulse", "value": 70, "at": format_time_ago(minutes=age)} for age in ages
+        ]
+        gateway.send_event(button, readings=readings)
+        return len(statements)
+
+    count_statements([200])
+
+    assert count_statements([150]) == count_statements(range(100))
