@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import RoundButton from '@components/RoundButton';
 import { IconButton, Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { colors, spacing } from '@theme';
-import RoundAction from './RoundAction';
 
-/** The dark frame around a photo, a video or the camera. `actions` are RoundAction props. */
+/** The dark frame around a photo, a video or the camera. `actions` are RoundButton props. */
 const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -56,7 +56,7 @@ const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
       {actions.length > 0 && (
         <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
           {actions.map(action => (
-            <RoundAction key={action.label} {...action} />
+            <RoundButton key={action.label} style={styles.action} {...action} />
           ))}
         </View>
       )}
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.lg,
   },
+  action: { width: 88 },
   landscapeActions: { flexDirection: 'column' },
 });
 

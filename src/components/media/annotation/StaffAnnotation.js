@@ -2,12 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import RoundButton from '@components/RoundButton';
 import { ConfirmDialog, Typography } from '@components/ui';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
 import { colors, spacing } from '@theme';
-import RoundAction from '../RoundAction';
 import AnnotationCanvas from './AnnotationCanvas';
 import { getDiscardSnapshotProps } from './discardDialog';
 import SaveSnapshotSheet from './SaveSnapshotSheet';
@@ -48,12 +48,12 @@ const StaffAnnotation = ({ snapshot, video, onHangUp }) => {
         onLoad={() => setIsLoaded(true)}
       />
       <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
-        <RoundAction
+        <RoundButton
           icon="undo"
           label={t('media.snapshot.undo')}
           {...undoProps}
         />
-        <RoundAction
+        <RoundButton
           icon="tray-arrow-down"
           label={t('common.save')}
           variant="accent"
@@ -61,12 +61,12 @@ const StaffAnnotation = ({ snapshot, video, onHangUp }) => {
           hasPreferredFocus
           onPress={() => setIsSaving(true)}
         />
-        <RoundAction
+        <RoundButton
           icon="close"
           label={t('common.close')}
           onPress={requestClose}
         />
-        <RoundAction
+        <RoundButton
           icon="phone-hangup"
           label={t('media.snapshot.hangUp')}
           variant="danger"

@@ -3,42 +3,54 @@ import { Icon, Touchable, Typography } from '@components/ui';
 import { colors, radii, spacing } from '@theme';
 
 const VARIANTS = {
-  translucent: { background: colors.darkControl, foreground: colors.onDark },
+  plain: { background: colors.darkControl, foreground: colors.onDark },
+  active: { background: colors.onDark, foreground: colors.darkBackground },
   accent: { background: colors.accent, foreground: colors.darkBackground },
+  answer: { background: colors.onDark, foreground: colors.success },
   danger: { background: colors.dangerBright, foreground: colors.onDark },
 };
+// Four captions share a row, so they cannot double in size.
+const MAX_CAPTION_SCALE = 1.4;
 
 /** A captioned round button for dark screens. */
-const RoundAction = ({
+const RoundButton = ({
   icon,
   label,
-  variant = 'translucent',
+  variant = 'plain',
+  isLarge = false,
   isLoading = false,
   onPress,
+  style,
   ...touchableProps
 }) => {
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
+      isOnDark
       accessibilityLabel={label}
       aria-busy={isLoading}
-      isOnDark
       onPress={isLoading ? undefined : onPress}
-      style={styles.action}
+      style={[styles.button, style]}
       {...touchableProps}
     >
-      <View style={[styles.circle, { backgroundColor: background }]}>
+      <View
+        style={[
+          styles.circle,
+          isLarge && styles.largeCircle,
+          { backgroundColor: background },
+        ]}
+      >
         {isLoading ? (
           <ActivityIndicator color={foreground} />
         ) : (
-          <Icon name={icon} color={foreground} />
+          <Icon name={icon} size={isLarge ? 38 : 26} color={foreground} />
         )}
       </View>
       <Typography
-        variant="caption"
+        variant={isLarge ? 'subheading' : 'small'}
         color="onDark"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
       >
         {label}
       </Typography>
@@ -47,12 +59,7 @@ const RoundAction = ({
 };
 
 const styles = StyleSheet.create({
-  action: {
-    alignItems: 'center',
-    borderRadius: radii.md,
-    gap: spacing.xs,
-    width: 80,
-  },
+  button: { alignItems: 'center', borderRadius: radii.lg, gap: spacing.xs },
   circle: {
     alignItems: 'center',
     borderRadius: radii.pill,
@@ -60,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 52,
   },
+  largeCircle: { height: 80, width: 80 },
 });
 
-export default RoundAction;
+export default RoundButton;
