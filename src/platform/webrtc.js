@@ -5,8 +5,7 @@ import {
   RTCView,
 } from 'react-native-webrtc';
 
-// `applyConstraints` resets every omitted constraint, so each request repeats the format.
-const VIDEO_FORMAT = { width: 960, height: 720, frameRate: 24 };
+const DEFAULT_VIDEO_FORMAT = { width: 960, height: 720, frameRate: 24 };
 
 // RTCView renders a stream and looks up its track only once, so each track has its own stream.
 const streamsByTrack = new WeakMap();
@@ -24,8 +23,12 @@ function createPeerConnection(configuration) {
  * Opens the camera (`kind` 'video') or the microphone ('audio'), requesting permission if needed.
  * Resolves with `{ track }`, or with `{ failure }` set to 'denied' or 'unavailable'.
  */
-async function captureTrack(kind, facingMode) {
-  const constraints = kind === 'video' ? { ...VIDEO_FORMAT, facingMode } : true;
+async function captureTrack(
+  kind,
+  facingMode,
+  videoFormat = DEFAULT_VIDEO_FORMAT,
+) {
+  const constraints = kind === 'video' ? { ...videoFormat, facingMode } : true;
   let stream;
   try {
     stream = await mediaDevices.getUserMedia({ [kind]: constraints });
@@ -44,8 +47,9 @@ async function captureTrack(kind, facingMode) {
 }
 
 /** Rejects when the device has no camera for `facingMode`. */
-function switchCamera(track, facingMode) {
-  return track.applyConstraints({ ...VIDEO_FORMAT, facingMode });
+function switchCamera(track, facingMode, videoFormat = DEFAULT_VIDEO_FORMAT) {
+  // `applyConstraints` resets every omitted constraint, so the format is repeated.
+  return track.applyConstraints({ ...videoFormat, facingMode });
 }
 
 /** Frees a track's native objects. Release a remote track before its connection closes. */

@@ -8,8 +8,9 @@ const createSource = () => ({
 /**
  * Owns the camera and the microphone. Each is opened separately, so that one can fail
  * without the other. `onChange` receives the result of `getState` after each change.
+ * `videoFormat` (`{ width, height, frameRate }`) replaces the adapter's default.
  */
-export function createLocalMedia({ webrtc, onChange }) {
+export function createLocalMedia({ webrtc, onChange, videoFormat }) {
   const sources = { video: createSource(), audio: createSource() };
   let facingMode = 'user';
 
@@ -36,7 +37,11 @@ export function createLocalMedia({ webrtc, onChange }) {
       return;
     }
     source.isOpening = true;
-    const { track, failure } = await webrtc.captureTrack(kind, facingMode);
+    const { track, failure } = await webrtc.captureTrack(
+      kind,
+      facingMode,
+      videoFormat,
+    );
     source.isOpening = false;
 
     if (source.isRequested) {
@@ -88,7 +93,11 @@ export function createLocalMedia({ webrtc, onChange }) {
         return;
       }
       const nextFacingMode = facingMode === 'user' ? 'environment' : 'user';
-      await webrtc.switchCamera(sources.video.track, nextFacingMode);
+      await webrtc.switchCamera(
+        sources.video.track,
+        nextFacingMode,
+        videoFormat,
+      );
       facingMode = nextFacingMode;
       onChange(getState());
     },

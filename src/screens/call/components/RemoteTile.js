@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import OverlayLabel from '@components/OverlayLabel';
 import { Avatar, PulseRings, Typography } from '@components/ui';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
 import { colors, spacing } from '@theme';
+import { getShortName } from '@utils/names';
 import FittedVideo from './FittedVideo';
-import OverlayLabel from './OverlayLabel';
 
 const MAX_AVATAR_SIZE = 120;
 
@@ -81,7 +82,11 @@ const RemoteTile = ({
             />
           )}
           <OverlayLabel
-            text={participant.displayName}
+            text={
+              isLarge
+                ? getShortName(participant.displayName)
+                : participant.displayName
+            }
             isLarge={isLarge}
             numberOfLines={1}
           />

@@ -15,8 +15,9 @@ const VideoStage = ({ call }) => {
   const { padding, isLandscape } = usePatientLayout();
   const [panelSize, onPanelLayout] = useMeasuredSize();
   const { paddingTop, paddingRight, paddingBottom, paddingLeft } = padding;
-  const isPanelFloating =
-    isLandscape && call.joinedOthers.length + call.ringingOthers.length === 1;
+  const hasTwoTiles = call.joinedOthers.length + call.ringingOthers.length > 1;
+  const hasSidePanel = isLandscape && hasTwoTiles;
+  const isPanelFloating = isLandscape && !hasTwoTiles;
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
@@ -36,7 +37,7 @@ const VideoStage = ({ call }) => {
             { left: paddingLeft, right: paddingRight, top: paddingTop },
           ]}
         >
-          <SelfView />
+          {!hasSidePanel && <SelfView />}
           <View style={styles.notices}>
             <PatientCallNotices />
           </View>
@@ -50,6 +51,7 @@ const VideoStage = ({ call }) => {
           { paddingBottom, paddingRight },
         ]}
       >
+        {hasSidePanel && <SelfView style={styles.panelSelfView} />}
         <PatientHangUpButton
           isProtected={call.isEmergency}
           hintStyle={styles.hint}
@@ -89,10 +91,12 @@ const styles = StyleSheet.create({
   topRow: { flexDirection: 'row', gap: spacing.md, position: 'absolute' },
   notices: { alignItems: 'flex-start', flex: 1 },
   panel: {
+    gap: spacing.xxl,
     justifyContent: 'flex-end',
     paddingLeft: spacing.xl,
     paddingTop: spacing.lg,
   },
+  panelSelfView: { alignSelf: 'center' },
   floatingPanel: { bottom: 0, position: 'absolute', right: 0 },
   hint: { backgroundColor: colors.scrim, paddingVertical: spacing.xs },
   hangUp: { alignSelf: 'stretch' },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import OverlayLabel from '@components/OverlayLabel';
 import { Touchable } from '@components/ui';
 import { useIsConnected } from '@store/connectionStore';
 import { radii } from '@theme';
-import OverlayLabel from '../components/OverlayLabel';
 import { useCaptureFailure } from '../useCaptureFailure';
 
 const PatientCallNotices = () => {

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 
@@ -12,6 +13,7 @@ const PatientCallText = ({ title, message }) => {
     <>
       <Typography
         role="heading"
+        style={styles.title}
         variant={isCompact ? 'patientHeading' : wideTitleVariant}
         color="onDark"
         align="center"
@@ -30,5 +32,9 @@ const PatientCallText = ({ title, message }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  title: { fontWeight: '700' },
+});
 
 export default PatientCallText;

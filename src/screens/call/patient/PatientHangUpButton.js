@@ -55,6 +55,7 @@ const PatientHangUpButton = ({
         icon="phone-hangup"
         label={t('calls.controls.hangUp')}
         onPress={handlePress}
+        focusStyle={styles.focusedButton}
         style={styles.button}
       />
     </View>
@@ -66,6 +67,8 @@ const styles = StyleSheet.create({
   hint: { borderRadius: radii.md, paddingHorizontal: spacing.md },
   focusedHint: { outlineWidth: 0 },
   button: { borderColor: colors.onDark, borderWidth: 2 },
+  // The dark halo keeps the white focus ring visible over bright video.
+  focusedButton: { boxShadow: `0 0 0 10px ${colors.darkBackground}` },
 });
 
 export default PatientHangUpButton;

@@ -16,33 +16,36 @@ const VideoStage = ({ call }) => {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const selfViewSize = useSelfViewSize();
-  const leftMargin = { marginLeft: insets.left };
   // In portrait the controls are below the stage and clear the home bar themselves.
-  const bottomMargin = { marginBottom: isLandscape ? insets.bottom : 0 };
+  const stageInsets = {
+    paddingLeft: insets.left,
+    paddingBottom: isLandscape ? insets.bottom : 0,
+  };
+  const statusBarShadow = {
+    boxShadow: `0 0 ${insets.top}px ${insets.top}px ${colors.backdrop}`,
+  };
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
-      <View style={styles.fill}>
+      <View style={[styles.fill, stageInsets]}>
         <View style={styles.fill}>
           {call.state === 'held' ? (
             <HeldStage call={call} />
           ) : (
             <RemoteTiles
               call={call}
-              labelStyle={leftMargin}
-              bottomLabelStyle={[
-                bottomMargin,
-                { marginRight: selfViewSize.width + spacing.sm },
-              ]}
+              bottomLabelStyle={{
+                marginRight: selfViewSize.width + spacing.sm,
+              }}
             />
           )}
-          <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
-          <View style={[styles.status, leftMargin, { marginTop: insets.top }]}>
+          <View style={[styles.statusBarBackdrop, statusBarShadow]} />
+          <View style={[styles.status, { marginTop: insets.top }]}>
             <CallStatusLabel call={call} />
           </View>
-          <SelfView style={[styles.selfView, bottomMargin]} />
+          <SelfView style={styles.selfView} />
         </View>
-        <CallBars style={[leftMargin, bottomMargin]} />
+        <CallBars />
       </View>
       <CallControls call={call} />
     </View>
@@ -78,7 +81,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   statusBarBackdrop: {
-    backgroundColor: colors.backdrop,
+    height: 1,
     position: 'absolute',
     top: 0,
     width: '100%',

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar, Icon } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { selectBackgroundCall, useCallStore } from '@store/callStore';
@@ -25,16 +24,13 @@ const HeldCallBar = ({ call }) => {
 };
 
 /** The call that waits on hold, and a failed camera or microphone. */
-const CallBars = ({ style }) => {
+const CallBars = () => {
   const { t } = useTranslation();
   const backgroundCall = useCallStore(selectBackgroundCall);
   const captureFailure = useCaptureFailure();
-  if (!backgroundCall && !captureFailure) {
-    return null;
-  }
 
   return (
-    <View style={style}>
+    <>
       {backgroundCall && <HeldCallBar call={backgroundCall} />}
       {captureFailure && (
         <CallBar
@@ -44,7 +40,7 @@ const CallBars = ({ style }) => {
           onAction={captureFailure.openSettings}
         />
       )}
-    </View>
+    </>
   );
 };
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import RoundButton from '@components/RoundButton';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
 import { useCallMediaStore } from '@store/callMediaStore';
@@ -11,7 +12,6 @@ import { spacing } from '@theme';
 import AddPartySheet from './AddPartySheet';
 import MediaToggles from './MediaToggles';
 import PartyActionButton from './PartyActionButton';
-import RoundButton from './RoundButton';
 
 export const SIDE_PANEL_WIDTH = 208;
 

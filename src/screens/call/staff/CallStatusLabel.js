@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import OverlayLabel from '@components/OverlayLabel';
+import { useElapsedTime } from '@hooks/useElapsedTime';
 import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
 import { useIsConnected } from '@store/connectionStore';
-import OverlayLabel from '../components/OverlayLabel';
-import { useElapsedTime } from './useElapsedTime';
 
 /** Ordered from worst to best. */
 const QUALITY_ICONS = {

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import OverlayLabel from '@components/OverlayLabel';
+import RoundButton from '@components/RoundButton';
 import { Typography } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
+import { useElapsedTime } from '@hooks/useElapsedTime';
 import { useAlertStore } from '@store/alertStore';
 import { useIsConnected } from '@store/connectionStore';
 import { colors, radii } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import CallAvatars from '../components/CallAvatars';
 import CallStatusLayout from '../components/CallStatusLayout';
-import OverlayLabel from '../components/OverlayLabel';
-import RoundButton from './RoundButton';
-import { useElapsedTime } from './useElapsedTime';
 
 function useCallDescription(call) {
   const { t } = useTranslation();

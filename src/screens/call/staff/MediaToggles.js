@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import RoundButton from '@components/RoundButton';
 import { useControllers } from '@hooks/useControllers';
 import { useCallStore } from '@store/callStore';
-import RoundButton from './RoundButton';
 
 const MediaToggles = ({ buttonStyle }) => {
   const { t } = useTranslation();

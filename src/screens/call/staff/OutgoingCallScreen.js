@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import RoundButton from '@components/RoundButton';
 import { Typography } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useIsConnected } from '@store/connectionStore';
@@ -8,7 +9,6 @@ import CallAvatars from '../components/CallAvatars';
 import CallStatusLayout from '../components/CallStatusLayout';
 import SelfView from '../components/SelfView';
 import MediaToggles from './MediaToggles';
-import RoundButton from './RoundButton';
 
 const OutgoingCallScreen = ({ call, waitingBadge }) => {
   const { t } = useTranslation();

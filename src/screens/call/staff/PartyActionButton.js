@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import RoundButton from '@components/RoundButton';
 import { Avatar, BottomSheet, ListGroup, ListRow } from '@components/ui';
-import RoundButton from './RoundButton';
 
 /** A control that acts on one of `parties`. With two, it asks `question` first. */
 const PartyActionButton = ({

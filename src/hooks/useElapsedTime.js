@@ -1,4 +1,4 @@
-import { useServerNow } from '@hooks/useServerNow';
+import { useServerNow } from './useServerNow';
 import { formatTimer } from '@utils/time';
 
 /** Returns the time since the server timestamp `startedAt` as "04:12", updated each second. */

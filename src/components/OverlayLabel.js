@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   },
   largeLabel: {
     borderRadius: radii.lg,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },

@@ -1,0 +1,127 @@
+import { findFreePort } from '../scripts/lib/network';
+import { createLogWriter } from '../scripts/lib/processes';
+import { startWebServer } from '../scripts/lib/server';
+import {
+  answerAsStaff,
+  establishCall,
+  getHeading,
+  openPhoneAndTv,
+} from './support/calls';
+import { loadApp, VIEWPORTS } from './support/devices';
+import { expect, test as base } from './support/fixtures';
+import { getButton } from './support/locators';
+import {
+  expectMediaBetween,
+  expectMediaReleased,
+  expectNoMediaSent,
+} from './support/media';
+import { goOffline } from './support/states';
+
+function redirectWebSockets(port) {
+  window.WebSocket = class extends window.WebSocket {
+    constructor(url, ...args) {
+      super(Object.assign(new URL(url), { port }), ...args);
+    }
+  };
+}
+
+const test = base.extend({
+  /** A further web process on the same database, which a test can stop without affecting other tests. */
+  socketServer: async ({ openPage, baseURL }, use, testInfo) => {
+    const options = {
+      env: { ...process.env, PUBLIC_URL: baseURL },
+      port: await findFreePort(),
+      writeLog: createLogWriter(testInfo.outputPath('server.log')),
+    };
+    let service = await startWebServer(options);
+    await use({
+      stop: () => service.stop(),
+      async start() {
+        service = await startWebServer(options);
+      },
+      async openDevice({ session }, { kind = 'phone' } = {}) {
+        const page = await openPage(VIEWPORTS[kind]);
+        await page.addInitScript(redirectWebSockets, options.port);
+        await loadApp(page, { session, kind, locale: 'en' });
+        return page;
+      },
+    });
+    await service.stop();
+  },
+});
+
+test('a server restart does not interrupt the media', async ({
+  createGroup,
+  socketServer,
+  t,
+}) => {
+  const { phone, tv } = await establishCall({
+    createGroup,
+    openDevice: socketServer.openDevice,
+    t,
+  });
+  await expectMediaBetween(phone, tv);
+
+  await socketServer.stop();
+  await expect(phone.getByText('Reconnecting…')).toBeVisible();
+  await expectMediaBetween(phone, tv);
+  await socketServer.start();
+
+  await expect(tv.getByText('Reconnecting…')).toBeHidden();
+  await expectMediaBetween(phone, tv);
+  await getButton(phone, 'Hold').click();
+  await expect(getHeading(tv, 'Maria will be right back')).toBeVisible();
+});
+
+test('a dropped socket shows "Reconnecting" and the call resumes', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+
+  const goOnline = await goOffline(phone);
+  await expect(phone.getByText('Reconnecting…')).toBeVisible();
+  await expect(getButton(phone, 'Hold')).toBeDisabled();
+  await goOnline();
+
+  await expect(getButton(phone, 'Hold')).toBeEnabled();
+  await expectMediaBetween(phone, tv);
+});
+
+test('a call that was hung up while offline stays ended', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+  const goOnline = await goOffline(phone);
+
+  await getButton(phone, 'Hang up').click();
+  await expectMediaReleased(phone);
+  await goOnline();
+
+  await expectMediaReleased(tv);
+  await expectMediaReleased(phone);
+});
+
+test('staff whose socket dropped while ringing can still answer', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv, staff } = await openPhoneAndTv(
+    { createGroup, openDevice },
+    { staffCount: 2 },
+  );
+  await openDevice(staff[1]);
+  await getButton(tv, 'Call').click();
+  await expectNoMediaSent(tv, { peerCount: 2 });
+  const goOnline = await goOffline(phone);
+  await expectNoMediaSent(tv, { peerCount: 1 });
+  await goOnline();
+
+  await answerAsStaff(phone, t);
+
+  await expectMediaBetween(phone, tv);
+});
