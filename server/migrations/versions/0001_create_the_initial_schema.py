@@ -51,6 +51,13 @@ def upgrade() -> None:
         op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "recorder_status",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_free_space", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recorder_status")),
+    )
+    op.create_table(
         "web_processes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
@@ -155,6 +162,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_push_outbox_created_at"), "push_outbox", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_push_outbox_group_id_id"), "push_outbox", ["group_id", "id"], unique=False
+    )
+    op.create_table(
+        "recording_retention_policies",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("retention_days", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_recording_retention_policies_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("group_id", name=op.f("pk_recording_retention_policies")),
     )
     op.create_table(
         "unknown_devices",
@@ -413,6 +432,82 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("session_id", "press_id", name=op.f("pk_bluetooth_presses")),
     )
     op.create_table(
+        "camera_streams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("live", "recording", name="streamkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("device_member_id", sa.Uuid(), nullable=False),
+        sa.Column("started_by_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_session_id", sa.Uuid(), nullable=True),
+        sa.Column("segment_minutes", sa.Integer(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "stopped",
+                "touched",
+                "call",
+                "disabled",
+                "revoked",
+                "disconnected",
+                "notOnScreen",
+                "cameraDenied",
+                "cameraUnavailable",
+                "mediaFailed",
+                "storageFull",
+                "recorderFailed",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["camera_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_camera_streams_camera_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_member_id"],
+            ["members.id"],
+            name=op.f("fk_camera_streams_device_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_camera_streams_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["started_by_id"],
+            ["members.id"],
+            name=op.f("fk_camera_streams_started_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_camera_streams_viewer_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_camera_streams")),
+    )
+    op.create_index(
+        "ix_camera_streams_active",
+        "camera_streams",
+        ["group_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_camera_streams_group_id"), "camera_streams", ["group_id"], unique=False
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -484,6 +579,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_devices_group_id"), "devices", ["group_id"], unique=False)
     op.create_index(op.f("ix_devices_patient_id"), "devices", ["patient_id"], unique=False)
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_table(
+        "enabled_cameras",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("is_in_camera_mode", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_enabled_cameras_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_enabled_cameras")),
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -590,6 +697,75 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
+        "camera_access_log",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "enabled",
+                "disabled",
+                "watched",
+                "recorded",
+                "openedRecording",
+                "deletedRecording",
+                name="accessaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("device_member_id", sa.Uuid(), nullable=False),
+        sa.Column("stream_id", sa.Uuid(), nullable=True),
+        sa.Column("recording_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["camera_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_camera_access_log_camera_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_member_id"],
+            ["members.id"],
+            name=op.f("fk_camera_access_log_device_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_camera_access_log_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_camera_access_log_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stream_id"],
+            ["camera_streams.id"],
+            name=op.f("fk_camera_access_log_stream_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_camera_access_log")),
+    )
+    op.create_index(
+        op.f("ix_camera_access_log_group_id"), "camera_access_log", ["group_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_camera_access_log_group_id_created_at_id"),
+        "camera_access_log",
+        ["group_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_camera_access_log_stream_id"), "camera_access_log", ["stream_id"], unique=False
     )
     op.create_table(
         "notices",
@@ -796,6 +972,53 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_nurse_routes")),
+    )
+    op.create_table(
+        "recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("stream_id", sa.Uuid(), nullable=False),
+        sa.Column("device_member_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_member_id"],
+            ["members.id"],
+            name=op.f("fk_recordings_device_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_recordings_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_recordings_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["stream_id"],
+            ["camera_streams.id"],
+            name=op.f("fk_recordings_stream_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recordings")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_recordings_media_id")),
+        sa.UniqueConstraint(
+            "stream_id", "started_at", name=op.f("uq_recordings_stream_id_started_at")
+        ),
+    )
+    op.create_index(
+        op.f("ix_recordings_device_member_id_started_at_id"),
+        "recordings",
+        ["device_member_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_recordings_group_id"), "recordings", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_recordings_group_id_started_at_id"),
+        "recordings",
+        ["group_id", "started_at", "id"],
+        unique=False,
     )
     op.create_table(
         "sensor_readings",
@@ -1199,6 +1422,10 @@ def downgrade() -> None:
     op.drop_table("sensors")
     op.drop_index(op.f("ix_sensor_readings_measured_at"), table_name="sensor_readings")
     op.drop_table("sensor_readings")
+    op.drop_index(op.f("ix_recordings_group_id_started_at_id"), table_name="recordings")
+    op.drop_index(op.f("ix_recordings_group_id"), table_name="recordings")
+    op.drop_index(op.f("ix_recordings_device_member_id_started_at_id"), table_name="recordings")
+    op.drop_table("recordings")
     op.drop_table("nurse_routes")
     op.drop_index(
         "uq_nurse_calls_open_emergency",
@@ -1229,6 +1456,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notices_group_id"), table_name="notices")
     op.drop_index(op.f("ix_notices_device_id"), table_name="notices")
     op.drop_table("notices")
+    op.drop_index(op.f("ix_camera_access_log_stream_id"), table_name="camera_access_log")
+    op.drop_index(
+        op.f("ix_camera_access_log_group_id_created_at_id"), table_name="camera_access_log"
+    )
+    op.drop_index(op.f("ix_camera_access_log_group_id"), table_name="camera_access_log")
+    op.drop_table("camera_access_log")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_process_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
@@ -1240,10 +1473,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_group_id_show_until_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_group_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_table("enabled_cameras")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_patient_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_group_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_camera_streams_group_id"), table_name="camera_streams")
+    op.drop_index(
+        "ix_camera_streams_active",
+        table_name="camera_streams",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_table("camera_streams")
     op.drop_table("bluetooth_presses")
     op.drop_index(op.f("ix_media_subject_id"), table_name="media")
     op.drop_index(op.f("ix_media_next_attempt_at"), table_name="media")
@@ -1265,6 +1506,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_unknown_devices_group_id_last_seen_at"), table_name="unknown_devices")
     op.drop_index(op.f("ix_unknown_devices_group_id"), table_name="unknown_devices")
     op.drop_table("unknown_devices")
+    op.drop_table("recording_retention_policies")
     op.drop_index(op.f("ix_push_outbox_group_id_id"), table_name="push_outbox")
     op.drop_index(op.f("ix_push_outbox_created_at"), table_name="push_outbox")
     op.drop_table("push_outbox")
@@ -1275,6 +1517,7 @@ def downgrade() -> None:
     op.drop_table("gateway_keys")
     op.drop_table("worker_heartbeats")
     op.drop_table("web_processes")
+    op.drop_table("recorder_status")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("groups")
