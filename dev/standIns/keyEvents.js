@@ -6,24 +6,30 @@ const REMOTE_KEY_EVENT = {
   deviceName: 'AB Shutter3',
 };
 
+const subscribeToKeys = (isMatch, listener) => {
+  const handleKeyDown = event => {
+    if (!event.repeat && isMatch(event)) {
+      event.preventDefault();
+      listener();
+    }
+  };
+  window.addEventListener('keydown', handleKeyDown, true);
+  return () => window.removeEventListener('keydown', handleKeyDown, true);
+};
+
 export const createKeyEventsStandIn = () => {
   const state = { pairedDeviceId: null, isLearning: false };
+
+  const isCaptured = ({ code }) =>
+    REMOTE_KEYS.includes(code) &&
+    (state.isLearning || state.pairedDeviceId === REMOTE_KEY_EVENT.deviceId);
 
   return {
     setPairedDevice: pairedDeviceId => Object.assign(state, { pairedDeviceId }),
     setLearning: isLearning => Object.assign(state, { isLearning }),
-    subscribe: listener => {
-      const handleKeyDown = event => {
-        const isCaptured =
-          state.isLearning ||
-          state.pairedDeviceId === REMOTE_KEY_EVENT.deviceId;
-        if (isCaptured && !event.repeat && REMOTE_KEYS.includes(event.code)) {
-          event.preventDefault();
-          listener(REMOTE_KEY_EVENT);
-        }
-      };
-      window.addEventListener('keydown', handleKeyDown, true);
-      return () => window.removeEventListener('keydown', handleKeyDown, true);
-    },
+    subscribe: listener =>
+      subscribeToKeys(isCaptured, () => listener(REMOTE_KEY_EVENT)),
+    subscribeToUncapturedKeys: listener =>
+      subscribeToKeys(event => !isCaptured(event), listener),
   };
 };

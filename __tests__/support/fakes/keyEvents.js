@@ -1,15 +1,23 @@
+const createSubscribeFunction = listeners => listener => {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+};
+
 export const createFakeKeyEvents = () => {
-  const listeners = new Set();
+  const capturedKeyListeners = new Set();
+  const uncapturedKeyListeners = new Set();
   const fake = {
     pairedDeviceId: null,
     isLearning: false,
     setPairedDevice: pairedDeviceId => Object.assign(fake, { pairedDeviceId }),
     setLearning: isLearning => Object.assign(fake, { isLearning }),
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    pressKey: key => listeners.forEach(listener => listener(key)),
+    subscribe: createSubscribeFunction(capturedKeyListeners),
+    subscribeToUncapturedKeys: createSubscribeFunction(uncapturedKeyListeners),
+    pressKey: key => capturedKeyListeners.forEach(listener => listener(key)),
+    pressUncapturedKey: () =>
+      uncapturedKeyListeners.forEach(listener => listener()),
   };
   return fake;
 };
