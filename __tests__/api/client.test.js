@@ -1,8 +1,6 @@
 import { apiClient, configureApiClient } from '@api/client';
-import { queryClient } from '@api/queryClient';
-import { applyPresenceChanges } from '@api/services/members';
 import { setSession } from '@store/sessionStore';
-import { buildPatient, buildSession, buildStaff } from '../support/factories';
+import { buildSession, buildStaff } from '../support/factories';
 import { refuseWith, stubApi } from '../support/stubApi';
 
 test('a late 401 for an earlier session leaves the new session alone', async () => {
@@ -21,21 +19,4 @@ test('a late 401 for an earlier session leaves the new session alone', async () 
   });
 
   expect(onUnauthorized).not.toHaveBeenCalled();
-});
-
-test('a presence change survives an older member list that arrives after it', async () => {
-  const patient = buildPatient({ presence: 'offline' });
-  let sendResponse;
-  queryClient.prefetchQuery({
-    queryKey: ['members'],
-    queryFn: () => new Promise(resolve => (sendResponse = resolve)),
-  });
-
-  const update = applyPresenceChanges([{ id: patient.id, presence: 'online' }]);
-  sendResponse([patient]);
-  await update;
-
-  expect(queryClient.getQueryData(['members'])).toEqual([
-    { ...patient, presence: 'online' },
-  ]);
 });

@@ -30,3 +30,18 @@ export const restoreQueryCache = storage => {
   });
   return restoration;
 };
+
+/**
+ * Refetches the queries that match `filters` after a change on the server. Invalidation does not
+ * restart a first fetch, whose response may predate the change, so those are fetched twice.
+ */
+export const refreshQueries = async filters => {
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: query => firstFetches.includes(query),
+  });
+};

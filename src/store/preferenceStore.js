@@ -4,6 +4,7 @@ import { createPersistedStore } from './persistence';
 export const usePreferenceStore = createPersistedStore('preferences', {
   language: 'system',
   orientation: 'auto',
+  hiddenGuideGroupId: null,
 });
 
 export const setPreference = (name, value) =>

@@ -37,7 +37,7 @@ const Touchable = ({
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      focusable={isFocusable}
+      tabIndex={isFocusable ? 0 : -1}
       hasTVPreferredFocus={shouldTakeFocus}
       onFocus={() => {
         setIsFocused(true);

@@ -1,5 +1,5 @@
 import { isConnectionError } from '@api/client';
-import { queryClient } from '@api/queryClient';
+import { refreshQueries } from '@api/queryClient';
 import { fetchSession, updateAccountLanguage } from '@api/services/auth';
 import { applyPresenceChanges } from '@api/services/members';
 import { subscribeToEvent } from '@api/socket';
@@ -39,10 +39,10 @@ export const startSynchronization = ({ crashReporter }) => {
   const unsubscribers = [
     subscribeToEvent('connect', () => {
       refreshSession();
-      queryClient.invalidateQueries();
+      refreshQueries();
     }),
     subscribeToEvent('resource:change', ({ resource }) => {
-      queryClient.invalidateQueries({ queryKey: [resource] });
+      refreshQueries({ queryKey: [resource] });
       if (resource === 'members') {
         refreshSession();
       }

@@ -21,6 +21,7 @@ import { filterByName } from '@utils/names';
 import EmptyMemberList from './components/EmptyMemberList';
 import MemberRow from './components/MemberRow';
 import MemberSheet from './components/MemberSheet';
+import SetupGuide from './components/SetupGuide';
 import { buildMemberListItems, describeMember } from './memberList';
 
 const PeopleScreen = ({ navigation }) => {
@@ -48,6 +49,7 @@ const PeopleScreen = ({ navigation }) => {
     );
   }, [currentMember.id, memberById, openAlerts, searchText]);
   const selectedMember = memberById.get(selectedId);
+  const hasGuide = currentMember.isAdmin && !isSearching && items.length > 0;
 
   const toggleSearch = () => {
     Keyboard.dismiss();
@@ -108,7 +110,7 @@ const PeopleScreen = ({ navigation }) => {
       )}
       {!membersQuery.data && <AlertBanner />}
       <QueryState query={membersQuery}>
-        {() => (
+        {members => (
           <ScreenList
             data={items}
             getItemType={item => item.type}
@@ -122,6 +124,11 @@ const PeopleScreen = ({ navigation }) => {
                 {/* With the gap, this separates the last visible notice from the list. */}
                 <View />
               </View>
+            }
+            ListFooterComponent={
+              hasGuide ? (
+                <SetupGuide groupId={currentMember.groupId} members={members} />
+              ) : null
             }
             ListEmptyComponent={
               <EmptyMemberList
