@@ -42,7 +42,7 @@ test.each([
 test.each([
   ['onDark', 'primary'],
   ['onDark', 'success'],
-  ['onDark', 'textMuted'],
+  ['onDark', 'disabled'],
   ['onDarkDimmed', 'darkSurface'],
   ['onDarkMuted', 'darkSurface'],
   ['accent', 'darkBackground'],

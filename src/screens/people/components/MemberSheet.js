@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import AutoAnswerSwitch from '@components/calls/AutoAnswerSwitch';
 import MemberPickerSheet from '@components/MemberPickerSheet';
 import {
   Avatar,
@@ -100,6 +101,7 @@ const MemberSheet = ({ member, subtitle, onClose }) => {
           disabled={!isConnected}
           onPress={() => setIsPickingSecondCallee(true)}
         />
+        {isPatient && <AutoAnswerSwitch patientId={member.id} />}
         {isPatient && (
           <ListRow
             icon="card-account-details"
