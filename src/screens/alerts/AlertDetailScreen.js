@@ -25,6 +25,13 @@ const AlertDetails = ({ alert, onClosed }) => {
     <>
       <AlertSummary alert={alert} />
       {alert.state !== 'closed' && <CareDetails patientId={alert.patientId} />}
+      {hasCloseForm && (
+        <CloseAlertForm
+          alertId={alert.id}
+          noteDraft={noteDraft}
+          onClosed={onClosed}
+        />
+      )}
       <SectionLabel>{t('alerts.detail.timeline')}</SectionLabel>
       <AlertTimeline alert={alert} />
       {alert.note ? (
@@ -35,13 +42,6 @@ const AlertDetails = ({ alert, onClosed }) => {
           </Card>
         </>
       ) : null}
-      {hasCloseForm && (
-        <CloseAlertForm
-          alertId={alert.id}
-          noteDraft={noteDraft}
-          onClosed={onClosed}
-        />
-      )}
     </>
   );
 };

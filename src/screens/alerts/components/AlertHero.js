@@ -10,7 +10,7 @@ import {
 import PatientAvatar from './PatientAvatar';
 import WaitingTime from './WaitingTime';
 
-const AVATAR_SIZE = 88;
+const AVATAR_SIZE = 80;
 
 /** Who pressed which button, how long ago, and why there is no call. */
 const AlertHero = ({ alert, hasAvatar, style }) => {

@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useMember } from '@api/services/members';
 import {
+  Card,
   Icon,
-  IconTile,
-  ListGroup,
-  Notice,
   QueryState,
   SkeletonList,
   Touchable,
   Typography,
 } from '@components/ui';
 import { showToast } from '@store/toastStore';
-import { spacing } from '@theme';
+import { colors, radii, spacing } from '@theme';
 
 const MAP_URL_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
 
@@ -30,7 +28,12 @@ const DETAILS = [
   { field: 'entryNotes', icon: 'key-variant' },
 ];
 
-const DetailRow = ({ detail: { field, icon, buildUrl }, value }) => {
+const PALETTES = {
+  light: { icon: 'primary', label: 'textMuted', value: 'text' },
+  dark: { icon: 'onDark', label: 'onDarkDimmed', value: 'onDark' },
+};
+
+const DetailRow = ({ detail: { field, icon, buildUrl }, value, palette }) => {
   const { t } = useTranslation();
   const openLink = () =>
     Linking.openURL(buildUrl(value)).catch(() =>
@@ -39,12 +42,12 @@ const DetailRow = ({ detail: { field, icon, buildUrl }, value }) => {
 
   const content = (
     <>
-      <IconTile icon={icon} size={40} />
+      <Icon name={icon} color={palette.icon} />
       <View style={styles.texts}>
-        <Typography variant="small" color="textMuted">
+        <Typography variant="small" color={palette.label}>
           {t(`alerts.care.${field}`)}
         </Typography>
-        <Typography variant="bodyStrong" color={buildUrl ? 'primary' : 'text'}>
+        <Typography variant="bodyStrong" color={palette.value}>
           {value}
         </Typography>
       </View>
@@ -54,7 +57,7 @@ const DetailRow = ({ detail: { field, icon, buildUrl }, value }) => {
   return buildUrl ? (
     <Touchable onPress={openLink} style={styles.row}>
       {content}
-      <Icon name="chevron-right" color="textMuted" />
+      <Icon name="chevron-right" color={palette.label} />
     </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
@@ -62,40 +65,62 @@ const DetailRow = ({ detail: { field, icon, buildUrl }, value }) => {
 };
 
 /** How to reach the patient. Values are never truncated, because a responder needs all of them. */
-const CareDetails = ({ patientId }) => {
+const CareDetails = ({ patientId, isOnDark = false }) => {
   const { t } = useTranslation();
   const patientQuery = useMember(patientId);
+  const palette = isOnDark ? PALETTES.dark : PALETTES.light;
+  const details = DETAILS.filter(({ field }) => patientQuery.data?.[field]);
+  const Container = isOnDark ? View : Card;
 
   return (
     <QueryState
       query={patientQuery}
       skeleton={<SkeletonList rowCount={2} />}
-      isEmpty={patient => !DETAILS.some(({ field }) => patient?.[field])}
-      empty={<Notice icon="map-marker-off" message={t('alerts.care.empty')} />}
       isCompact
     >
       {patient => (
-        <ListGroup>
-          {DETAILS.filter(({ field }) => patient[field]).map(detail => (
+        <Container style={[styles.container, isOnDark && styles.darkContainer]}>
+          {details.map(detail => (
             <DetailRow
               key={detail.field}
               detail={detail}
               value={patient[detail.field]}
+              palette={palette}
             />
           ))}
-        </ListGroup>
+          {details.length === 0 && (
+            <View style={styles.row}>
+              <Icon name="map-marker-off" color={palette.label} />
+              <Typography
+                variant="small"
+                color={palette.label}
+                style={styles.texts}
+              >
+                {t('alerts.care.empty')}
+              </Typography>
+            </View>
+          )}
+        </Container>
       )}
     </QueryState>
   );
 };
 
 const styles = StyleSheet.create({
+  container: {
+    gap: 0,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  darkContainer: {
+    backgroundColor: colors.darkControl,
+    borderRadius: radii.lg,
+  },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    gap: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
 });

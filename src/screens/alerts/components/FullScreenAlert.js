@@ -6,11 +6,10 @@ import { Button, FullScreenOverlay } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
 import { maxWidths, spacing } from '@theme';
-import AcknowledgeButton from './AcknowledgeButton';
 import AlertHero from './AlertHero';
 import AlertSwitcher from './AlertSwitcher';
-import CallBackButton from './CallBackButton';
 import CareDetails from './CareDetails';
+import ResponseButtons from './ResponseButtons';
 
 // On a shorter screen the avatar would push the address out of view.
 const MIN_HEIGHT_FOR_AVATAR = { portrait: 780, landscape: 500 };
@@ -49,31 +48,19 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
           <AlertHero
             alert={alert}
             hasAvatar={
-              height >= MIN_HEIGHT_FOR_AVATAR[orientation] &&
-              alerts.length === 1 &&
-              !hasLargeText
+              height >= MIN_HEIGHT_FOR_AVATAR[orientation] && !hasLargeText
             }
             style={[styles.hero, columnStyle]}
           />
           <View style={columnStyle}>
-            <CareDetails patientId={alert.patientId} />
+            <CareDetails patientId={alert.patientId} isOnDark />
           </View>
         </ScrollView>
         <View
           key={alert.id}
           style={[styles.actions, isLandscape && styles.row]}
         >
-          <CallBackButton
-            alert={alert}
-            variant="light"
-            hasPreferredFocus
-            style={columnStyle}
-          />
-          <AcknowledgeButton
-            alert={alert}
-            variant="translucent"
-            style={columnStyle}
-          />
+          <ResponseButtons alert={alert} isOnDark style={columnStyle} />
           <Button
             label={dismissLabel}
             variant="textOnDark"
@@ -91,9 +78,9 @@ const styles = StyleSheet.create({
   frame: {
     alignSelf: 'center',
     flex: 1,
-    gap: spacing.md,
+    gap: spacing.lg,
     maxWidth: maxWidths.wide,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
     paddingTop: spacing.lg,
     width: '100%',
   },

@@ -1,19 +1,44 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, IconTile, ListRow } from '@components/ui';
-import { shadows } from '@theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card, IconTile, ListRow, SlideIn } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+import {
+  selectCurrentCall,
+  selectIsCallRinging,
+  useCallStore,
+} from '@store/callStore';
+import { shadows, spacing } from '@theme';
 import {
   ALERT_ICONS,
   formatAlertHeadline,
   formatAlertSource,
 } from '@utils/alertText';
-import CallBannerFrame from './CallBannerFrame';
 import FullScreenAlert from './FullScreenAlert';
+
+const CALL_TIMER_HEIGHT = 56;
+const WAITING_CALL_BADGE_HEIGHT = 192;
+
+/** The height at the top of the call screen that the banner must leave uncovered. */
+const selectReservedHeight = state => {
+  if (!selectCurrentCall(state)) {
+    return 0;
+  }
+  return selectIsCallRinging(state)
+    ? WAITING_CALL_BADGE_HEIGHT
+    : CALL_TIMER_HEIGHT;
+};
 
 /** A banner that leaves the call's controls usable. Pressing it opens the full-screen alert. */
 const InCallAlert = ({ alerts }) => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const reservedHeight =
+    useCallStore(selectReservedHeight) * Math.max(1, fontScale);
+  const top = insets.top + reservedHeight + spacing.xs;
   const [isExpanded, setIsExpanded] = useState(false);
   const [alert, ...otherAlerts] = alerts;
 
@@ -24,7 +49,14 @@ const InCallAlert = ({ alerts }) => {
       onDismiss={() => setIsExpanded(false)}
     />
   ) : (
-    <CallBannerFrame width="form">
+    <SlideIn
+      offset={-24}
+      style={[
+        styles.frame,
+        isLandscape && styles.landscapeFrame,
+        { left: insets.left, top },
+      ]}
+    >
       <Card
         tone="danger"
         role="alert"
@@ -50,11 +82,14 @@ const InCallAlert = ({ alerts }) => {
           onPress={() => setIsExpanded(true)}
         />
       </Card>
-    </CallBannerFrame>
+    </SlideIn>
   );
 };
 
 const styles = StyleSheet.create({
+  frame: { paddingHorizontal: spacing.md, position: 'absolute', width: '100%' },
+  // The call's controls are on the right in landscape.
+  landscapeFrame: { width: '42%' },
   card: { ...shadows.raised, padding: 0 },
 });
 

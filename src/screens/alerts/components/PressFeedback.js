@@ -1,11 +1,31 @@
-import EmergencyNotice from '@components/alerts/EmergencyNotice';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import PatientNotice from '@components/PatientNotice';
 import { useAdapters } from '@hooks/useAdapters';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
+import { usePatientLayout } from '@hooks/usePatientLayout';
 import { setChimePlaying, useButtonFeedbackStore } from '@store/buttonStore';
-import { selectCurrentCall, useCallStore } from '@store/callStore';
-import CallBannerFrame from './CallBannerFrame';
+import {
+  selectCurrentCall,
+  selectIsCallRinging,
+  useCallStore,
+} from '@store/callStore';
 
-/** Confirms a press to the patient: a chime, and the home screen's notice while a call covers it. */
+const InCallNotice = () => {
+  const { t } = useTranslation();
+  const { paddingTop, paddingRight } = usePatientLayout().padding;
+  return (
+    <View style={[styles.notice, { right: paddingRight, top: paddingTop }]}>
+      <PatientNotice
+        icon="bell-ring"
+        tone="warning"
+        title={t('alerts.patient.alertingInCall')}
+      />
+    </View>
+  );
+};
+
+/** Confirms a press to the patient: a chime, and a notice while a call covers the home screen. */
 const PressFeedback = () => {
   const { soundPlayer, crashReporter } = useAdapters();
   const isChimePlaying = useButtonFeedbackStore(state => state.isChimePlaying);
@@ -13,6 +33,7 @@ const PressFeedback = () => {
   const isInCall = useCallStore(
     state => selectCurrentCall(state)?.state === 'active',
   );
+  const hasWaitingCall = useCallStore(selectIsCallRinging);
 
   const handleChimeError = error => {
     setChimePlaying(false);
@@ -29,13 +50,14 @@ const PressFeedback = () => {
           onError={handleChimeError}
         />
       )}
-      {isInCall && isAlertingStaff && (
-        <CallBannerFrame width="content">
-          <EmergencyNotice />
-        </CallBannerFrame>
-      )}
+      {isInCall && isAlertingStaff && !hasWaitingCall && <InCallNotice />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // Leaves the left side to the self-view.
+  notice: { maxWidth: 420, position: 'absolute', width: '62%' },
+});
 
 export default PressFeedback;
