@@ -32,7 +32,7 @@ MAX_CHUNK_LENGTH = 7900  # A NOTIFY payload must be shorter than 8000 bytes.
 RECONNECT_DELAY_SECONDS = 0.2
 
 _NOTIFY_STATEMENT = text(
-    "SELECT pg_notify(:channel, chunk) FROM unnest(CAST(:chunks AS text[])) AS chunk"
+    "SELECT pg_notify(:channel, chunk) FROM string_to_table(:chunks, chr(10)) AS chunk"
 )
 _subscribers: defaultdict[str, list[Subscriber]] = defaultdict(list)
 
@@ -65,7 +65,7 @@ def _send_messages(session: Session) -> None:
     body = json.dumps(messages, separators=(",", ":"))
     parts = [body[i : i + MAX_CHUNK_LENGTH] for i in range(0, len(body), MAX_CHUNK_LENGTH)]
     # The prefix is the number of chunks that follow.
-    chunks = [f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts)]
+    chunks = "\n".join(f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts))
     session.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "chunks": chunks})
 
 
