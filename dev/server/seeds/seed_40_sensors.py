@@ -17,7 +17,7 @@ INTERVAL_MINUTES = 5
 
 
 def compute_pulse(age: int) -> float:
-    return round(71 + 7 * sin(age / 190) + 3 * sin(age / 7))
+    return round(71 + 7 * sin(age / 190) + 3 * sin(age / 11) * sin(age / 83 + 1) + 2 * sin(age / 2))
 
 
 def compute_temperature(age: int) -> float:

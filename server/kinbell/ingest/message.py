@@ -9,10 +9,12 @@ from marshmallow import ValidationError, fields, validate
 from kinbell.devices.schemas import ExternalIdField
 from kinbell.errors import InvalidInputError
 from kinbell.schemas import HalfWidthTextField, TimestampField
+from kinbell.sensors.kinds import QUANTITIES, SensorKind
 
 # An older timestamp comes from a clock that was never set.
 MAX_MESSAGE_AGE = timedelta(days=30)
 
+CO2_PPM = fields.Float(validate=validate.Range(*QUANTITIES[SensorKind.CO2].valid_range))
 EXTERNAL_ID = ExternalIdField()
 PERCENTAGE = fields.Float(validate=validate.Range(0, 100))
 TEXT = HalfWidthTextField(128, min_length=0)
@@ -46,8 +48,10 @@ class GatewayMessage:
             raise InvalidInputError({path: error.messages}) from error
 
     def read_optional(self, path: str, field: fields.Field[Any]) -> Any:
-        """Return None if the value is absent or invalid. `ignored_fields` lists invalid ones."""
-        value = self.get_value(path)
+        return self.parse_optional(path, self.get_value(path), field)
+
+    def parse_optional(self, path: str, value: Any, field: fields.Field[Any]) -> Any:
+        """Return None if `value` is None or invalid. `ignored_fields` lists an invalid `path`."""
         try:
             return None if value is None else _deserialize(value, field)
         except ValidationError as error:

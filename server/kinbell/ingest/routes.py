@@ -32,10 +32,11 @@ def ingest_kinbell_event() -> IngestResult:
 
 
 @blueprint.post("/ingest/things-stack", strict_slashes=False)
+@blueprint.post("/ingest/things-stack/<message_path>")
 @blueprint.doc(**_build_documentation({"type": "object"}))
 @blueprint.response(200, IngestResultSchema)
-def ingest_things_stack_message() -> IngestResult:
-    """Accept a webhook message from The Things Stack v3."""
+def ingest_things_stack_message(**_path_parameters: str) -> IngestResult:
+    """Accept a message from The Things Stack v3, with or without a path for its type."""
     return _ingest_request(parse_things_stack_message)
 
 

@@ -59,7 +59,7 @@ def _prepare_retry(state: RetryCallState) -> None:
 def ingest_message(
     secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
 ) -> IngestResult:
-    """Authenticate, parse and apply one message in one transaction.
+    """Authenticate, parse, apply and commit one message.
 
     Every attempt has the same `received_at`, so the retry of a commit whose reply was lost is
     recognized as a duplicate.
@@ -82,6 +82,9 @@ def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Ou
         return Outcome.UNKNOWN_DEVICE
     outcome = _apply_signal(device, payload.signal, uplink)
     _update_device_status(device, payload, message.received_at)
+    if outcome == Outcome.PRESS:
+        # The press is stored even if its accompanying readings fail.
+        db.session.commit()
     record_readings(device, _filter_readings(device, payload, message))
     return outcome
 

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kinbell.devices.models import Device
 from kinbell.extensions import db
+from kinbell.groups.queries import lock_group
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_staff_room
 from kinbell.sensors.buckets import add_to_buckets
@@ -29,8 +30,11 @@ class Reading:
 
 
 def record_readings(device: Device, readings: Sequence[Reading]) -> None:
-    """Store `readings` and update the device's sensors, under the group lock. Does not commit."""
-    new_readings = _insert_readings(device, readings) if readings else []
+    """Store `readings` and update the device's sensors. Does not commit."""
+    if not readings:
+        return
+    lock_group(device.group_id)
+    new_readings = _insert_readings(device, readings)
     if not new_readings:
         return
     sensors = _get_or_create_sensors(device, new_readings)

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import event, text
 from sqlalchemy.exc import OperationalError
@@ -9,13 +11,22 @@ from tests.support.devices import count_presses, format_time_ago
 
 def test_press_survives_a_terminated_connection(gateway, button, database, monkeypatch):
     def terminate_connection(*_arguments):
-        monkeypatch.setattr(service, "record_readings", record_readings)
+        monkeypatch.setattr(service, "emit_device_update", emit_device_update)
         db.session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
-    record_readings = service.record_readings
-    monkeypatch.setattr(service, "record_readings", terminate_connection)
+    emit_device_update = service.emit_device_update
+    monkeypatch.setattr(service, "emit_device_update", terminate_connection)
 
     assert gateway.send_event(button, event="press").json["outcome"] == "press"
+    assert count_presses(database) == 1
+
+
+def test_press_survives_a_failure_to_store_its_readings(gateway, button, database, monkeypatch):
+    monkeypatch.setattr(service, "record_readings", Mock(side_effect=RuntimeError))
+
+    with pytest.raises(RuntimeError):
+        gateway.press(button, readings=[{"kind": "pulse", "value": 70}])
+
     assert count_presses(database) == 1
 
 

@@ -176,6 +176,16 @@ def test_rocker_functions_need_no_raw_data(gateway, add_sender, key, value, outc
     assert post_message(gateway, body) == outcome
 
 
+@pytest.mark.parametrize(("learn", "expected"), [("notPressed", [627]), ("pressed", [])])
+def test_co2_decoded_by_the_connector_needs_no_profile(gateway, add_sender, admin, learn, expected):
+    add_sender(None, "co2")
+    data = [{"key": "co2", "value": "627.45", "unit": "ppm"}, {"key": "learn", "value": learn}]
+
+    post_message(gateway, {"sensor": {"id": SENDER}, "telemetry": {"data": data}})
+
+    assert [sensor["value"] for sensor in admin.get("/sensors").json] == expected
+
+
 def test_telegram_sent_to_a_device_is_ignored(gateway, add_sender):
     add_sender(None)
 

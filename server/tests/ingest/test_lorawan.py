@@ -151,6 +151,12 @@ def test_other_things_stack_messages_are_accepted(gateway, button, message_type,
     assert gateway.post("/ingest/things-stack", body).json["outcome"] == outcome
 
 
+def test_things_stack_message_path_is_accepted(gateway, button):
+    response = gateway.post("/ingest/things-stack/uplinks", build_things_stack_uplink(PRESS))
+
+    assert response.json["outcome"] == "press"
+
+
 def test_things_stack_device_without_dev_eui_matches_by_device_id(gateway, admin, patient):
     add_device(admin, patient, externalId="Bedroom-Button")
     body = build_things_stack_uplink(PRESS)

@@ -8,9 +8,11 @@ from marshmallow import ValidationError, fields
 from kinbell.devices.models import GatewayFormat
 from kinbell.errors import InvalidInputError
 from kinbell.ingest.formats.esp3 import parse_frame
-from kinbell.ingest.message import EXTERNAL_ID, GatewayMessage
+from kinbell.ingest.message import CO2_PPM, EXTERNAL_ID, GatewayMessage
 from kinbell.ingest.uplink import RADIO_COPY_WINDOW, Identity, Payload, Signal, Telegram, Uplink
 from kinbell.schemas import HalfWidthTextField
+from kinbell.sensors.kinds import SensorKind
+from kinbell.sensors.readings import Reading
 
 ROCKER_KEYS = ("buttonA0", "buttonAI", "buttonB0", "buttonBI", "multipleButtons")
 
@@ -33,11 +35,11 @@ def parse_enocean_message(message: GatewayMessage) -> Uplink | None:
     """Return None for a message that no device transmitted."""
     if "frame" in message.body:
         return _parse_esp3_message(message)
-    if "raw" in message.body:
+    if "raw" in message.body or "telemetry" in message.body:
         return _parse_connector_message(message)
     if "telegram" in message.body:
         return _parse_over_ip_message(message)
-    raise InvalidInputError({"json": ["The body must have frame, raw or telegram."]})
+    raise InvalidInputError({"json": ["The body must have frame, raw, telemetry or telegram."]})
 
 
 def _parse_esp3_message(message: GatewayMessage) -> Uplink | None:
@@ -52,12 +54,10 @@ def _parse_esp3_message(message: GatewayMessage) -> Uplink | None:
 
 
 def _parse_connector_message(message: GatewayMessage) -> Uplink:
-    sender_id = message.read_optional("raw.sender", EXTERNAL_ID) or message.read_required(
-        "sensor.id", EXTERNAL_ID
-    )
-    data = message.read_optional("raw.data", _HEXADECIMAL)
-    content = Telegram(data[0], data[1:]) if data else Payload(Signal.UNDECODABLE)
+    id_path = "raw.sender" if message.get_value("raw.sender") else "sensor.id"
+    sender_id = message.read_required(id_path, EXTERNAL_ID)
     occurred_at = message.read_time("raw.timestamp", _EPOCH_SECONDS)
+    content = _read_functions(message, "telemetry.data", occurred_at) or _read_raw_data(message)
     return _build_uplink(message, sender_id, occurred_at, content)
 
 
@@ -65,19 +65,32 @@ def _parse_over_ip_message(message: GatewayMessage) -> Uplink | None:
     if message.get_value("telegram.direction") == "to":
         return None
     sender_id = message.read_required("telegram.deviceId", EXTERNAL_ID)
-    content = _read_rocker_functions(message) or _read_telegram_info(message)
-    return _build_uplink(message, sender_id, message.read_time("telegram.timestamp"), content)
+    occurred_at = message.read_time("telegram.timestamp")
+    payload = _read_functions(message, "telegram.functions", occurred_at)
+    return _build_uplink(message, sender_id, occurred_at, payload or _read_telegram_info(message))
 
 
-def _read_rocker_functions(message: GatewayMessage) -> Payload | None:
-    states = [
-        str(function.get("value")).strip().lower()
-        for function in message.read_optional("telegram.functions", _FUNCTIONS) or []
-        if isinstance(function, dict) and function.get("key") in ROCKER_KEYS
-    ]
-    if "pressed" in states:
+def _read_functions(message: GatewayMessage, path: str, occurred_at: datetime) -> Payload | None:
+    """Interpret the `{key, value}` list that the gateway decoded, if it has a known key."""
+    values = {
+        str(function.get("key")): str(function.get("value")).strip().lower()
+        for function in message.read_optional(path, _FUNCTIONS) or []
+        if isinstance(function, dict)
+    }
+    rocker_states = {values.get(key) for key in ROCKER_KEYS}
+    if "pressed" in rocker_states:
         return Payload(Signal.PRESS)
-    return Payload(Signal.OTHER) if "released" in states else None
+    if "released" in rocker_states or values.get("learn") == "pressed":
+        return Payload(Signal.OTHER)
+    co2 = message.parse_optional(path, values.get("co2"), CO2_PPM)
+    if co2 is None:
+        return None
+    return Payload(Signal.HEARTBEAT, [Reading(SensorKind.CO2, round(co2), occurred_at)])
+
+
+def _read_raw_data(message: GatewayMessage) -> Payload | Telegram:
+    data = message.read_optional("raw.data", _HEXADECIMAL)
+    return Telegram(data[0], data[1:]) if data else Payload(Signal.UNDECODABLE)
 
 
 def _read_telegram_info(message: GatewayMessage) -> Payload | Telegram:

@@ -6,7 +6,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
-from kinbell.ingest.message import PERCENTAGE, TEXT, GatewayMessage
+from kinbell.ingest.message import CO2_PPM, PERCENTAGE, TEXT, GatewayMessage
 from kinbell.ingest.uplink import Battery, Payload, Signal, build_percent_battery, classify_battery
 from kinbell.sensors.kinds import QUANTITIES, SensorKind
 from kinbell.sensors.readings import Reading
@@ -34,11 +34,10 @@ NETVOX_VOLTAGE_LEVELS = (2.4, 2.8)
 
 _NETVOX_VOLTAGE = re.compile(r"(?P<volts>\d{1,2}(\.\d+)?) ?(?P<warning>\(low battery\))?")
 _VOLTAGE = fields.Float(validate=validate.Range(0, 20_000))
-_CO2 = fields.Float(validate=validate.Range(*QUANTITIES[SensorKind.CO2].valid_range))
 _MOTION = fields.Float(validate=validate.Range(*QUANTITIES[SensorKind.MOTION].valid_range))
 _PIR_STATE = fields.Boolean(truthy={"trigger", 1}, falsy={"normal", "idle", 0})
 _READING_FIELDS: dict[str, tuple[SensorKind, fields.Field[Any]]] = {
-    "co2": (SensorKind.CO2, _CO2),
+    "co2": (SensorKind.CO2, CO2_PPM),
     "motion": (SensorKind.MOTION, _MOTION),
     "pir": (SensorKind.MOTION, _PIR_STATE),
 }
