@@ -3,6 +3,7 @@ import { navigateTo } from '@utils/navigation';
 import {
   buildAlertMessage,
   buildCallMessage,
+  openApp,
   setUpClosedApp,
 } from '../../support/push';
 import { stubApi } from '../../support/stubApi';
@@ -51,8 +52,13 @@ it('acknowledges the alert', async () => {
   expect(controllers.alert.acknowledgeAlert).toHaveBeenCalledWith('alert-1');
 });
 
-it('calls the patient back', async () => {
-  await deliverAndPress(buildAlertMessage(), 'callBack');
+it('calls the patient back once the socket has connected', async () => {
+  const press = deliverAndPress(buildAlertMessage(), 'callBack');
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(controllers.alert.callPatientBack).not.toHaveBeenCalled();
+
+  openApp();
+  await press;
 
   expect(controllers.alert.callPatientBack).toHaveBeenCalledWith('alert-1');
 });

@@ -1,6 +1,24 @@
 import { rejectCall } from '@api/services/push';
+import { useConnectionStore } from '@store/connectionStore';
 import { useSessionStore } from '@store/sessionStore';
 import { navigateTo } from '@utils/navigation';
+
+const SOCKET_TIMEOUT_MS = 10_000;
+
+/** Resolves once the socket is connected, or after the timeout, so that the action shows its error. */
+const waitForSocket = async () => {
+  if (useConnectionStore.getState().isConnected) {
+    return;
+  }
+  let unsubscribe;
+  await new Promise(resolve => {
+    unsubscribe = useConnectionStore.subscribe(
+      state => state.isConnected && resolve(),
+    );
+    setTimeout(resolve, SOCKET_TIMEOUT_MS);
+  });
+  unsubscribe();
+};
 
 const openPayloadScreen = ({ kind, nurseCallId }) => {
   if (useSessionStore.getState().member.role === 'patient') {
@@ -26,10 +44,11 @@ export const runAction = async ({ actionId, payload }, startControllers) => {
       return (await startControllers()).alert.acknowledgeAlert(
         payload.nurseCallId,
       );
-    case 'callBack':
-      return (await startControllers()).alert.callPatientBack(
-        payload.nurseCallId,
-      );
+    case 'callBack': {
+      const { alert } = await startControllers();
+      await waitForSocket();
+      return alert.callPatientBack(payload.nurseCallId);
+    }
     case 'default':
       return openPayloadScreen(payload);
   }
