@@ -36,15 +36,20 @@ const SensorCard = ({ sensor, hasDeviceLabel, onPress }) => {
       </View>
       <ReadingValue {...reading} />
       <Sparkline sensor={sensor} now={now} color={lineColor} />
-      <StatusChip {...chip} />
+      <View style={styles.status}>
+        <StatusChip {...chip} style={styles.chip} />
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: 14 },
   header: { flexDirection: 'row', gap: 6 },
   title: { flex: 1 },
+  // Uses some of the card's padding, so that the chip stays on one line at 360 dp.
+  status: { marginRight: -10 },
+  chip: { paddingHorizontal: spacing.sm },
 });
 
 export default SensorCard;

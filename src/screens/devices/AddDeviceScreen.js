@@ -10,20 +10,21 @@ const AddDeviceScreen = ({ route }) => {
   const { t } = useTranslation();
   const patientsQuery = usePatientList();
   const { patientId, type = 'pushButton' } = route.params ?? {};
+  const patients = patientsQuery.data ?? [];
 
+  if (patients.length === 0) {
+    return (
+      <Screen title={t('devices.list.add')} width="form">
+        <QueryState query={patientsQuery} empty={<NoPatientsState />} />
+      </Screen>
+    );
+  }
+  const onlyPatientId = patients.length === 1 ? patients[0].id : null;
   return (
-    <Screen title={t('devices.list.add')} width="form">
-      <QueryState query={patientsQuery} empty={<NoPatientsState />}>
-        {patients => (
-          <AddDeviceForm
-            defaultType={type}
-            defaultPatientId={
-              patientId ?? (patients.length === 1 ? patients[0].id : null)
-            }
-          />
-        )}
-      </QueryState>
-    </Screen>
+    <AddDeviceForm
+      defaultType={type}
+      defaultPatientId={patientId ?? onlyPatientId}
+    />
   );
 };
 

@@ -9,6 +9,7 @@ import {
   Card,
   FormError,
   ListGroup,
+  Screen,
   SectionLabel,
 } from '@components/ui';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
@@ -70,7 +71,20 @@ const AddDeviceForm = ({ defaultType, defaultPatientId }) => {
   const submit = createSubmitHandler(form, addDevice, FIELD_BY_ERROR_CODE);
 
   return (
-    <>
+    <Screen
+      title={t('devices.list.add')}
+      width="form"
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('devices.form.submit')}
+            isLoading={form.formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
       <ListGroup>
         <TypeField control={control} />
         <PatientField control={control} />
@@ -120,13 +134,7 @@ const AddDeviceForm = ({ defaultType, defaultPatientId }) => {
           )}
         />
       )}
-      <FormError control={control} />
-      <Button
-        label={t('devices.form.submit')}
-        isLoading={form.formState.isSubmitting}
-        onPress={submit}
-      />
-    </>
+    </Screen>
   );
 };
 

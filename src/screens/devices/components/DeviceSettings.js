@@ -16,6 +16,10 @@ import EditDeviceSheet from './EditDeviceSheet';
 import ProfileRow from './ProfileRow';
 
 const SILENCE_PRESET_HOURS = [1, 2, 6, 24, 48];
+const ENOCEAN_ID_PATTERN = /^([0-9A-F]{4}){2,3}$/;
+
+const canHaveProfile = ({ type, externalId }) =>
+  DEVICE_TYPES[type].enoceanProfiles && ENOCEAN_ID_PATTERN.test(externalId);
 
 const DeviceSettings = ({ device }) => {
   const { t } = useTranslation();
@@ -56,7 +60,7 @@ const DeviceSettings = ({ device }) => {
             }
           />
         )}
-        {DEVICE_TYPES[device.type].enoceanProfiles && (
+        {canHaveProfile(device) && (
           <ProfileRow
             type={device.type}
             value={device.enoceanProfile}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +16,8 @@ const PatientField = ({ control }) => {
     name: 'patientId',
     rules: { required: t('devices.form.choosePatient') },
   });
+  // The form focuses its first invalid field, and this row may be scrolled out of view.
+  useImperativeHandle(field.ref, () => ({ focus: () => setIsOpen(true) }), []);
   const patient = useMember(field.value).data;
   const selectPatient = ({ id }) => {
     setIsOpen(false);
