@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '@api/services/members';
-import { filterByName } from '@utils/names';
+import { createNameComparator, filterByName } from '@utils/names';
 import MemberStatusChip from './MemberStatusChip';
 import {
   Avatar,
@@ -89,7 +89,7 @@ const MemberPickerSheet = ({
       <QueryState query={membersQuery} isCompact>
         {members => (
           <MemberOptions
-            members={members.filter(filter)}
+            members={members.filter(filter).sort(createNameComparator())}
             selectedIds={selectedIds}
             isMultiple={isMultiple}
             onSelect={onSelect}

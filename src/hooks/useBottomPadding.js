@@ -1,11 +1,11 @@
 import { useContext } from 'react';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenInsets } from './useScreenInsets';
 import { spacing } from '@theme';
 
 /** Returns the padding that keeps scrolled content clear of the tab bar or the home indicator. */
 export const useBottomPadding = () => {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   return (tabBarHeight ?? insets.bottom) + spacing.lg;
 };

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useActiveNoticeCount } from '@hooks/useActiveNoticeCount';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useSpringValue } from '@hooks/useSpringValue';
@@ -8,7 +9,7 @@ import { colors, maxWidths, radii, shadows, spacing } from '@theme';
 import TabBarItem from './TabBarItem';
 
 const TabList = ({ state, navigation, isVertical }) => {
-  const openAlertCount = useOpenAlerts().length;
+  const openAlertCount = useOpenAlerts().length + useActiveNoticeCount();
   const [{ width, height }, onLayout] = useMeasuredSize();
   const tabLength = (isVertical ? height : width) / state.routes.length;
   const offset = useSpringValue(state.index).interpolate({

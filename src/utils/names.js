@@ -37,6 +37,12 @@ export const formatNameList = names =>
         last: names.at(-1),
       });
 
+/** Returns a sort function that orders members by name in the current language. */
+export const createNameComparator = () => {
+  const collator = new Intl.Collator(i18n.language, { numeric: true });
+  return (a, b) => collator.compare(a.displayName, b.displayName);
+};
+
 const normalizeForSearch = text =>
   text
     .normalize('NFKD')

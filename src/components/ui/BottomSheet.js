@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useDragToDismiss } from '@hooks/useDragToDismiss';
 import { useSpringValue } from '@hooks/useSpringValue';
 import { colors, maxWidths, radii, spacing } from '@theme';
@@ -42,7 +42,7 @@ const BottomSheet = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());

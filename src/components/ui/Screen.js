@@ -7,19 +7,11 @@ import {
 } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAdapters } from '@hooks/useAdapters';
+import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useBottomPadding } from '@hooks/useBottomPadding';
 import { useRefreshControl } from '@hooks/useRefreshControl';
-import { colors, maxWidths, sizes, spacing } from '@theme';
+import { colors, maxWidths, spacing } from '@theme';
 import ScreenHeader from './ScreenHeader';
-
-// With the column's own padding, these clear the edges that a TV may crop.
-const OVERSCAN_INSETS = {
-  top: sizes.overscanVertical - spacing.lg,
-  left: sizes.overscanHorizontal - spacing.lg,
-  right: sizes.overscanHorizontal - spacing.lg,
-};
 
 const useDefaultBackAction = () => {
   const navigation = useContext(NavigationContext);
@@ -45,10 +37,7 @@ const Screen = ({
   testID,
   children,
 }) => {
-  const safeAreaInsets = useSafeAreaInsets();
-  const insets = useAdapters().deviceInfo.isTv
-    ? OVERSCAN_INSETS
-    : safeAreaInsets;
+  const insets = useScreenInsets();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const defaultBackAction = useDefaultBackAction();

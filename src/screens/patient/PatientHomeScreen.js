@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     maxWidth: '42%',
     width: CALL_BUTTON_SIZE,
   },
-  portraitButton: { flex: 2, maxHeight: CALL_BUTTON_SIZE },
+  portraitButton: { flex: 2.4, maxHeight: CALL_BUTTON_SIZE },
   hint: {
     alignSelf: 'center',
     backgroundColor: colors.darkSurface,

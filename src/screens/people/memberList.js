@@ -1,7 +1,11 @@
 import moment from 'moment';
 import { i18n } from '@i18n';
 import { getDisplayStatus } from '@utils/memberStatus';
-import { formatNameList, getShortName } from '@utils/names';
+import {
+  createNameComparator,
+  formatNameList,
+  getShortName,
+} from '@utils/names';
 import { formatTime, formatTimeAgo } from '@utils/time';
 
 const SECTION_ROLES = ['patient', 'staff'];
@@ -16,7 +20,7 @@ const STATUSES_BY_URGENCY = [
 
 /** Returns the list's headers and rows: patients, then staff, each with the most urgent first. */
 export const buildMemberListItems = (members, alertedPatientIds) => {
-  const collator = new Intl.Collator(i18n.language, { numeric: true });
+  const compareNames = createNameComparator();
   const getRank = member =>
     alertedPatientIds.has(member.id)
       ? -1
@@ -25,11 +29,7 @@ export const buildMemberListItems = (members, alertedPatientIds) => {
   return SECTION_ROLES.flatMap(role => {
     const rows = members
       .filter(member => member.role === role)
-      .sort(
-        (a, b) =>
-          getRank(a) - getRank(b) ||
-          collator.compare(a.displayName, b.displayName),
-      )
+      .sort((a, b) => getRank(a) - getRank(b) || compareNames(a, b))
       .map((member, index, section) => ({
         type: 'member',
         key: member.id,

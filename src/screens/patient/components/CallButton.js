@@ -4,7 +4,7 @@ import { Icon, Touchable, Typography } from '@components/ui';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { colors, radii, sizes, spacing } from '@theme';
 
-const MIN_STACKED_HEIGHT = 200;
+const MIN_STACKED_HEIGHT = 230;
 
 const CallButton = ({ disabled, style, ...touchableProps }) => {
   const { t } = useTranslation();

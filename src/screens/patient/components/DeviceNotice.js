@@ -5,6 +5,9 @@ import { usePermission } from '@hooks/usePermission';
 import { useButtonFeedbackStore } from '@store/buttonStore';
 import { useIsOffline } from '@store/connectionStore';
 
+const preventLineBreaks = text =>
+  text.replaceAll(' ', '\u00a0').replaceAll('-', '\u2011');
+
 /** Says what keeps this device from making a full call: its connection or a permission. */
 const DeviceNotice = ({ isDimmed }) => {
   const { t } = useTranslation();
@@ -27,7 +30,9 @@ const DeviceNotice = ({ isDimmed }) => {
         title={t('patient.home.offlineTitle')}
         message={
           phoneNumber
-            ? t('patient.home.offlineWithNumber', { phoneNumber })
+            ? t('patient.home.offlineWithNumber', {
+                phoneNumber: preventLineBreaks(phoneNumber),
+              })
             : t('patient.home.offline')
         }
       />
