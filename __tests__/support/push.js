@@ -61,6 +61,7 @@ export const setUpClosedApp = ({ platform = 'android' } = {}) => {
   beforeEach(async () => {
     await prepareRuntime({ adapters, config });
     setSession(buildSession(buildStaff({ id: 'staff-1' })));
+    adapters.deviceInfo.isTv = false;
     adapters.systemSettings.isLocked = false;
     resetPushStore();
     setAppState('background');

@@ -16,6 +16,8 @@ export const createSystemSettingsStandIn = ({ deniedPermissions = [] }) => {
     getWakeSettings: async () => ({ ...wakeSettings }),
     requestWakeSetting: async name => {
       wakeSettings[name] = true;
+      // Returning from the system settings changes AppState.
+      document.dispatchEvent(new Event('visibilitychange'));
     },
     openApp,
     setShowWhenLocked: () => {},

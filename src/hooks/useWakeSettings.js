@@ -10,7 +10,7 @@ const listSettingNames = ({ platform, isTv }, role) => {
   return [
     // A TV shows no notifications and has no battery.
     ...(isTv ? [] : ['canNotify', 'canUseFullScreen', 'isBatteryExempt']),
-    ...(role === 'patient' ? ['canOpenFromBackground'] : []),
+    ...(isTv || role === 'patient' ? ['canOpenFromBackground'] : []),
   ];
 };
 

@@ -14,7 +14,7 @@ jest.mock('@utils/noticeText', () => ({
   formatNotice: () => ({ title: 'Low battery', body: 'Bedroom button' }),
 }));
 
-const { listRinging, notifications, pushGateway, systemSettings } =
+const { deviceInfo, listRinging, notifications, pushGateway, systemSettings } =
   setUpClosedApp();
 const { deliverMessage } = pushGateway;
 
@@ -96,6 +96,14 @@ describe('an alert with the app closed', () => {
       },
       { title: 'Haru Sato needs help', channel: 'updates' },
     ]);
+  });
+
+  it('opens the app on a TV', async () => {
+    deviceInfo.isTv = true;
+
+    await deliverMessage(buildAlertMessage());
+
+    expect(systemSettings.openApp).toHaveBeenCalledTimes(1);
   });
 
   it('rings however late it arrives', async () => {

@@ -94,3 +94,14 @@ it('stops the stream and removes notifications at sign-out', async () => {
   expect(pushGateway.registration).toBeNull();
   expect(notifications.listDisplayed()).toEqual([]);
 });
+
+it('reports that a TV cannot notify unless it may open the app', async () => {
+  const { connectSocket, deviceInfo, requests, systemSettings } =
+    startController();
+  deviceInfo.isTv = true;
+  systemSettings.wakeSettings.canOpenFromBackground = false;
+
+  await connectSocket();
+
+  expect(requests).toMatchObject([{ body: { canNotify: false } }]);
+});

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FullScreenOverlay, Icon, Typography, Button } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
 import { usePushStore } from '@store/pushStore';
-import { colors, maxWidths, radii, spacing } from '@theme';
+import { colors, radii, spacing } from '@theme';
 
 /** Hides every screen below the call and alert overlays while the app shows over the lock screen. */
 const LockScreenCover = () => {
@@ -21,34 +21,37 @@ const LockScreenCover = () => {
     return null;
   }
   return (
-    <FullScreenOverlay gradient="call" style={styles.cover}>
-      <View style={styles.iconCircle}>
-        <Icon name="lock" size={44} color="accent" />
-      </View>
-      <Typography
-        role="heading"
-        variant="titleSmall"
-        color="onDark"
-        align="center"
-      >
-        {t('push.lockScreen.title')}
-      </Typography>
-      <Typography color="onDarkMuted" align="center" style={styles.message}>
-        {t('push.lockScreen.message')}
-      </Typography>
-      <Button
-        variant="accent"
-        icon="lock-open-variant"
-        label={t('push.lockScreen.unlock')}
-        onPress={unlockDevice}
-      />
+    <FullScreenOverlay gradient="call">
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.iconCircle}>
+          <Icon name="lock" size={44} color="accent" />
+        </View>
+        <Typography
+          role="heading"
+          variant="titleSmall"
+          color="onDark"
+          align="center"
+        >
+          {t('push.lockScreen.title')}
+        </Typography>
+        <Typography color="onDarkMuted" align="center" style={styles.message}>
+          {t('push.lockScreen.message')}
+        </Typography>
+        <Button
+          variant="accent"
+          icon="lock-open-variant"
+          label={t('push.lockScreen.unlock')}
+          onPress={unlockDevice}
+        />
+      </ScrollView>
     </FullScreenOverlay>
   );
 };
 
 const styles = StyleSheet.create({
-  cover: {
+  content: {
     alignItems: 'center',
+    flexGrow: 1,
     gap: spacing.md,
     justifyContent: 'center',
     padding: spacing.xxl,
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     padding: spacing.xxl,
   },
-  message: { marginBottom: spacing.md, maxWidth: maxWidths.form },
+  message: { marginBottom: spacing.md, maxWidth: 340 },
 });
 
 export default LockScreenCover;

@@ -6,6 +6,10 @@ import { subscribeToEvent } from '@api/socket';
 import { resetPushStore, usePushStore } from '@store/pushStore';
 import { useSessionStore } from '@store/sessionStore';
 
+const buildReport = ({ canOpenFromBackground, ...settings }, { isTv }) =>
+  // A TV shows no notifications; it alerts by opening the app.
+  isTv ? { ...settings, canNotify: canOpenFromBackground } : settings;
+
 /** Keeps this device registered for push while a member is signed in. See background.js for delivery. */
 export const createPushController = ({ adapters }) => {
   const {
@@ -21,9 +25,10 @@ export const createPushController = ({ adapters }) => {
 
   const registerDevice = async () => {
     const { sessionId, member } = useSessionStore.getState();
-    const { canNotify, canUseFullScreen, isBatteryExempt } =
-      await systemSettings.getWakeSettings();
-    const settings = { canNotify, canUseFullScreen, isBatteryExempt };
+    const settings = buildReport(
+      await systemSettings.getWakeSettings(),
+      deviceInfo,
+    );
     if (shallow(settings, reportedSettings)) {
       return;
     }

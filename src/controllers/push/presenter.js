@@ -16,17 +16,21 @@ const MAX_AUDIBLE_NOTICE_AGE_MS = 60_000;
 
 /** Returns the function that presents one stream message. It awaits no timer, since none may run. */
 export const createMessagePresenter = (
-  { notifications, systemSettings },
+  { deviceInfo, notifications, systemSettings },
   ringer,
 ) => {
+  /** Auto-answer needs the app on screen, and a TV shows no notifications. */
+  const openAppIfRequired = () => {
+    const isPatient = useSessionStore.getState().member?.role === 'patient';
+    if ((isPatient || deviceInfo.isTv) && !canRingInApp()) {
+      systemSettings.openApp();
+    }
+  };
+
   const presenters = {
     async call(message) {
       await ringer.startRinging(buildCallRing(message));
-      // A TV shows no notifications, and auto-answer needs the app on screen.
-      const isPatient = useSessionStore.getState().member.role === 'patient';
-      if (isPatient && !canRingInApp()) {
-        systemSettings.openApp();
-      }
+      openAppIfRequired();
     },
 
     async callEnded(message) {
@@ -38,6 +42,7 @@ export const createMessagePresenter = (
 
     async alert(message) {
       await ringer.startRinging(buildAlertRing(message));
+      openAppIfRequired();
       await notifications.display(buildOpenAlert(message));
     },
 
