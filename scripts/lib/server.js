@@ -93,6 +93,13 @@ function startWorkers({ env, writeLog }) {
       env,
       writeLog,
     }),
+    recorder: startService({
+      name: 'recorder',
+      command: resolvePythonTool('python'),
+      args: ['-m', 'dev_recorder'],
+      env,
+      writeLog,
+    }),
   };
 }
 

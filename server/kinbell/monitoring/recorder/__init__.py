@@ -1,0 +1,1 @@
+"""The recorder process. `receiver` and `segments` need neither Flask nor the database."""

@@ -1,0 +1,94 @@
+from typing import Any
+from uuid import UUID
+
+from flask import g, redirect
+from flask_smorest import Blueprint
+from werkzeug import Response
+
+from kinbell.groups.access import Access, Actor, require_access
+from kinbell.monitoring import access_log, cameras, recordings
+from kinbell.monitoring.cameras import Camera
+from kinbell.monitoring.models import AccessLogEntry, Recording
+from kinbell.monitoring.schemas import (
+    AccessLogPageSchema,
+    CameraSchema,
+    CameraUpdateSchema,
+    RecordingFileQuerySchema,
+    RecordingPageSchema,
+    RecordingQuerySchema,
+    RetentionPolicySchema,
+)
+from kinbell.paging import Page, PageQuerySchema
+
+blueprint = Blueprint("monitoring", __name__)
+
+
+@blueprint.get("/cameras")
+@require_access(Access.STAFF)
+@blueprint.response(200, CameraSchema(many=True))
+def list_cameras(actor: Actor) -> list[Camera]:
+    """List the group's signed-in devices with their monitoring state."""
+    return cameras.list_cameras(actor.group_id)
+
+
+@blueprint.put("/cameras/<uuid:camera_id>")
+@require_access(Access.ADMIN)
+@blueprint.arguments(CameraUpdateSchema, as_kwargs=True)
+@blueprint.response(200, CameraSchema)
+def set_camera_enabled(actor: Actor, camera_id: UUID, is_enabled: bool) -> Camera:
+    """Enable or disable monitoring of a device session. Disabling ends its streams."""
+    return cameras.set_camera_enabled(actor, camera_id, is_enabled)
+
+
+@blueprint.get("/camera-access-log")
+@require_access(Access.ADMIN)
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, AccessLogPageSchema)
+def list_access_log(query: dict[str, Any], actor: Actor) -> Page[AccessLogEntry]:
+    """List who enabled, watched or recorded a camera, or opened or deleted a recording."""
+    return access_log.list_entries(actor.group_id, **query)
+
+
+@blueprint.get("/recordings")
+@require_access(Access.STAFF)
+@blueprint.arguments(RecordingQuerySchema, location="query")
+@blueprint.response(200, RecordingPageSchema)
+def list_recordings(query: dict[str, Any], actor: Actor) -> Page[Recording]:
+    """List finished segments, newest first."""
+    g.viewer_session_id = actor.session_id
+    return recordings.list_recordings(actor.group_id, **query)
+
+
+@blueprint.get("/recordings/<uuid:recording_id>/file")
+@blueprint.doc(security=[])
+@blueprint.arguments(RecordingFileQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(302)
+def open_recording(recording_id: UUID, token: str) -> Response:
+    """Log the access and redirect to the video. `token` comes from a listed `fileUrl`."""
+    return redirect(recordings.open_recording(recording_id, token))
+
+
+@blueprint.delete("/recordings/<uuid:recording_id>")
+@require_access(Access.STAFF)
+@blueprint.response(204)
+def delete_recording(actor: Actor, recording_id: UUID) -> None:
+    """Delete a recording and its file. Only an admin or the member who started it may."""
+    recordings.delete_recording(actor, recording_id)
+
+
+@blueprint.get("/recording-retention")
+@require_access(Access.STAFF)
+@blueprint.response(200, RetentionPolicySchema)
+def get_retention_policy(actor: Actor) -> dict[str, int | None]:
+    """Return how long recordings are kept; null means until someone deletes them."""
+    return {"retention_days": recordings.get_retention_days(actor.group_id)}
+
+
+@blueprint.put("/recording-retention")
+@require_access(Access.ADMIN)
+@blueprint.arguments(RetentionPolicySchema, as_kwargs=True)
+@blueprint.response(200, RetentionPolicySchema)
+def set_retention_policy(actor: Actor, retention_days: int | None) -> dict[str, int | None]:
+    """Set the retention period. Older recordings are deleted within an hour."""
+    recordings.set_retention_days(actor.group_id, retention_days)
+    return {"retention_days": retention_days}

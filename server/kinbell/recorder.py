@@ -1,0 +1,7 @@
+"""Recorder entry point: `python -m kinbell.recorder`."""
+
+from kinbell.app import create_app
+from kinbell.monitoring.recorder.process import run_recorder
+
+if __name__ == "__main__":
+    run_recorder(create_app())
