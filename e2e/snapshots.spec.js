@@ -9,7 +9,7 @@ import {
   readPixels,
   takeSnapshot,
 } from './support/albums';
-import { establishCall } from './support/calls';
+import { establishCall, waitForDeliberatePress } from './support/calls';
 import { createAlbum, listPhotos } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
@@ -143,6 +143,7 @@ test('a snapshot can still be saved after the patient hangs up', async ({
   });
   await takeSnapshot(phone, tv, t);
 
+  await waitForDeliberatePress(tv);
   await getButton(tv, 'Hang up').click();
   await expect(phone.getByText('This snapshot isn’t saved yet.')).toBeVisible();
   await getButton(phone, 'Save').click();

@@ -51,7 +51,8 @@ def _load_image(path: Path) -> Image.Image:
             if image.width * image.height // 1_000_000 > MAX_IMAGE_MEGAPIXELS:
                 raise pixel_limit_error
             image.thumbnail(PHOTO_SIZE)
-            return _convert_to_rgb(ImageOps.exif_transpose(image))
+            ImageOps.exif_transpose(image, in_place=True)
+            return _convert_to_rgb(image)
     except Image.DecompressionBombError as error:
         raise pixel_limit_error from error
     # Pillow and libheif report damaged files with all of these types.

@@ -3,7 +3,7 @@ import PatientAnnotation from './annotation/PatientAnnotation';
 import StaffAnnotation from './annotation/StaffAnnotation';
 
 /** The shared `snapshot` with its strokes, beside the other person's live `video`. */
-const AnnotationPanel = ({ snapshot, video, onHangUp }) => {
+const AnnotationPanel = ({ snapshot, video, hangUpButton }) => {
   const Panel =
     useCurrentMember().role === 'staff' ? StaffAnnotation : PatientAnnotation;
   return (
@@ -11,7 +11,7 @@ const AnnotationPanel = ({ snapshot, video, onHangUp }) => {
       key={snapshot.id}
       snapshot={snapshot}
       video={video}
-      onHangUp={onHangUp}
+      hangUpButton={hangUpButton}
     />
   );
 };

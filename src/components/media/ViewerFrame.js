@@ -80,12 +80,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   actions: {
+    alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.lg,
     justifyContent: 'center',
     padding: spacing.lg,
   },
-  action: { width: 88 },
+  action: { minWidth: 80 },
   landscapeActions: { flexDirection: 'column' },
 });
 

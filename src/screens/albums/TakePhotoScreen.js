@@ -44,17 +44,23 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
       {...frameProps}
       actions={[
         {
-          icon: 'camera-flip-outline',
-          label: t('media.camera.flip'),
-          disabled: cameraCount < 2,
-          onPress: onFlip,
+          icon: 'arrow-left',
+          label: t('common.back'),
+          onPress: frameProps.onClose,
         },
         {
           icon: 'camera',
           label: t('media.camera.shutter'),
-          variant: 'accent',
+          variant: 'active',
+          isLarge: true,
           isLoading: capture.isPending,
           onPress: () => capture.mutate(),
+        },
+        {
+          icon: 'camera-flip-outline',
+          label: t('media.camera.flip'),
+          disabled: cameraCount < 2,
+          onPress: onFlip,
         },
       ]}
     >

@@ -1,11 +1,14 @@
 import { useRef, useState } from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AnnotationCanvas from '@components/media/annotation/AnnotationCanvas';
 import { getDiscardSnapshotProps } from '@components/media/annotation/discardDialog';
 import SaveSnapshotSheet from '@components/media/annotation/SaveSnapshotSheet';
 import ViewerFrame from '@components/media/ViewerFrame';
+import { Typography } from '@components/ui';
 import { requestConfirmation } from '@store/dialogStore';
+import { spacing } from '@theme';
 
 /** Lets staff save a snapshot that was still open when its call ended. */
 const UnsavedSnapshotScreen = ({ navigation, route }) => {
@@ -33,8 +36,7 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
 
   return (
     <ViewerFrame
-      title={t('media.snapshot.unsavedTitle')}
-      subtitle={t('media.snapshot.unsavedMessage')}
+      title={t('media.snapshot.title')}
       onClose={() => navigation.goBack()}
       actions={[
         {
@@ -52,6 +54,9 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
         isEditable={false}
         onLoad={() => setIsLoaded(true)}
       />
+      <Typography color="onDark" align="center" style={styles.message}>
+        {t('media.snapshot.unsavedMessage')}
+      </Typography>
       {isSaving && (
         <SaveSnapshotSheet
           snapshot={snapshot}
@@ -63,5 +68,9 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
     </ViewerFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  message: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+});
 
 export default UnsavedSnapshotScreen;

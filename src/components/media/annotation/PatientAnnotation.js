@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Touchable, Typography } from '@components/ui';
+import { Icon, Touchable, Typography } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
 import { usePatientLayout } from '@hooks/usePatientLayout';
 import { colors, radii, sizes, spacing } from '@theme';
 import AnnotationCanvas from './AnnotationCanvas';
 import { useUndoStroke } from './useUndoStroke';
 
-const PatientAnnotation = ({ snapshot, video, onHangUp }) => {
+const PatientAnnotation = ({ snapshot, video, hangUpButton }) => {
   const { t } = useTranslation();
   const { isTv } = useAdapters().deviceInfo;
   const { isCompact, isLandscape, padding } = usePatientLayout();
@@ -38,16 +38,7 @@ const PatientAnnotation = ({ snapshot, video, onHangUp }) => {
           </Typography>
         </Touchable>
       )}
-      <Button
-        icon="phone-hangup"
-        label={t('media.snapshot.hangUp')}
-        variant="danger"
-        size="patient"
-        isOnDark
-        hasPreferredFocus
-        onPress={onHangUp}
-        style={styles.hangUp}
-      />
+      <View style={styles.hangUp}>{hangUpButton}</View>
     </View>
   );
 
@@ -86,7 +77,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.patientTouchTarget,
     minWidth: sizes.patientTouchTarget,
   },
-  hangUp: { flex: 1, paddingHorizontal: spacing.md },
+  hangUp: { flex: 1 },
 });
 
 export default PatientAnnotation;

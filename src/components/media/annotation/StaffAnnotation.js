@@ -14,7 +14,7 @@ import SaveSnapshotSheet from './SaveSnapshotSheet';
 import StrokeLegend from './StrokeLegend';
 import { useUndoStroke } from './useUndoStroke';
 
-const StaffAnnotation = ({ snapshot, video, onHangUp }) => {
+const StaffAnnotation = ({ snapshot, video, hangUpButton }) => {
   const { t } = useTranslation();
   const { closeSnapshot } = useControllers().snapshot;
   const { isLandscape } = useLayout();
@@ -66,12 +66,7 @@ const StaffAnnotation = ({ snapshot, video, onHangUp }) => {
           label={t('common.close')}
           onPress={requestClose}
         />
-        <RoundButton
-          icon="phone-hangup"
-          label={t('media.snapshot.hangUp')}
-          variant="danger"
-          onPress={onHangUp}
-        />
+        {hangUpButton}
       </View>
       {isSaving && (
         <SaveSnapshotSheet

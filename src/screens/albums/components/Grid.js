@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryState, ScreenList, Skeleton } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { maxWidths, radii, spacing } from '@theme';
@@ -10,7 +11,9 @@ const SKELETON_ROW_COUNT = 3;
 const Grid = ({ query, minCellWidth, gap, header, empty, renderCell }) => {
   const { t } = useTranslation();
   const { width } = useLayout();
-  const contentWidth = Math.min(width, maxWidths.wide) - 2 * spacing.lg;
+  const { left, right } = useSafeAreaInsets();
+  const contentWidth =
+    Math.min(width - left - right, maxWidths.wide) - 2 * spacing.lg;
   const columnCount = Math.max(1, Math.floor(contentWidth / minCellWidth));
   const cellStyle = { padding: gap / 2 };
 

@@ -1,0 +1,162 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import FamilyMessageBanner, {
+  ROTATION_INTERVAL_MS,
+} from '@components/media/FamilyMessageBanner';
+import { isVideoDue } from '@components/media/familyMessages/isVideoDue';
+import { splitIntoPages } from '@components/media/familyMessages/splitIntoPages';
+import FamilyVideoStage from '@components/media/FamilyVideoStage';
+import { clearAlerts, storeAlert } from '@store/alertStore';
+import { registerOverlay } from '@store/overlayStore';
+import { buildAlert } from '../../support/alerts';
+import { buildPatient } from '../../support/factories';
+import {
+  buildMessage,
+  buildPage,
+  buildVideoMessage,
+} from '../../support/mediaFactories';
+import { renderElement } from '../../support/render';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  clearAlerts();
+});
+
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const findPlayer = () => screen.findByTestId('video-player');
+
+const queryPlayer = () => screen.queryByTestId('video-player');
+
+async function renderMessages(messages, { isDimmed = false } = {}) {
+  renderElement(
+    <>
+      <FamilyVideoStage isDimmed={isDimmed} />
+      <FamilyMessageBanner isDimmed={isDimmed} />
+    </>,
+    { member: buildPatient(), api: { 'GET /messages': buildPage(messages) } },
+  );
+  await advanceTime(100);
+}
+
+describe('the banner', () => {
+  test('names the sender', async () => {
+    await renderMessages([buildMessage()]);
+
+    expect(screen.getByText('Ken says')).toBeOnTheScreen();
+  });
+
+  test('rotates from the newest message to the older one', async () => {
+    await renderMessages([
+      buildMessage({ text: 'Older', createdAt: '2020-01-01T00:00:00Z' }),
+      buildMessage({ text: 'Newer' }),
+    ]);
+    expect(screen.getByText('Newer')).toBeOnTheScreen();
+
+    await advanceTime(ROTATION_INTERVAL_MS);
+
+    expect(screen.getByText('Older')).toBeOnTheScreen();
+  });
+
+  test('drops a message when it expires, without a request', async () => {
+    const showUntil = new Date(Date.now() + 60_000).toISOString();
+    await renderMessages([buildMessage({ showUntil })]);
+    expect(screen.getByTestId('family-message')).toBeOnTheScreen();
+
+    await advanceTime(65_000);
+
+    expect(screen.queryByTestId('family-message')).toBeNull();
+  });
+
+  test('does not announce a video that is still being prepared', async () => {
+    await renderMessages([buildVideoMessage('processing')]);
+
+    expect(screen.queryByTestId('family-message')).toBeNull();
+  });
+
+  test.each([
+    ['We are coming at three', ['We are coming…', '…at three']],
+    ['三時に行くね。待っていてね。', ['三時に行くね。…', '…待っていてね。']],
+    ['Love you!', ['Love you!']],
+  ])('splits "%s" between words', (text, expectedPages) => {
+    expect(splitIntoPages(text, 14)).toEqual(expectedPages);
+  });
+});
+
+describe('a video', () => {
+  test('plays aloud by itself in the daytime', async () => {
+    await renderMessages([buildVideoMessage()]);
+
+    expect(await findPlayer()).toHaveProp('isMuted', false);
+  });
+
+  test('is muted at night', async () => {
+    await renderMessages([buildVideoMessage()], { isDimmed: true });
+
+    expect(await findPlayer()).toHaveProp('isMuted', true);
+  });
+
+  test('does not loop', async () => {
+    await renderMessages([buildVideoMessage()]);
+
+    fireEvent(await findPlayer(), 'end');
+    await advanceTime(10 * ROTATION_INTERVAL_MS);
+
+    expect(queryPlayer()).toBeNull();
+  });
+
+  test('is followed by the next one', async () => {
+    await renderMessages([buildVideoMessage(), buildVideoMessage()]);
+    const firstUri = (await findPlayer()).props.uri;
+
+    fireEvent(queryPlayer(), 'end');
+
+    expect(await findPlayer()).not.toHaveProp('uri', firstUri);
+  });
+
+  test('plays again when its poster is tapped', async () => {
+    await renderMessages([buildVideoMessage()]);
+    fireEvent(await findPlayer(), 'end');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Play video' }));
+    await advanceTime(1000);
+
+    expect(queryPlayer()).toBeOnTheScreen();
+  });
+
+  test('stops for a call and starts again afterwards', async () => {
+    await renderMessages([buildVideoMessage()]);
+    await findPlayer();
+
+    const closeCall = await act(async () => registerOverlay(2));
+    expect(queryPlayer()).toBeNull();
+    act(closeCall);
+
+    expect(await findPlayer()).toBeOnTheScreen();
+  });
+
+  test('stops while the patient waits for help', async () => {
+    await renderMessages([buildVideoMessage()]);
+    await findPlayer();
+
+    act(() => storeAlert(buildAlert()));
+
+    expect(queryPlayer()).toBeNull();
+  });
+
+  test.each([
+    ['10:00', '12:59', false],
+    ['10:00', '13:00', true],
+    ['17:00', '22:00', false],
+    ['01:00', '06:00', false],
+    ['01:00', '09:00', true],
+  ])('played at %s is due at %s: %s', (playedAt, now, expected) => {
+    const parseLocalTime = time => Date.parse(`2027-01-09T${time}`);
+
+    expect(isVideoDue(parseLocalTime(playedAt), parseLocalTime(now))).toBe(
+      expected,
+    );
+  });
+});

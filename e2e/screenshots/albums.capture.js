@@ -1,0 +1,162 @@
+import {
+  drawStroke,
+  getCanvas,
+  getPhotos,
+  openAlbums,
+  takeSnapshot,
+} from '../support/albums';
+import { answerAsPatient, establishCall, startCall } from '../support/calls';
+import { expect, test } from '../support/capture';
+import { chooseFiles, createAlbum } from '../support/files';
+import { getButton } from '../support/locators';
+import { failRequests, goOffline, stallRequests } from '../support/states';
+
+const PHONE = { sizes: ['phone'] };
+const TITLES = {
+  en: [
+    'Medication',
+    '84th birthday with the whole family',
+    'Days out',
+    'Garden',
+  ],
+  ja: ['お薬', '家族みんなで祝った84歳の誕生日', 'おでかけ', '庭の花'],
+};
+const SAMPLE_NAMES = [
+  ['pill_box'],
+  ['cake'],
+  [],
+  [
+    'sunset',
+    'cake',
+    'tea',
+    'mountain',
+    'cornflowers',
+    'sunflowers',
+    'cherry_tree',
+    'cosmos',
+  ],
+];
+
+const buildEllipse = ([x, y], [radiusX, radiusY]) =>
+  Array.from({ length: 21 }, (_, index) => [
+    x + radiusX * Math.cos(index / 3),
+    y + radiusY * Math.sin(index / 3),
+  ]);
+
+test('album list states', async ({ createGroup, openDevice, capture, t }) => {
+  const { admin, patients } = await createGroup();
+  const page = await openDevice(admin, { deniedPermissions: ['camera'] });
+
+  const stopFailing = await failRequests(page, '/albums');
+  await openAlbums(page, patients[0], t);
+  await capture(page, 'error', PHONE);
+  await stopFailing();
+  const stopStalling = await stallRequests(page, '/albums');
+  await getButton(page, t('common.retry')).click();
+  await capture(page, 'loading', PHONE);
+  await stopStalling();
+  await capture(page, 'empty');
+
+  await getButton(page, t('media.albums.createFirst')).click();
+  await getButton(page, t('media.albums.submit')).click();
+  await capture(page, 'new-album');
+  await page
+    .getByLabel(t('media.albums.titleLabel'))
+    .fill(t('media.snapshot.defaultAlbum'));
+  await getButton(page, t('media.albums.submit')).click();
+  await expect(page.getByText(t('media.photos.emptyTitle'))).toBeVisible();
+  await capture(page, 'album-empty');
+  await getButton(page, t('media.photos.take')).click();
+  await capture(page, 'camera-denied');
+});
+
+test('albums with photos', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createGroup();
+  for (const [index, title] of TITLES[language].entries()) {
+    await createAlbum(admin, patients[0], title, SAMPLE_NAMES[index]);
+  }
+  const page = await openDevice(admin);
+  const closeTopView = () => getButton(page, t('common.close')).click();
+
+  await openAlbums(page, patients[0], t);
+  await expect(page.locator('img')).toHaveCount(3);
+  await capture(page, 'list');
+  await page.getByRole('button', { name: TITLES[language].at(-1) }).click();
+  await expect(getPhotos(page, t).locator('img')).toHaveCount(8);
+  await capture(page, 'album');
+  await getButton(page, t('media.albums.options')).click();
+  await capture(page, 'album-menu', PHONE);
+  await closeTopView();
+  await getPhotos(page, t).nth(1).click();
+  await capture(page, 'photo');
+  await closeTopView();
+  await getButton(page, t('media.photos.take')).click();
+  await capture(page, 'camera');
+  await getButton(page, t('media.camera.shutter')).click();
+  await capture(page, 'camera-review', PHONE);
+  await closeTopView();
+
+  const addButton = getButton(page, t('media.photos.choose'));
+  await chooseFiles(addButton, Buffer.from('not an image'));
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  const stopStalling = await stallRequests(page, /^\/media$/);
+  await chooseFiles(addButton, 'tea', 'cake');
+  await capture(page, 'uploading');
+  await goOffline(page);
+  await stopStalling();
+  await expect(page.getByText(t('media.uploads.waiting')).last()).toBeVisible();
+  await capture(page, 'offline', PHONE);
+});
+
+test('snapshot', async ({ createGroup, openDevice, capture, language, t }) => {
+  const { phone, tv, admin, patients } = await establishCall({
+    createGroup,
+    openDevice,
+    t,
+  });
+  await createAlbum(admin, patients[0], TITLES[language][0], SAMPLE_NAMES[0]);
+  await takeSnapshot(phone, tv, t);
+  await drawStroke(
+    getCanvas(phone, t),
+    buildEllipse([0.36, 0.53], [0.1, 0.06]),
+  );
+  await drawStroke(getCanvas(tv, t), buildEllipse([0.74, 0.8], [0.13, 0.07]));
+
+  await capture(phone, 'snapshot-staff');
+  await capture(tv, 'snapshot-tv', { sizes: ['tv'] });
+  await getButton(phone, t('common.save')).click();
+  await capture(phone, 'snapshot-save');
+  await getButton(tv, t('calls.controls.hangUp')).click();
+  await expect(
+    phone.getByText(t('media.snapshot.unsavedMessage')),
+  ).toBeVisible();
+  await capture(phone, 'snapshot-unsaved', PHONE);
+});
+
+test('snapshot on a patient’s phone', async ({
+  createGroup,
+  openDevice,
+  capture,
+  t,
+}) => {
+  const { admin, patients } = await createGroup();
+  const [phone, patientPhone] = await Promise.all([
+    openDevice(admin),
+    openDevice(patients[0]),
+  ]);
+  await startCall(phone, patients[0], t);
+  await answerAsPatient(patientPhone, t);
+  await takeSnapshot(phone, patientPhone, t);
+  await drawStroke(
+    getCanvas(patientPhone, t),
+    buildEllipse([0.74, 0.8], [0.13, 0.07]),
+  );
+
+  await capture(patientPhone, 'snapshot-patient');
+});

@@ -1,0 +1,44 @@
+import { expect, test } from '../support/capture';
+import { addRingtone } from '../support/files';
+import { getButton } from '../support/locators';
+
+const NAMES = {
+  en: [
+    'Door chimes',
+    'Morning bells at the harbour',
+    'Piano',
+    'Birdsong',
+    'Old telephone',
+  ],
+  ja: [
+    'ドアチャイム',
+    '港にひびく朝の鐘の音（録音）',
+    'ピアノ',
+    '小鳥',
+    '黒電話',
+  ],
+};
+
+test('ringtones', async ({ createGroup, openDevice, capture, language, t }) => {
+  const { admin } = await createGroup();
+  const page = await openDevice(admin);
+  const addRingtones = async names => {
+    for (const name of names) {
+      await addRingtone(admin, name);
+      await expect(page.getByRole('radio', { name })).toBeVisible();
+    }
+  };
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+  await page
+    .getByRole('button', { name: t('settings.rows.ringtones') })
+    .click();
+  await capture(page, 'empty', { sizes: ['phone'] });
+
+  await addRingtones(NAMES[language].slice(0, 2));
+  await page.getByRole('radio', { name: NAMES[language][0] }).click();
+  await capture(page, 'filled');
+
+  await addRingtones(NAMES[language].slice(2));
+  await getButton(page, t('media.ringtones.add')).click();
+  await capture(page, 'refused', { sizes: ['phone'] });
+});
