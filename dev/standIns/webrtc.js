@@ -67,6 +67,7 @@ function createAudioOutput(track) {
  */
 export function createWebrtcStandIn({ deviceKind, deniedPermissions }) {
   const resourcesByTrack = new WeakMap();
+  const webcamDetection = hasWebcam();
   const hardware = {
     cameraCount: deviceKind === 'tv' ? 1 : 2,
     cameraStartDelayMs: 0,
@@ -82,7 +83,7 @@ export function createWebrtcStandIn({ deviceKind, deniedPermissions }) {
         setTimeout(resolve, hardware.cameraStartDelayMs),
       );
     }
-    if (await hasWebcam()) {
+    if (await webcamDetection) {
       const stream = await navigator.mediaDevices.getUserMedia({
         [kind]: true,
       });

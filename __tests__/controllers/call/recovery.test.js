@@ -85,6 +85,16 @@ it('does not rejoin a call that it has shown as disconnected', async () => {
   expect(listSentPayloads('call:rejoin')).toEqual([]);
 });
 
+it('rings when it is invited back to a call that it dropped out of', async () => {
+  await connectCall();
+  await disconnectSocket();
+  await reconnectSocket([]);
+
+  await receiveCall(buildRingingCall(ken, maria));
+
+  expect(selectIsCallRinging(useCallStore.getState())).toBe(true);
+});
+
 it("does not replay an offline command, and shows the server's state", async () => {
   const { controller } = await connectCall();
   await disconnectSocket();

@@ -77,7 +77,13 @@ export function createCallRegistry() {
       removeCall(callId);
     },
     unsuppressCall: callId => suppressedCallIds.delete(callId),
-    isSuppressed: callId => suppressedCallIds.has(callId),
+
+    /** Ends every suppression, and returns the ids that were suppressed. */
+    takeSuppressedCallIds() {
+      const callIds = [...suppressedCallIds];
+      suppressedCallIds.clear();
+      return callIds;
+    },
 
     clear() {
       versionsByCallId.clear();

@@ -80,12 +80,12 @@ export function createCallController({ adapters }) {
     }
   };
 
-  function restoreCall(serverCall) {
+  function restoreCall(serverCall, leftCallIds) {
     const { id, isJoined, self } = toDeviceCall(
       serverCall,
       useSessionStore.getState(),
     );
-    if (isJoined && registry.isSuppressed(id)) {
+    if (isJoined && leftCallIds.includes(id)) {
       // This device left while offline; the camera must not come back on.
       leaveCall(id);
     } else if (isJoined && !findCall(id)) {
@@ -111,7 +111,8 @@ export function createCallController({ adapters }) {
       )
       .forEach(({ id }) => registry.dropCall(id));
     statusReporter.reset();
-    calls.forEach(restoreCall);
+    const leftCallIds = registry.takeSuppressedCallIds();
+    calls.forEach(call => restoreCall(call, leftCallIds));
     notificationResponses.forEach((respond, callId) => respond(callId));
     notificationResponses.clear();
   }

@@ -7,7 +7,7 @@ export const NEGOTIATION_TIMEOUT_MS = 6000;
 
 /**
  * Wraps one RTCPeerConnection. The impolite side creates every offer and the polite side
- * only answers, so offers never collide. Operations run one at a time, in call order.
+ * only answers, so offers never collide.
  *
  * @param {object} options
  * @param {object} options.webrtc The WebRTC adapter.
@@ -19,30 +19,48 @@ export const NEGOTIATION_TIMEOUT_MS = 6000;
  * @param {(state: 'connected' | 'reconnecting') => void} [options.onStateChange] The initial state is 'connecting'.
  * @param {(error: Error) => void} options.onError
  */
-export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv', sendSignal, onRemoteTrack, onStateChange, onError }) {
+export function createPeer({
+  webrtc,
+  iceServers,
+  isPolite,
+  direction = 'sendrecv',
+  sendSignal,
+  onRemoteTrack,
+  onStateChange,
+  onError,
+}) {
   // With one bundled transport, a kind that is added later needs no ICE or DTLS handshake.
-  const connection = webrtc.createPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+  const connection = webrtc.createPeerConnection({
+    iceServers,
+    bundlePolicy: 'max-bundle',
+  });
   const offeredKinds = new Set();
   const localTracks = { audio: null, video: null };
   const remoteTracks = new Set();
   const queuedCandidates = [];
-  let lastOperation = Promise.resolve();
   let lastOfferNumber = 0;
   let state = 'connecting';
   let restartTimer;
   let isClosed = false;
 
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation
-      .then(() => (isClosed ? undefined : operation()))
-      .catch(error => {
-        // Closing the connection rejects the operation that is in progress.
-        if (!isClosed) {
-          onError(error);
-        }
-      });
-    return lastOperation;
+  /** Returns a function that runs operations one at a time, in call order. */
+  function createQueue() {
+    let lastOperation = Promise.resolve();
+    return operation => {
+      lastOperation = lastOperation
+        .then(() => (isClosed ? undefined : operation()))
+        .catch(error => {
+          // Closing the connection rejects the operation that is in progress.
+          if (!isClosed) {
+            onError(error);
+          }
+        });
+      return lastOperation;
+    };
   }
+  // The queues are separate so that the first video frame does not wait for the audio negotiation.
+  const enqueueNegotiation = createQueue();
+  const enqueueTrackChange = createQueue();
 
   async function attachLocalTracks() {
     for (const { sender, receiver } of connection.getTransceivers()) {
@@ -74,7 +92,10 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
   async function sendOffer(offerOptions) {
     scheduleIceRestart(NEGOTIATION_TIMEOUT_MS);
     lastOfferNumber += 1;
-    await publishLocalDescription(await connection.createOffer(offerOptions), lastOfferNumber);
+    await publishLocalDescription(
+      await connection.createOffer(offerOptions),
+      lastOfferNumber,
+    );
   }
 
   const signalHandlers = {
@@ -83,8 +104,11 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
       for (const transceiver of connection.getTransceivers()) {
         transceiver.direction = direction;
       }
-      await publishLocalDescription(await connection.createAnswer(), signal.offerNumber);
-      await attachLocalTracks();
+      await publishLocalDescription(
+        await connection.createAnswer(),
+        signal.offerNumber,
+      );
+      await enqueueTrackChange(attachLocalTracks);
     },
     async answer(signal) {
       if (signal.offerNumber < lastOfferNumber) {
@@ -105,7 +129,7 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
   /** Does nothing on the polite side, whose transport the other side's offer restarts. */
   async function restartIce() {
     if (!isPolite) {
-      await enqueueOperation(() => sendOffer({ iceRestart: true }));
+      await enqueueNegotiation(() => sendOffer({ iceRestart: true }));
     }
   }
 
@@ -115,7 +139,10 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
   }
 
   function cancelIceRestartIfConnected() {
-    if (connection.connectionState === 'connected' && connection.signalingState === 'stable') {
+    if (
+      connection.connectionState === 'connected' &&
+      connection.signalingState === 'stable'
+    ) {
       clearTimeout(restartTimer);
     }
   }
@@ -136,7 +163,9 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
       cancelIceRestartIfConnected();
       setState('connected');
     } else if (['disconnected', 'failed'].includes(connectionState)) {
-      scheduleIceRestart(connectionState === 'failed' ? 0 : DISCONNECTED_TIMEOUT_MS);
+      scheduleIceRestart(
+        connectionState === 'failed' ? 0 : DISCONNECTED_TIMEOUT_MS,
+      );
       if (state === 'connected') {
         setState('reconnecting');
       }
@@ -160,10 +189,12 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
         return;
       }
       newKinds.forEach(kind => offeredKinds.add(kind));
-      await enqueueOperation(async () => {
-        newKinds.forEach(kind => connection.addTransceiver(kind, { direction }));
+      await enqueueNegotiation(async () => {
+        newKinds.forEach(kind =>
+          connection.addTransceiver(kind, { direction }),
+        );
         await sendOffer();
-        await attachLocalTracks();
+        await enqueueTrackChange(attachLocalTracks);
       });
     },
 
@@ -171,15 +202,17 @@ export function createPeer({ webrtc, iceServers, isPolite, direction = 'sendrecv
     async setLocalTrack(kind, track) {
       if (localTracks[kind] !== track) {
         localTracks[kind] = track;
-        await enqueueOperation(attachLocalTracks);
+        await enqueueTrackChange(attachLocalTracks);
       }
     },
 
-    receiveSignal: signal => enqueueOperation(() => signalHandlers[signal.type](signal)),
+    receiveSignal: signal =>
+      enqueueNegotiation(() => signalHandlers[signal.type](signal)),
 
     restartIce,
 
-    readStatistics: async () => summarizeStatistics(await connection.getStats()),
+    readStatistics: async () =>
+      summarizeStatistics(await connection.getStats()),
 
     close() {
       if (isClosed) {

@@ -26,10 +26,7 @@ const CallStatusLayout = ({
           contentContainerStyle={[styles.content, isSideBySide && styles.row]}
         >
           <View style={styles.picture}>{picture}</View>
-          <View
-            aria-live="assertive"
-            style={[styles.texts, isSideBySide && styles.shrinkable]}
-          >
+          <View style={[styles.texts, isSideBySide && styles.shrinkable]}>
             {children}
           </View>
         </ScrollView>

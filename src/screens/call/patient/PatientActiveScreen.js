@@ -69,7 +69,17 @@ const PatientActiveScreen = ({ call, waitingBadge }) => {
   return (
     <FullScreenOverlay>
       {snapshot ? (
-        <SnapshotStage call={call} snapshot={snapshot} />
+        <SnapshotStage
+          call={call}
+          snapshot={snapshot}
+          hangUpButton={
+            <PatientHangUpButton
+              isProtected={call.isEmergency}
+              buttonStyle={styles.narrowButton}
+              style={styles.hangUp}
+            />
+          }
+        />
       ) : (
         <VideoStage call={call} />
       )}
@@ -100,6 +110,7 @@ const styles = StyleSheet.create({
   floatingPanel: { bottom: 0, position: 'absolute', right: 0 },
   hint: { backgroundColor: colors.scrim, paddingVertical: spacing.xs },
   hangUp: { alignSelf: 'stretch' },
+  narrowButton: { paddingHorizontal: spacing.md },
   waitingBadge: { position: 'absolute' },
 });
 

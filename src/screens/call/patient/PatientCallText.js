@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
+import CallHeading from '../components/CallHeading';
 
 // A longer title would wrap at the largest size and push the button off a TV screen.
 const MAX_DISPLAY_TITLE_LENGTH = 16;
@@ -11,15 +12,11 @@ const PatientCallText = ({ title, message }) => {
     title.length > MAX_DISPLAY_TITLE_LENGTH ? 'patientTitle' : 'patientDisplay';
   return (
     <>
-      <Typography
-        role="heading"
+      <CallHeading
+        text={title}
         style={styles.title}
         variant={isCompact ? 'patientHeading' : wideTitleVariant}
-        color="onDark"
-        align="center"
-      >
-        {title}
-      </Typography>
+      />
       {message ? (
         <Typography
           variant={isCompact ? 'patientSmall' : 'patientBody'}

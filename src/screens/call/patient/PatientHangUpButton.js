@@ -17,6 +17,7 @@ const PatientHangUpButton = ({
   isProtected,
   variant = 'danger',
   hintStyle,
+  buttonStyle,
   style,
 }) => {
   const { t } = useTranslation();
@@ -56,7 +57,7 @@ const PatientHangUpButton = ({
         label={t('calls.controls.hangUp')}
         onPress={handlePress}
         focusStyle={styles.focusedButton}
-        style={styles.button}
+        style={[styles.button, buttonStyle]}
       />
     </View>
   );

@@ -10,6 +10,7 @@ import SnapshotStage from '../components/SnapshotStage';
 import CallBars from './CallBars';
 import CallControls, { SIDE_PANEL_WIDTH } from './CallControls';
 import CallStatusLabel from './CallStatusLabel';
+import HangUpButton from './HangUpButton';
 import HeldStage from './HeldStage';
 
 const VideoStage = ({ call }) => {
@@ -45,7 +46,7 @@ const VideoStage = ({ call }) => {
           </View>
           <SelfView style={styles.selfView} />
         </View>
-        <CallBars />
+        <CallBars call={call} />
       </View>
       <CallControls call={call} />
     </View>
@@ -61,7 +62,11 @@ const ActiveCallScreen = ({ call, waitingBadge }) => {
   return (
     <FullScreenOverlay>
       {snapshot ? (
-        <SnapshotStage call={call} snapshot={snapshot} />
+        <SnapshotStage
+          call={call}
+          snapshot={snapshot}
+          hangUpButton={<HangUpButton />}
+        />
       ) : (
         <VideoStage call={call} />
       )}

@@ -5,6 +5,7 @@ import { selectBackgroundCall, useCallStore } from '@store/callStore';
 import { formatShortNames } from '@utils/callText';
 import { useCaptureFailure } from '../useCaptureFailure';
 import CallBar from './CallBar';
+import EmergencyBar from './EmergencyBar';
 
 const HeldCallBar = ({ call }) => {
   const { t } = useTranslation();
@@ -23,14 +24,15 @@ const HeldCallBar = ({ call }) => {
   );
 };
 
-/** The call that waits on hold, and a failed camera or microphone. */
-const CallBars = () => {
+/** An emergency, the call that waits on hold, and a failed camera or microphone. */
+const CallBars = ({ call }) => {
   const { t } = useTranslation();
   const backgroundCall = useCallStore(selectBackgroundCall);
   const captureFailure = useCaptureFailure();
 
   return (
     <>
+      {call.isEmergency && <EmergencyBar call={call} />}
       {backgroundCall && <HeldCallBar call={backgroundCall} />}
       {captureFailure && (
         <CallBar

@@ -10,6 +10,7 @@ import { useIsConnected } from '@store/connectionStore';
 import { useSnapshotStore } from '@store/snapshotStore';
 import { spacing } from '@theme';
 import AddPartySheet from './AddPartySheet';
+import HangUpButton from './HangUpButton';
 import MediaToggles from './MediaToggles';
 import PartyActionButton from './PartyActionButton';
 
@@ -28,7 +29,7 @@ const CallControls = ({ call }) => {
   const isCapturing = useSnapshotStore(state => state.isCapturing);
   const [isAddingParty, setIsAddingParty] = useState(false);
 
-  const { flipOwnCamera, flipRemoteCamera, holdCall, resumeCall, hangUp } =
+  const { flipOwnCamera, flipRemoteCamera, holdCall, resumeCall } =
     controllers.call;
   const isHeld = call.state === 'held';
   const visibleParties = isHeld
@@ -92,13 +93,7 @@ const CallControls = ({ call }) => {
         }
         style={buttonStyle}
       />
-      <RoundButton
-        icon="phone-hangup"
-        label={t('calls.controls.hangUp')}
-        variant="danger"
-        onPress={hangUp}
-        style={buttonStyle}
-      />
+      <HangUpButton style={buttonStyle} />
       <AddPartySheet
         call={call}
         isVisible={isAddingParty}

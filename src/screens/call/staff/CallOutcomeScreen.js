@@ -8,6 +8,7 @@ import { spacing } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import { navigateTo } from '@utils/navigation';
 import CallAvatars from '../components/CallAvatars';
+import CallHeading from '../components/CallHeading';
 import CallStatusLayout from '../components/CallStatusLayout';
 import { useOutcomeTimeout } from '../useOutcomeTimeout';
 
@@ -66,14 +67,7 @@ const CallOutcomeScreen = ({ outcome }) => {
         </View>
       }
     >
-      <Typography
-        role="heading"
-        variant="display"
-        color="onDark"
-        align="center"
-      >
-        {t(`calls.outcome.${type}.title`, textValues)}
-      </Typography>
+      <CallHeading text={t(`calls.outcome.${type}.title`, textValues)} />
       <Typography
         variant="subheading"
         color="onDarkMuted"

@@ -4,6 +4,7 @@ import { Typography } from '@components/ui';
 import { colors, spacing } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import CallAvatars from '../components/CallAvatars';
+import CallHeading from '../components/CallHeading';
 
 /** Replaces the tiles while the call is on hold, by this member or by another. */
 const HeldStage = ({ call }) => {
@@ -14,23 +15,15 @@ const HeldStage = ({ call }) => {
   const textValues = { name: formatShortNames(members), count: members.length };
 
   return (
-    <ScrollView
-      aria-live="polite"
-      style={styles.stage}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView style={styles.stage} contentContainerStyle={styles.content}>
       <CallAvatars members={members} badge="held" />
-      <Typography
-        role="heading"
-        variant="titleSmall"
-        color="onDark"
-        align="center"
-      >
-        {t(
+      <CallHeading
+        text={t(
           call.isHolding ? 'calls.hold.holdingTitle' : 'calls.hold.heldTitle',
           textValues,
         )}
-      </Typography>
+        variant="titleSmall"
+      />
       <Typography color="onDarkMuted" align="center">
         {t('calls.hold.message')}
       </Typography>

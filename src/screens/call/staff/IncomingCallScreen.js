@@ -10,6 +10,7 @@ import { useIsConnected } from '@store/connectionStore';
 import { colors, radii } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import CallAvatars from '../components/CallAvatars';
+import CallHeading from '../components/CallHeading';
 import CallStatusLayout from '../components/CallStatusLayout';
 
 function useCallDescription(call) {
@@ -37,12 +38,7 @@ const BroadcastProgress = ({ call }) => {
   const { t } = useTranslation();
   const time = useElapsedTime(call.startedAt);
   return (
-    <Typography
-      aria-live="off"
-      color="onDarkDimmed"
-      align="center"
-      style={styles.progress}
-    >
+    <Typography color="onDarkDimmed" align="center" style={styles.progress}>
       {t('calls.incoming.ringingStaff', { count: call.recipientCount, time })}
     </Typography>
   );
@@ -93,14 +89,7 @@ const IncomingCallScreen = ({ call, waitingBadge }) => {
         </View>
       }
     >
-      <Typography
-        role="heading"
-        variant="display"
-        color="onDark"
-        align="center"
-      >
-        {call.inviter.displayName}
-      </Typography>
+      <CallHeading text={call.inviter.displayName} />
       <Typography variant="lead" color="onDark" align="center">
         {isConnected ? description : t('calls.tile.reconnecting')}
       </Typography>

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import RoundButton from '@components/RoundButton';
 import { Typography } from '@components/ui';
-import { useControllers } from '@hooks/useControllers';
 import { useIsConnected } from '@store/connectionStore';
 import { formatShortNames } from '@utils/callText';
 import CallAvatars from '../components/CallAvatars';
+import CallHeading from '../components/CallHeading';
 import CallStatusLayout from '../components/CallStatusLayout';
 import SelfView from '../components/SelfView';
+import HangUpButton from './HangUpButton';
 import MediaToggles from './MediaToggles';
 
 const OutgoingCallScreen = ({ call, waitingBadge }) => {
   const { t } = useTranslation();
-  const { hangUp } = useControllers().call;
   const isConnected = useIsConnected();
   const callees = call.ringingOthers;
   const progressKey = call.ringExpiresAt
@@ -27,26 +26,17 @@ const OutgoingCallScreen = ({ call, waitingBadge }) => {
       actions={
         <View style={styles.actions}>
           <MediaToggles buttonStyle={styles.button} />
-          <RoundButton
-            icon="phone-hangup"
-            label={t('calls.controls.hangUp')}
-            variant="danger"
-            onPress={hangUp}
-            style={styles.button}
-          />
+          <HangUpButton style={styles.button} />
         </View>
       }
     >
-      <Typography
-        role="heading"
-        variant="display"
-        color="onDark"
-        align="center"
-      >
-        {callees.length === 1
-          ? callees[0].displayName
-          : formatShortNames(callees)}
-      </Typography>
+      <CallHeading
+        text={
+          callees.length === 1
+            ? callees[0].displayName
+            : formatShortNames(callees)
+        }
+      />
       <Typography variant="lead" color="onDarkDimmed" align="center">
         {t(isConnected ? progressKey : 'calls.tile.reconnecting')}
       </Typography>

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, IconTile } from '@components/ui';
+import CareDetails from '@screens/alerts/components/CareDetails';
+import CallBar from './CallBar';
+
+/** Gives the responder the patient's address without leaving the call, for example for an ambulance. */
+const EmergencyBar = ({ call }) => {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const patient = call.participants.find(({ role }) => role === 'patient');
+
+  return (
+    <>
+      <CallBar
+        leading={
+          <IconTile isFilled icon="alarm-light" tone="danger" size={36} />
+        }
+        text={t('calls.incoming.emergencyCall')}
+        actionLabel={t('alerts.care.address')}
+        onAction={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={patient.displayName}
+      >
+        <CareDetails patientId={patient.memberId} />
+      </BottomSheet>
+    </>
+  );
+};
+
+export default EmergencyBar;
