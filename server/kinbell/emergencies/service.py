@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.clock import get_current_time
@@ -17,6 +17,13 @@ from kinbell.nurse_calls.service import count_press, create_nurse_call
 
 # After this, a call from the responder is an ordinary call, even if the emergency is not closed.
 CALL_BACK_PERIOD = timedelta(minutes=30)
+
+_SELECT_LATEST_EMERGENCY = (
+    select(NurseCall)
+    .filter_by(patient_id=bindparam("patient_id"), kind=NurseCallKind.EMERGENCY, closed_at=None)
+    .order_by(NurseCall.acknowledged_at.desc().nulls_first())
+    .limit(1)
+)
 
 
 def trigger_emergency(device: Device, delay: timedelta = timedelta()) -> NurseCall:
@@ -43,12 +50,7 @@ def resume_emergency(patient_id: UUID, session_id: UUID) -> None:
 
 def _find_latest_emergency(patient_id: UUID) -> NurseCall | None:
     """Return the patient's open emergency, or else the last acknowledged one that is not closed."""
-    return db.session.scalar(
-        select(NurseCall)
-        .filter_by(patient_id=patient_id, kind=NurseCallKind.EMERGENCY, closed_at=None)
-        .order_by(NurseCall.acknowledged_at.desc().nulls_first())
-        .limit(1)
-    )
+    return db.session.scalar(_SELECT_LATEST_EMERGENCY, {"patient_id": patient_id})
 
 
 def _is_responder_calling_back(emergency: NurseCall) -> bool:

@@ -3,10 +3,12 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, func, select
+
 from kinbell.clock import get_current_time
 from kinbell.extensions import db
 from kinbell.groups.models import Member, Role
-from kinbell.groups.queries import lock_group, select_members
+from kinbell.groups.queries import lock_group
 from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.mailing import mail_recipients
 from kinbell.nurse_calls.models import NoCallReason, NurseCall
@@ -17,10 +19,13 @@ ALERT_INTERVAL = timedelta(seconds=60)
 # Presses in quick succession are counted, but do not restart the alarm on every phone.
 MIN_ALERT_INTERVAL = timedelta(seconds=10)
 
+_SELECT_STAFF_IDS = select(func.array_agg(Member.id)).where(
+    Member.group_id == bindparam("group_id"), Member.role == Role.STAFF, Member.removed_at.is_(None)
+)
+
 
 def list_staff_ids(group_id: UUID) -> list[UUID]:
-    statement = select_members(group_id, Role.STAFF).with_only_columns(Member.id)
-    return list(db.session.scalars(statement))
+    return db.session.scalar(_SELECT_STAFF_IDS, {"group_id": group_id}) or []
 
 
 def escalate_nurse_call(nurse_call: NurseCall, reason: NoCallReason | None) -> None:

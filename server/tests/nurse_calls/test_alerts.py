@@ -1,6 +1,7 @@
 from sqlalchemy import update
 
 from kinbell.auth.models import Account
+from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.nurse_calls import Button, fetch_nurse_call
 from tests.support.push import list_pushes
 
@@ -77,6 +78,16 @@ def test_mail_to_an_unconfirmed_address_has_no_names(button, database, mail_gate
 
 def test_connecting_device_receives_the_open_nurse_call(nurse_call, staff, patient):
     assert receive_current_ids(staff) == receive_current_ids(patient) == [nurse_call["id"]]
+
+
+def test_resynchronization_resends_the_open_nurse_call(nurse_call, app, staff):
+    socket = staff.connect_socket()
+    socket.receive_events("nurse:state")
+
+    app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+
+    [state] = socket.receive_events("nurse:state")
+    assert [row["id"] for row in state["nurseCalls"]] == [nurse_call["id"]]
 
 
 def test_other_patients_and_groups_receive_no_state(nurse_call, group, other_group):
