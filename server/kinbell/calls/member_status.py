@@ -20,19 +20,14 @@ _STATUS_BY_CALL_STATE = {
     CallState.ACTIVE: MemberStatus.IN_CALL,
 }
 
-# A null status means that the member is in no call.
-_UPDATE_STATUSES = text("""
+# `given.status` is null for a member who is in no call.
+_NEW_STATUS = "coalesce(given.status, CASE WHEN missed_at IS NULL THEN 'idle' ELSE 'missed' END)"
+_UPDATE_STATUSES = text(f"""
     UPDATE members
-    SET status = derived.status, call_partner_ids = derived.partner_ids
-    FROM (
-        SELECT id, given.partner_ids,
-            coalesce(given.status, CASE WHEN missed_at IS NULL THEN 'idle' ELSE 'missed' END) status
-        FROM json_to_recordset(CAST(:rows AS json)) given(id uuid, status text, partner_ids uuid[])
-        JOIN members USING (id)
-        WHERE group_id = :group_id
-    ) derived
-    WHERE members.id = derived.id AND members.group_id = :group_id
-        AND (members.status <> derived.status OR call_partner_ids <> derived.partner_ids)
+    SET status = {_NEW_STATUS}, call_partner_ids = given.partner_ids
+    FROM json_to_recordset(CAST(:rows AS json)) given(id uuid, status text, partner_ids uuid[])
+    WHERE members.id = given.id
+        AND (members.status <> {_NEW_STATUS} OR call_partner_ids <> given.partner_ids)
     RETURNING CAST(members.id AS text), members.status, CAST(call_partner_ids AS text[])
 """)
 

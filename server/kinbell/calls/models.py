@@ -147,11 +147,6 @@ class Call(GroupRecord):
         return self.ended_at is None
 
     @property
-    def is_pending(self) -> bool:
-        """Whether the call is ringing, or answered with media that has not yet connected."""
-        return self.is_live and self.connected_at is None
-
-    @property
     def is_established(self) -> bool:
         return len(self.joined_participants) >= 2
 

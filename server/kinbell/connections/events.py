@@ -53,7 +53,11 @@ def _accept_socket(auth: object) -> None:
     join_room(get_session_room(actor.session_id))
     if is_staff:
         join_room(get_staff_room(actor.group_id))
-    register_socket(LocalSocket(_get_socket_id(), actor.group_id, actor.session_id, is_staff))
+    socket_id = _get_socket_id()
+    register_socket(LocalSocket(socket_id, actor.group_id, actor.session_id, is_staff))
+    # Flask-SocketIO runs no disconnect handler for a transport that closed during this handler.
+    if socketio.server.get_environ(socket_id) is None:
+        unregister_socket(socket_id)
 
 
 def _release_socket(app: Flask, socket_id: str) -> None:

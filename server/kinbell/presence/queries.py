@@ -34,12 +34,6 @@ class ReachableDevice(NamedTuple):
     is_online: bool
 
 
-def is_session_online(session_id: UUID) -> bool:
-    return db.session.execute(
-        select(exists().where(SocketConnection.session_id == session_id))
-    ).scalar_one()
-
-
 def list_online_sessions(member_id: UUID) -> Sequence[DeviceSession]:
     """Return the member's online sessions: TVs first, then the most recently active."""
     return db.session.scalars(

@@ -6,13 +6,21 @@ from threading import Barrier
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from kinbell.calls.models import Call
 from tests.support.live_server import run_live_server
 
+APPLICATION_NAME = "live-server"
+TERMINATE_CONNECTIONS = text("""
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = :name
+""").bindparams(name=APPLICATION_NAME)
+
 
 @pytest.fixture(scope="module")
 def servers(app, environment):
+    environment = {**environment, "PGAPPNAME": APPLICATION_NAME}
     with run_live_server(environment) as first, run_live_server(environment) as second:
         yield first, second
 
@@ -87,6 +95,19 @@ def test_member_who_answers_two_calls_at_once_is_active_in_one(
     send_simultaneously("call:answer", list(zip(staff_sockets, payloads, strict=True)))
 
     assert sorted(call.state for call in database.fetch_all(Call)) == ["active", "held"]
+
+
+def test_state_is_resent_after_the_database_connections_drop(
+    admin, patient, connect_sockets, database
+):
+    admin_socket, patient_socket = connect_sockets(admin, patient)
+    call_id = admin_socket.run_command("call:invite", build_invite(patient))["id"]
+
+    with database.begin_transaction() as session:
+        session.execute(TERMINATE_CONNECTIONS)
+
+    state = patient_socket.wait_for_event("call:state", lambda state: state["calls"])
+    assert [call["id"] for call in state["calls"]] == [call_id]
 
 
 @pytest.mark.parametrize("shutdown_method", ["stop", "kill"])

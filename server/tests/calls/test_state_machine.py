@@ -1,6 +1,5 @@
 """Generated sequences of commands, timeouts and disconnects, checked against the stored state."""
 
-from collections import Counter
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
+    initialize,
     invariant,
     precondition,
     rule,
@@ -17,7 +17,7 @@ from hypothesis.stateful import (
 from kinbell.calls.models import Call
 from kinbell.clock import get_current_time
 from kinbell.groups.models import Member
-from tests.support.calls import build_new_call, connect_device
+from tests.support.calls import build_new_call, connect_device, establish_call
 from tests.support.groups import GroupBuilder
 from tests.support.push import register_push
 
@@ -45,34 +45,36 @@ class CallMachine(RuleBasedStateMachine):
         self.patient_ids = {patient.member_id for patient in patients}
         clients = [*staff, *patients, group.add_session(group.admin.member_id)]
         self.devices = [connect_device(client) for client in clients]
-        self.load_state()
 
     def teardown(self):
-        for device in self.list_online_devices():
+        for device in self.online_devices:
             device.disconnect()
         self.database.delete_all_rows()
 
     def load_state(self):
+        self.online_devices = [device for device in self.devices if device.socket.is_connected()]
         self.members = self.database.fetch_all(Member)
         calls = self.database.fetch_all(Call, ended_at=None)
         self.calls = sorted(calls, key=lambda call: call.created_at)
 
-    def list_online_devices(self):
-        return [device for device in self.devices if device.socket.is_connected()]
-
-    def list_device_calls(self, member_ids_attribute):
+    def list_device_calls(self, get_member_ids):
         return [
             (device, {"id": str(call.id)})
-            for device in self.list_online_devices()
+            for device in self.online_devices
             for call in self.calls
-            if UUID(device.member_id) in getattr(call, member_ids_attribute)
+            if UUID(device.member_id) in get_member_ids(call)
         ]
 
     def list_ringing_devices(self):
-        return self.list_device_calls("ringing_member_ids")
+        return self.list_device_calls(lambda call: call.ringing_member_ids)
 
     def list_joined_devices(self):
-        return self.list_device_calls("joined_member_ids")
+        return self.list_device_calls(lambda call: call.joined_member_ids)
+
+    def list_holding_devices(self):
+        return self.list_device_calls(
+            lambda call: [leg.member_id for leg in call.participants if leg.is_holding]
+        )
 
     def send_command(self, event, device, call, **fields):
         acknowledgement = device.socket.send_command(event, {"callId": call["id"], **fields})
@@ -80,12 +82,23 @@ class CallMachine(RuleBasedStateMachine):
             assert acknowledgement["error"]["code"] in EXPECTED_ERROR_CODES
         self.load_state()
 
-    @precondition(list_online_devices)
+    @initialize(starts_idle=st.booleans())
+    def start_calls(self, starts_idle):
+        """Start with a held call, a full call and a broadcast, which few runs would reach."""
+        if not starts_idle:
+            admin, caller, colleague, called_patient, calling_patient, _tablet = self.devices
+            for callees in ([colleague], [called_patient, admin]):
+                establish_call(caller, *callees)
+                self.advance_time(milliseconds=1)
+            calling_patient.invite()
+        self.load_state()
+
+    @precondition(lambda self: self.online_devices)
     @rule(data=st.data())
     def invite(self, data):
         # Distinct creation times give the calls a reproducible order.
         self.advance_time(milliseconds=1)
-        caller = draw_element(data, self.list_online_devices())
+        caller = draw_element(data, self.online_devices)
         callee_count = 0 if caller.member_id in self.patient_ids else data.draw(st.integers(1, 2))
         callee_ids = [draw_element(data, self.devices).member_id for _ in range(callee_count)]
         self.send_command("call:invite", caller, build_new_call(), calleeIds=callee_ids)
@@ -104,10 +117,15 @@ class CallMachine(RuleBasedStateMachine):
         self.send_command("call:reject", *draw_element(data, self.list_ringing_devices()))
 
     @precondition(list_joined_devices)
-    @rule(data=st.data(), is_held=st.booleans())
-    def hold(self, data, is_held):
-        device, call = draw_element(data, self.list_joined_devices())
-        self.send_command("call:hold", device, call, isHeld=is_held)
+    @rule(data=st.data())
+    def hold(self, data):
+        self.send_command("call:hold", *draw_element(data, self.list_joined_devices()), isHeld=True)
+
+    @precondition(list_holding_devices)
+    @rule(data=st.data())
+    def resume(self, data):
+        device, call = draw_element(data, self.list_holding_devices())
+        self.send_command("call:hold", device, call, isHeld=False)
 
     @precondition(list_joined_devices)
     @rule(data=st.data())
@@ -144,9 +162,9 @@ class CallMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_one_active_call_per_member(self):
-        active_calls = [call for call in self.calls if call.state == "active"]
-        counts = Counter(member_id for call in active_calls for member_id in call.joined_member_ids)
-        assert all(count == 1 for count in counts.values())
+        legs = [leg for call in self.calls for leg in call.joined_participants]
+        member_ids = [leg.member_id for leg in legs if not leg.is_holding]
+        assert len(member_ids) == len(set(member_ids))
 
     @invariant()
     def check_ring_deadlines(self):
@@ -162,7 +180,7 @@ class CallMachine(RuleBasedStateMachine):
     @invariant()
     def check_presence(self):
         online_ids = {str(member.id) for member in self.members if member.presence == "online"}
-        assert online_ids == {device.member_id for device in self.list_online_devices()}
+        assert online_ids == {device.member_id for device in self.online_devices}
 
     def get_expected_status(self, member):
         joined_states = {call.state for call in self.calls if member.id in call.joined_member_ids}
@@ -187,8 +205,8 @@ def test_call_invariants(app, database, advance_time):
     run_state_machine_as_test(
         create_machine,
         settings=settings(
-            max_examples=25,
-            stateful_step_count=50,
+            max_examples=40,
+            stateful_step_count=30,
             deadline=None,
             database=None,
             suppress_health_check=[HealthCheck.too_slow],

@@ -7,8 +7,10 @@ from sqlalchemy.exc import OperationalError
 
 from kinbell.clock import get_current_time
 from kinbell.connections.service import local_sockets
+from kinbell.extensions import socketio
 from kinbell.presence.models import SocketConnection, WebProcess
 from kinbell.presence.service import delete_sockets
+from kinbell.presence.signals import socket_connected
 from tests.support.calls import connect_device, establish_call, get_member_row, get_participant
 
 
@@ -77,6 +79,17 @@ def test_disconnect_during_a_database_outage_is_recorded_afterwards(patient, dat
     assert get_member_row(database, patient).presence == "online"
 
     run_polls(1)
+
+    assert get_member_row(database, patient).presence == "offline"
+
+
+def test_socket_that_closes_while_connecting_leaves_the_member_offline(patient, database):
+    def close_transport(_session, member, room):
+        transport_id = socketio.server.manager.eio_sid_from_sid(room, "/")
+        socketio.server.eio.handlers["disconnect"](transport_id, "ping timeout")
+
+    with socket_connected.connected_to(close_transport):
+        patient.connect_socket()
 
     assert get_member_row(database, patient).presence == "offline"
 

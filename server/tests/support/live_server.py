@@ -14,6 +14,7 @@ import requests
 import socketio
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "--no-control-socket", "kinbell.wsgi:app"]
 TIMEOUT_SECONDS = 60
 
 
@@ -62,7 +63,7 @@ class LiveServer:
     def start(self):
         descriptor = self.listener.fileno()
         self.process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", f"--bind=fd://{descriptor}", "kinbell.wsgi:app"],
+            [*GUNICORN_COMMAND, f"--bind=fd://{descriptor}"],
             cwd=SERVER_DIRECTORY,
             env={**os.environ, **self.environment},
             pass_fds=[descriptor],
