@@ -68,6 +68,21 @@ def test_picture_keeps_its_aspect_ratio_after_a_size_change(
     assert measure_white_area(decode_frames(path)[2]) == expected_picture_size
 
 
+@pytest.mark.parametrize("size", [(640, 480), (320, 240)])
+@pytest.mark.parametrize(
+    ("pixel_format", "color_range"),
+    [("yuv420p", "MPEG"), ("yuvj420p", "JPEG"), ("yuv420p", "JPEG")],
+)
+def test_brightness_is_kept_in_either_color_range(tmp_path, size, pixel_format, color_range):
+    frame = build_frame(0, Image.new("L", size, 230)).reformat(
+        format=pixel_format, src_color_range="MPEG", dst_color_range=color_range
+    )
+
+    [path] = write_segments(tmp_path, [frame])
+
+    assert decode_frames(path)[0].to_image().getpixel((9, 9)) == pytest.approx([230] * 3, abs=3)
+
+
 def test_repeated_timestamp_loses_no_frame(tmp_path):
     [path] = write_segments(tmp_path, map(build_numbered_frame, [0, 1, 1, 2]))
 

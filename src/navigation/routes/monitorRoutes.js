@@ -1,9 +1,17 @@
-// PLACEHOLDER(monitoring)
-import { Screen } from '@components/ui';
+import AccessLogScreen from '@screens/monitor/AccessLogScreen';
+import CameraModeScreen from '@screens/monitor/CameraModeScreen';
+import LiveViewScreen from '@screens/monitor/LiveViewScreen';
+import MonitoringAdminScreen from '@screens/monitor/MonitoringAdminScreen';
+import MonitorScreen from '@screens/monitor/MonitorScreen';
+import RecordingPlayerScreen from '@screens/monitor/RecordingPlayerScreen';
+import RecordingsScreen from '@screens/monitor/RecordingsScreen';
 
 export const monitorRoutes = {
-  Monitor: Screen,
-  Recordings: Screen,
-  MonitoringAdmin: Screen,
-  CameraMode: Screen,
+  Monitor: MonitorScreen,
+  LiveView: LiveViewScreen,
+  Recordings: RecordingsScreen,
+  RecordingPlayer: RecordingPlayerScreen,
+  MonitoringAdmin: MonitoringAdminScreen,
+  CameraAccessLog: AccessLogScreen,
+  CameraMode: CameraModeScreen,
 };

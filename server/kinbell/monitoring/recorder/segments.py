@@ -7,6 +7,7 @@ from pathlib import Path
 import av
 from av.filter import Graph
 from av.video.frame import PictureType
+from av.video.reformatter import ColorRange
 
 from kinbell.clock import get_current_time
 
@@ -23,6 +24,7 @@ CONTAINER_OPTIONS = {
     "frag_duration": "1000000",
     "flush_packets": "1",
 }
+SCALE_OPTIONS = "force_original_aspect_ratio=decrease:force_divisible_by=2:out_range=limited"
 ENCODER_OPTIONS = {
     "preset": "ultrafast",
     # The encoder holds no frame back.
@@ -34,18 +36,22 @@ ENCODER_OPTIONS = {
 
 
 class Letterbox:
-    """Fits frames of any size into `width` by `height`, with black bars instead of distortion."""
+    """Fits frames of any size into `width` by `height`, with black bars instead of distortion.
+
+    It also converts full-range color to the limited range that players assume.
+    """
 
     def __init__(self, width: int, height: int) -> None:
         self.size = (width, height)
-        self.input_size: tuple[int, int] | None = None
+        self.input_format: tuple[int, int, bool] | None = None
 
     def fit_frame(self, frame: av.VideoFrame) -> av.VideoFrame:
-        frame_size = (frame.width, frame.height)
-        if frame_size == self.size:
+        is_full_range = frame.color_range == ColorRange.JPEG
+        if (frame.width, frame.height) == self.size and not is_full_range:
             return frame
-        if frame_size != self.input_size:
-            self.input_size, self.graph = frame_size, self._build_graph(frame)
+        frame_format = (frame.width, frame.height, is_full_range)
+        if frame_format != self.input_format:
+            self.input_format, self.graph = frame_format, self._build_graph(frame)
         self.graph.vpush(frame)
         return self.graph.vpull()
 
@@ -55,7 +61,8 @@ class Letterbox:
         graph.threads = 1
         graph.link_nodes(
             graph.add_buffer(frame),
-            graph.add("scale", f"{size}:force_original_aspect_ratio=decrease:force_divisible_by=2"),
+            graph.add("scale", f"{size}:{SCALE_OPTIONS}"),
+            graph.add("format", "yuv420p"),
             graph.add("pad", f"{size}:(ow-iw)/2:(oh-ih)/2"),
             graph.add("setsar", "1"),
             graph.add("buffersink"),
@@ -81,6 +88,7 @@ class Segment:
         self.stream = self.container.add_stream("libx264", NOMINAL_FRAME_RATE, ENCODER_OPTIONS)
         self.stream.cctx.width, self.stream.cctx.height = width, height
         self.stream.cctx.time_base = TIME_BASE
+        self.stream.cctx.colorspace = first_frame.colorspace
 
     def write_frame(self, frame: av.VideoFrame) -> None:
         elapsed_seconds = get_frame_seconds(frame) - self.start_seconds
