@@ -29,6 +29,7 @@ export const useDragToDismiss = onDismiss => {
         onDismiss();
       }
     },
+    onResponderTerminationRequest: () => false,
     onResponderTerminate: restorePosition,
   };
 
