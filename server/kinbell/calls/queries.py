@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kinbell.calls.models import Call, CallParticipant, CallState
+from kinbell.calls.models import Call, CallKind, CallParticipant, CallState
 from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
@@ -27,7 +27,9 @@ def get_call(actor: Actor, call_id: UUID) -> Call:
     """Return a call that `actor` made, joined or was rung by."""
     _load_calls_once(actor.group_id)
     call = get_group_record(Call, actor.group_id, call_id)
-    if not call.find_participant(actor.member_id) and actor.member_id not in call.recipient_ids:
+    # A staff socket receives a broadcast even before its row is stored.
+    was_rung = actor.member.is_staff and call.kind == CallKind.BROADCAST
+    if not was_rung and not call.find_participant(actor.member_id):
         raise NotFoundError("Call")
     return call
 

@@ -1,71 +1,81 @@
 import logging
+from collections.abc import Callable
+from functools import partial
 from threading import BoundedSemaphore
 
-from flask import Flask, current_app, request
+from flask import current_app, request
 from flask_socketio import ConnectionRefusedError, join_room
+from gevent import Greenlet
 
 from kinbell.connections.service import LocalSocket, register_socket, unregister_socket
 from kinbell.errors import ApiError
-from kinbell.extensions import socketio
+from kinbell.extensions import db, socketio
+from kinbell.groups.access import Actor
 from kinbell.groups.commands import authenticate_socket
 from kinbell.realtime.rooms import get_group_room, get_member_room, get_session_room, get_staff_room
 
 logger = logging.getLogger(__name__)
 
-# Shorter than the ping timeout: a socket's pongs are not read while its connect handler waits.
-CONNECT_QUEUE_TIMEOUT_SECONDS = 8
+# Together shorter than the ping timeout: pongs are not read while the connect handler waits.
+AUTHENTICATION_QUEUE_TIMEOUT_SECONDS = 3
+REGISTRATION_WAIT_SECONDS = 1
 
 # Thousands of sockets reconnect after an outage. These limits leave the connection pool, the group
 # lock and the CPU available to an emergency press.
-_connect_semaphore = BoundedSemaphore(2)
-_disconnect_semaphore = BoundedSemaphore(1)
+_authentication_semaphore = BoundedSemaphore(4)
+_registration_semaphore = BoundedSemaphore(2)
+_unregistration_semaphore = BoundedSemaphore(1)
 
 
 @socketio.on("connect")
 def handle_connect(auth: object = None) -> None:
-    if not _connect_semaphore.acquire(timeout=CONNECT_QUEUE_TIMEOUT_SECONDS):
-        raise ConnectionRefusedError("unavailable")
-    try:
-        _accept_socket(auth)
-    except ApiError as error:
-        raise ConnectionRefusedError("unauthorized") from error
-    except Exception as error:
-        logger.exception("Could not register a socket.")
-        raise ConnectionRefusedError("unavailable") from error
-    finally:
-        _connect_semaphore.release()
-
-
-@socketio.on("disconnect")
-def handle_disconnect(_reason: str) -> None:
-    # Engine.IO detects a ping timeout while sending, so the caller may be the bus listener.
-    app = current_app._get_current_object()  # type: ignore[attr-defined]
-    socketio.start_background_task(_release_socket, app, _get_socket_id())
-    socketio.sleep(0)
-
-
-def _accept_socket(auth: object) -> None:
-    actor = authenticate_socket(auth)
-    is_staff = actor.member.is_staff
+    actor = _authenticate(auth)
+    socket = LocalSocket(_get_socket_id(), actor.group_id, actor.session_id, actor.member.is_staff)
     # Rooms are joined before the state is read, so that no event falls between the two.
     join_room(get_group_room(actor.group_id))
     join_room(get_member_room(actor.member_id))
     join_room(get_session_room(actor.session_id))
-    if is_staff:
+    if socket.is_staff:
         join_room(get_staff_room(actor.group_id))
-    socket_id = _get_socket_id()
-    register_socket(LocalSocket(socket_id, actor.group_id, actor.session_id, is_staff))
-    # Flask-SocketIO runs no disconnect handler for a transport that closed during this handler.
-    if socketio.server.get_environ(socket_id) is None:
-        unregister_socket(socket_id)
+    # Under load the socket is accepted first, and its presence and state follow.
+    registration = _start_row_update(partial(register_socket, socket), _registration_semaphore)
+    registration.join(REGISTRATION_WAIT_SECONDS)
 
 
-def _release_socket(app: Flask, socket_id: str) -> None:
+@socketio.on("disconnect")
+def handle_disconnect(_reason: str) -> None:
+    # Engine.IO detects a ping timeout while sending, so waiting here could stall the bus listener.
+    _start_row_update(partial(unregister_socket, _get_socket_id()), _unregistration_semaphore)
+    socketio.sleep(0)
+
+
+def _authenticate(auth: object) -> Actor:
+    if not _authentication_semaphore.acquire(timeout=AUTHENTICATION_QUEUE_TIMEOUT_SECONDS):
+        raise ConnectionRefusedError("unavailable")
     try:
-        with _disconnect_semaphore, app.app_context():
-            unregister_socket(socket_id)
-    except Exception:
-        logger.exception("Could not delete a socket row; the heartbeat will retry.")
+        # Closing the session returns its connection to the pool before the handler waits.
+        with db.session():
+            return authenticate_socket(auth)
+    except ApiError as error:
+        raise ConnectionRefusedError("unauthorized") from error
+    except Exception as error:
+        logger.exception("Could not authenticate a socket.")
+        raise ConnectionRefusedError("unavailable") from error
+    finally:
+        _authentication_semaphore.release()
+
+
+def _start_row_update(update_row: Callable[[], None], semaphore: BoundedSemaphore) -> Greenlet:
+    app_context = current_app.app_context()
+
+    def run_update() -> None:
+        try:
+            with semaphore, app_context:
+                update_row()
+        except Exception:
+            logger.exception("Could not update a socket row; the heartbeat will retry.")
+
+    return socketio.start_background_task(run_update)
 
 
 def _get_socket_id() -> str:

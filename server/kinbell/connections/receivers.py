@@ -1,13 +1,11 @@
 """Reactions of open sockets to a revoked session and to a gap in the message bus."""
 
-from uuid import UUID
-
 from flask import Flask, current_app
 from sqlalchemy import select
 
 from kinbell.auth.models import DeviceSession
 from kinbell.calls.models import Call
-from kinbell.connections.service import close_revoked_socket, local_sockets, synchronize_socket
+from kinbell.connections.service import local_sockets, synchronize_socket
 from kinbell.extensions import db, socketio
 from kinbell.groups.models import Member
 from kinbell.groups.signals import session_revoked
@@ -16,22 +14,21 @@ from kinbell.presence.models import SocketConnection
 from kinbell.presence.service import delete_sockets
 from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC, publish_on_commit, subscribe
 from kinbell.realtime.emitter import emit_resource_change
+from kinbell.realtime.rooms import get_session_room
 
 CLOSE_SOCKETS_TOPIC = "close_sockets"
 
 
 @session_revoked.connect
 def delete_session_sockets(session: DeviceSession, member: Member) -> None:
-    publish_on_commit(CLOSE_SOCKETS_TOPIC, str(session.id))
+    publish_on_commit(CLOSE_SOCKETS_TOPIC, get_session_room(session.id))
     delete_sockets(member.group_id, SocketConnection.session_id == session.id)
 
 
 @subscribe(CLOSE_SOCKETS_TOPIC)
-def close_session_sockets(message: str) -> None:
-    session_id = UUID(message)
-    for socket in list(local_sockets.values()):
-        if socket.session_id == session_id:
-            close_revoked_socket(socket.id)
+def close_room_sockets(room: str) -> None:
+    for socket_id, _transport_id in socketio.server.manager.get_participants("/", room):
+        socketio.server.disconnect(socket_id)
 
 
 @subscribe(RESYNCHRONIZE_TOPIC)

@@ -28,13 +28,15 @@ local_sockets: dict[str, LocalSocket] = {}
 
 
 def register_socket(socket: LocalSocket) -> None:
+    if not _is_open(socket.id):
+        return
     local_sockets[socket.id] = socket
     try:
-        store_socket(socket.id, socket.group_id, socket.session_id, PROCESS_ID)
-        db.session.commit()
-    except Exception:
-        local_sockets.pop(socket.id, None)
-        raise
+        synchronize_socket(socket.id, socket.group_id)
+    finally:
+        # Flask-SocketIO runs no disconnect handler for a socket that closes while it connects.
+        if not _is_open(socket.id):
+            unregister_socket(socket.id)
 
 
 def unregister_socket(socket_id: str) -> None:
@@ -50,13 +52,12 @@ def synchronize_socket(socket_id: str, group_id: UUID) -> None:
         try:
             store_socket(socket_id, group_id, socket.session_id, PROCESS_ID)
         except UnauthorizedError:
-            close_revoked_socket(socket_id)
+            db.session.rollback()
+            socketio.server.disconnect(socket_id)
     else:
         delete_sockets(group_id, SocketConnection.id == socket_id)
     db.session.commit()
 
 
-def close_revoked_socket(socket_id: str) -> None:
-    """Disconnect a socket whose row was deleted when its session was revoked."""
-    local_sockets.pop(socket_id, None)
-    socketio.server.disconnect(socket_id)
+def _is_open(socket_id: str) -> bool:
+    return socketio.server.get_environ(socket_id) is not None

@@ -57,11 +57,22 @@ def test_removing_a_member_closes_their_socket(admin, patient, database):
     assert database.fetch_all(SocketConnection) == []
 
 
-def test_socket_is_refused_when_the_connect_queue_times_out(staff, monkeypatch):
-    monkeypatch.setattr(events, "_connect_semaphore", Semaphore(0))
-    monkeypatch.setattr(events, "CONNECT_QUEUE_TIMEOUT_SECONDS", 0)
+def test_socket_is_refused_when_the_authentication_queue_times_out(staff, monkeypatch):
+    monkeypatch.setattr(events, "_authentication_semaphore", Semaphore(0))
+    monkeypatch.setattr(events, "AUTHENTICATION_QUEUE_TIMEOUT_SECONDS", 0)
 
     assert not staff.connect_socket().is_connected()
+
+
+def test_socket_waiting_for_its_row_rings_and_can_answer(admin, staff, patient, monkeypatch):
+    connect_device(admin)
+    caller = connect_device(patient)
+    monkeypatch.setattr(events, "register_socket", lambda _socket: None)
+    waiting_device = connect_device(staff)
+
+    call = waiting_device.receive_latest(caller.invite())
+
+    assert waiting_device.answer(call)["state"] == "active"
 
 
 def test_resynchronization_resends_the_state(app, admin, patient):
