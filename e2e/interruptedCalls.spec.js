@@ -120,8 +120,43 @@ test('staff whose socket dropped while ringing can still answer', async ({
   const goOnline = await goOffline(phone);
   await expectNoMediaSent(tv, { peerCount: 1 });
   await goOnline();
+  await expect(phone.getByTestId('ringing-notification')).toBeHidden();
 
   await answerAsStaff(phone, t);
 
+  await expectMediaBetween(phone, tv);
+});
+
+test('a failed transport is restarted with new ICE credentials', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+  const readRemoteUsername = () =>
+    tv.evaluate(
+      () =>
+        window.peerConnections[0].remoteDescription.sdp.match(
+          /ice-ufrag:(\S+)/,
+        )[1],
+    );
+  // Loopback cannot lose packets, so the state is injected; the restart itself is real.
+  const injectConnectionState = state =>
+    tv.evaluate(value => {
+      const [connection] = window.peerConnections;
+      Object.defineProperty(connection, 'connectionState', {
+        value,
+        configurable: true,
+      });
+      connection.dispatchEvent(new Event('connectionstatechange'));
+    }, state);
+  const initialUsername = await readRemoteUsername();
+
+  await injectConnectionState('failed');
+  await expect(tv.getByText('Reconnecting…')).toBeVisible();
+  await expect.poll(readRemoteUsername).not.toBe(initialUsername);
+  await injectConnectionState('connected');
+
+  await expect(tv.getByText('Reconnecting…')).toBeHidden();
   await expectMediaBetween(phone, tv);
 });

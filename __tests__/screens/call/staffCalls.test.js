@@ -19,6 +19,8 @@ import {
 } from '../../support/callFactories';
 import {
   acknowledgeCommand,
+  changeAppState,
+  disconnectSocket,
   getToastMessage,
   listSentPayloads,
   receiveCall,
@@ -52,6 +54,21 @@ describe('sounds', () => {
       overlapsCall: true,
     });
   });
+
+  it.each([
+    ['in the background', () => changeAppState('background')],
+    ['offline', disconnectSocket],
+  ])(
+    'leaves the ringing to the notification while %s',
+    async (_description, enterState) => {
+      renderCallOverlay(maria);
+      await receiveCall(buildRingingCall(ken, maria));
+
+      await enterState();
+
+      expect(screen.queryByTestId(/^sound-/)).toBeNull();
+    },
+  );
 
   it('stops ringing as soon as Answer is pressed', async () => {
     renderCallOverlay(maria);

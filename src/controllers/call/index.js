@@ -61,24 +61,24 @@ export function createCallController({ adapters }) {
   const observers = [
     statusReporter,
     createSystemResources(adapters),
-    createAutoAnswerTimer(commands.answerCall),
+    createAutoAnswerTimer(answerCall),
     createOfflineTimer(registry.dropCall),
   ];
-  const notificationResponses = new Map();
+  let deferredAnswerCallId = null;
   let unsubscribers = [];
 
   const synchronizeObservers = () =>
     observers.forEach(observer => observer.synchronize());
 
-  /** A notification's button can start the app, so its response waits for the first call list. */
-  const deferUntilConnected = respond => async callId => {
-    if (findCall(callId) || useConnectionStore.getState().isConnected) {
-      await respond(callId);
+  /** A notification's Answer button can start the app, so the answer waits for the call list. */
+  async function answerCall(callId) {
+    if (useConnectionStore.getState().isConnected) {
+      await commands.answerCall(callId);
     } else {
-      notificationResponses.set(callId, respond);
+      deferredAnswerCallId = callId;
       reconnectNow();
     }
-  };
+  }
 
   function restoreCall(serverCall, leftCallIds) {
     const { id, isJoined, self } = toDeviceCall(
@@ -113,8 +113,10 @@ export function createCallController({ adapters }) {
     statusReporter.reset();
     const leftCallIds = registry.takeSuppressedCallIds();
     calls.forEach(call => restoreCall(call, leftCallIds));
-    notificationResponses.forEach((respond, callId) => respond(callId));
-    notificationResponses.clear();
+    if (deferredAnswerCallId) {
+      commands.answerCall(deferredAnswerCallId);
+      deferredAnswerCallId = null;
+    }
   }
 
   function handleSignal(signal) {
@@ -134,8 +136,7 @@ export function createCallController({ adapters }) {
 
   return {
     ...commands,
-    answerCall: deferUntilConnected(commands.answerCall),
-    declineCall: deferUntilConnected(commands.declineCall),
+    answerCall,
     flipOwnCamera: cameraFlips.flipOwnCamera,
     flipRemoteCamera: cameraFlips.flipRemoteCamera,
     toggleMute: () =>
@@ -171,7 +172,7 @@ export function createCallController({ adapters }) {
     stop() {
       resetCallStore();
       unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
-      notificationResponses.clear();
+      deferredAnswerCallId = null;
       registry.clear();
     },
   };

@@ -6,14 +6,11 @@ import {
   selectIncomingCalls,
   useCallStore,
 } from '@store/callStore';
+import { useConnectionStore } from '@store/connectionStore';
 
 function selectSoundName(state) {
   const currentCall = selectCurrentCall(state);
   const [incomingCall] = selectIncomingCalls(state);
-  if (!state.isForeground) {
-    // The notification rings while the app is in the background.
-    return null;
-  }
   if (!incomingCall) {
     return currentCall?.joinedOthers.length === 0 ? 'ringback' : null;
   }
@@ -30,9 +27,12 @@ const CallSounds = () => {
   const hasCurrentCall = useCallStore(state =>
     Boolean(selectCurrentCall(state)),
   );
+  const isForeground = useCallStore(state => state.isForeground);
+  const isConnected = useConnectionStore(state => state.isConnected);
   const ringtoneUri = useRingtoneUri();
   const [failedSources, setFailedSources] = useState([]);
-  if (!soundName) {
+  // The notification rings instead while the app is in the background or offline.
+  if (!soundName || !isForeground || !isConnected) {
     return null;
   }
 

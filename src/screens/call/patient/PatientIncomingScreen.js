@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useControllers } from '@hooks/useControllers';
+import { useIsConnected } from '@store/connectionStore';
 import { getShortName } from '@utils/names';
 import CallAvatars from '../components/CallAvatars';
 import CallStatusLayout from '../components/CallStatusLayout';
@@ -9,12 +10,17 @@ import PatientCallText from './PatientCallText';
 const PatientIncomingScreen = ({ call }) => {
   const { t } = useTranslation();
   const { answerCall } = useControllers().call;
+  const isConnected = useIsConnected();
+  const messageKey = call.isAutoAnswering
+    ? 'calls.patient.autoAnswerMessage'
+    : 'calls.patient.incomingMessage';
 
   return (
     <CallStatusLayout
       gradient="call"
       picture={<CallAvatars members={[call.inviter]} />}
       actions={
+        isConnected &&
         !call.isAutoAnswering && (
           <PatientCallButton onPress={() => answerCall(call.id)} />
         )
@@ -24,11 +30,7 @@ const PatientIncomingScreen = ({ call }) => {
         title={t('calls.patient.incomingTitle', {
           name: getShortName(call.inviter.displayName),
         })}
-        message={t(
-          call.isAutoAnswering
-            ? 'calls.patient.autoAnswerMessage'
-            : 'calls.patient.incomingMessage',
-        )}
+        message={t(isConnected ? messageKey : 'calls.tile.reconnecting')}
       />
     </CallStatusLayout>
   );
