@@ -1,13 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
-import { clearAlerts } from '@store/alertStore';
-import { clearButtonStores } from '@store/buttonStore';
 import { buildId } from './factories';
-
-afterEach(() => {
-  cleanup();
-  clearAlerts();
-  clearButtonStores();
-});
 
 /** An open emergency whose call was not answered. */
 export const buildAlert = overrides => ({
