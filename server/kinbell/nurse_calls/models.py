@@ -58,6 +58,7 @@ class NurseCall(GroupRecord):
         Index(None, "group_id", "state", "received_at"),
         Index(None, "group_id", "received_at", "id"),
         Index(None, "patient_id", "received_at", "id"),
+        Index(None, "acknowledged_by_id", "received_at", "id"),
     )
 
     kind: Mapped[NurseCallKind]
