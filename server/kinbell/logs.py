@@ -1,0 +1,79 @@
+"""Logging for deployed processes, without personal data or secrets."""
+
+import logging
+import re
+import traceback
+from logging.config import dictConfig
+
+import psycopg
+
+# Gunicorn logs the URI of a failed request, and the query of a signed URL is a credential.
+_QUERY_STRING = re.compile(r"\?\S+=\S+")
+# Gunicorn logs the client's address and the offending request line or header.
+_INVALID_REQUEST_DETAILS = re.compile(r"(?<=^Invalid request) from ip=.*", re.DOTALL)
+
+
+def configure_logging() -> None:
+    """Send every library's records through `RedactingFormatter`. Call before `create_app`."""
+    dictConfig(
+        {
+            "version": 1,
+            "disable_existing_loggers": False,
+            "formatters": {"redacting": {"()": RedactingFormatter}},
+            "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+            "root": {"level": "WARNING", "handlers": ["stderr"]},
+            # These would otherwise write through handlers of their own.
+            "loggers": {
+                name: {"level": "WARNING", "handlers": [], "propagate": True}
+                for name in ("gunicorn.error", "engineio.server", "socketio.server")
+            },
+        }
+    )
+
+
+class RedactingFormatter(logging.Formatter):
+    """Keeps an exception's type and stack, and omits its text, which can quote any input."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        errors = _list_exception_chain(record.exc_info[1] if record.exc_info else None)
+        arguments = [value for value in record.args or () if isinstance(value, BaseException)]
+        message = _redact_message(record.getMessage(), errors + arguments)
+        header = f"{self.formatTime(record)} {record.levelname} {record.name}: {message}"
+        return "\n".join([header, *map(_format_traceback, reversed(errors))])
+
+
+def _redact_message(message: str, errors: list[BaseException]) -> str:
+    for error in errors:
+        text = repr(error) if repr(error) in message else str(error)
+        if text:
+            message = message.replace(text, _describe_exception(error))
+    return _QUERY_STRING.sub("", _INVALID_REQUEST_DETAILS.sub(".", message))
+
+
+def _list_exception_chain(error: BaseException | None) -> list[BaseException]:
+    """Return `error` and its causes, outermost first."""
+    errors: list[BaseException] = []
+    while error is not None and error not in errors:
+        errors.append(error)
+        error = error.__cause__ or error.__context__
+    return errors
+
+
+def _format_traceback(error: BaseException) -> str:
+    frames = "".join(traceback.format_tb(error.__traceback__))
+    return f"Traceback (most recent call last):\n{frames}{_describe_exception(error)}"
+
+
+def _describe_exception(error: BaseException) -> str:
+    """Return the type of `error`, with the details that cannot come from a user."""
+    name = f"{type(error).__module__}.{type(error).__qualname__}".removeprefix("builtins.")
+    match error:
+        case psycopg.OperationalError():
+            # The first line names the fault; a DETAIL line can quote a row.
+            return f"{name}: " + str(error).partition("\n")[0]
+        case psycopg.IntegrityError():
+            return f"{name}: {error.diag.constraint_name or error.diag.column_name}"
+        case OSError(errno=int()):
+            return f"{name}: errno {error.errno}"
+        case _:
+            return name
