@@ -35,6 +35,13 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "pool_pre_ping": True,
             # Bound parameters contain personal data, and exception messages are logged.
             "hide_parameters": True,
+            # Without these, a connection to a host that vanished blocks a press for minutes.
+            "connect_args": {
+                "connect_timeout": 5,
+                "keepalives_idle": 2,
+                "keepalives_interval": 1,
+                "tcp_user_timeout": 5000,
+            },
         },
         "REDIS_URL": redis_url,
         "REDIS_KEY_PREFIX": redis_key_prefix,
