@@ -919,6 +919,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_nurse_calls")),
     )
+    op.create_index(
+        op.f("ix_nurse_calls_acknowledged_by_id_received_at_id"),
+        "nurse_calls",
+        ["acknowledged_by_id", "received_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_nurse_calls_device_id"), "nurse_calls", ["device_id"], unique=False)
     op.create_index(op.f("ix_nurse_calls_group_id"), "nurse_calls", ["group_id"], unique=False)
     op.create_index(
@@ -1447,6 +1453,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_nurse_calls_group_id_received_at_id"), table_name="nurse_calls")
     op.drop_index(op.f("ix_nurse_calls_group_id"), table_name="nurse_calls")
     op.drop_index(op.f("ix_nurse_calls_device_id"), table_name="nurse_calls")
+    op.drop_index(
+        op.f("ix_nurse_calls_acknowledged_by_id_received_at_id"), table_name="nurse_calls"
+    )
     op.drop_table("nurse_calls")
     op.drop_index(
         op.f("ix_notices_kind_subject_id"),
