@@ -10,11 +10,11 @@ const runningChildren = new Set();
 /** A command exited with a non-zero status after printing its own diagnosis. */
 class CommandError extends Error {}
 
-function spawnChild(command, args, { env, cwd = ROOT_DIRECTORY, stdio }) {
+function spawnChild(command, args, { env, cwd = ROOT_DIRECTORY, ...options }) {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio,
+    ...options,
   });
   child.once('spawn', () => runningChildren.add(child));
   child.once('exit', () => runningChildren.delete(child));
@@ -48,12 +48,11 @@ async function runCommand(command, args, { env, cwd } = {}) {
 
 /**
  * Starts a long-running process and passes each line of its output to `writeLog`.
- * An exit that `stop` did not request terminates the script.
+ * An exit that `stop` did not request terminates the script. `options` go to `spawn`.
  */
-function startService({ name, command, args, env, cwd, writeLog }) {
+function startService({ name, command, args, writeLog, ...options }) {
   const child = spawnChild(command, args, {
-    env,
-    cwd,
+    ...options,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   for (const input of [child.stdout, child.stderr]) {
