@@ -51,8 +51,14 @@ const seedDatabase = env =>
     env,
   );
 
-/** Resolves once the server answers requests. */
-async function startWebServer({ env, writeLog, host = LOOPBACK_HOST, port }) {
+/** Resolves once the server answers requests. `wsgiApp` is in gunicorn's MODULE:NAME form. */
+async function startWebServer({
+  env,
+  writeLog,
+  host = LOOPBACK_HOST,
+  port,
+  wsgiApp = 'dev_app:start_web_app()',
+}) {
   const service = startService({
     name: 'server',
     command: resolvePythonTool('gunicorn'),
@@ -62,7 +68,7 @@ async function startWebServer({ env, writeLog, host = LOOPBACK_HOST, port }) {
       '--log-level=warning',
       // Concurrent servers would share its default path.
       '--no-control-socket',
-      'dev_app:start_web_app()',
+      wsgiApp,
     ],
     env,
     writeLog,

@@ -15,7 +15,7 @@ const { loadDatabaseUrl } = require('./settings');
  * Starts the server and its workers on a new database, port, Redis key prefix and media directory,
  * all of which are deleted when the enclosing `runScript` ends.
  */
-async function startTemporaryServer({ overrides, writeLog }) {
+async function startTemporaryServer({ overrides, writeLog, wsgiApp }) {
   const name = `kinbell_temporary_${randomBytes(6).toString('hex')}`;
   const databaseUrl = loadDatabaseUrl();
   databaseUrl.pathname = `/${name}`;
@@ -34,7 +34,7 @@ async function startTemporaryServer({ overrides, writeLog }) {
   const url = `http://${LOOPBACK_HOST}:${port}`;
   env.PUBLIC_URL = url;
   const workers = startWorkers({ env, writeLog });
-  const web = await startWebServer({ env, port, writeLog });
+  const web = await startWebServer({ env, port, writeLog, wsgiApp });
   return { env, port, url, services: { web, ...workers } };
 }
 
