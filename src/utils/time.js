@@ -37,11 +37,12 @@ export const formatWeekday = time => formatWithPattern(time, 'format.weekday');
 export const formatWeekdayDate = time =>
   formatWithPattern(time, 'format.weekdayDate');
 
-/** "Today", "Yesterday", "Tomorrow" or the short date. */
+/** "Today", "Yesterday", "Tomorrow" or the short date, at the UTC offset of `time` if it is a moment. */
 export const formatDay = (time, now = Date.now()) => {
+  const nowAtSameOffset = moment(time).add(moment(now).diff(time));
   const dayOffset = moment(time)
     .startOf('day')
-    .diff(moment(now).startOf('day'), 'days');
+    .diff(nowAtSameOffset.startOf('day'), 'days');
   const key = {
     [-1]: 'format.yesterday',
     0: 'format.today',

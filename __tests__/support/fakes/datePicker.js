@@ -1,2 +1,5 @@
-// PLACEHOLDER(admin)
-export const createFakeDatePicker = () => ({});
+import { View } from 'react-native';
+
+const DatePicker = props => <View testID="date-picker" {...props} />;
+
+export const createFakeDatePicker = () => ({ DatePicker });

@@ -1,6 +1,6 @@
-/** @import { Login, LoginRequest, PasswordReset, SignUpRequest } from '../schema' */
+/** @import { AccountDeletion, Login, LoginRequest, PasswordChange, PasswordReset, SignUpRequest } from '../schema' */
 import { useMutation } from '@tanstack/react-query';
-import { setSession } from '@store/sessionStore';
+import { clearSession, setSession } from '@store/sessionStore';
 import { apiClient, getAuthorizationHeaders } from '../client';
 
 /** @returns {Promise<Login>} */
@@ -39,3 +39,18 @@ export const useRequestResetCode = () =>
 
 export const useResendConfirmation = () =>
   useMutation({ mutationFn: () => apiClient.post('/auth/confirmation-mail') });
+
+export const useChangePassword = () =>
+  useMutation({
+    /** @param {PasswordChange} body */
+    mutationFn: body => apiClient.put('/auth/password', body),
+    gcTime: 0,
+  });
+
+export const useDeleteAccount = () =>
+  useMutation({
+    /** @param {AccountDeletion} body */
+    mutationFn: body => apiClient.post('/auth/account-deletion', body),
+    onSuccess: clearSession,
+    gcTime: 0,
+  });

@@ -1,4 +1,4 @@
-/** @import { Group, GroupCreation, GroupUpdate, JoinRequest } from '../schema' */
+/** @import { Group, GroupCreation, GroupUpdate, JoinRequest, TimeZone } from '../schema' */
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { setSession } from '@store/sessionStore';
 import { apiClient } from '../client';
@@ -42,4 +42,11 @@ export const useJoinGroup = () =>
         .data;
     },
     onSuccess: setSession,
+  });
+
+export const useTimeZoneList = () =>
+  useQuery({
+    queryKey: ['timeZones'],
+    /** @returns {Promise<TimeZone[]>} */
+    queryFn: async () => (await apiClient.get('/time-zones')).data,
   });

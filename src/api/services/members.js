@@ -1,8 +1,9 @@
 /** @import { Member, MemberUpdate } from '../schema' */
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useSessionStore } from '@store/sessionStore';
+import { clearSession, useSessionStore } from '@store/sessionStore';
 import { apiClient } from '../client';
 import { queryClient } from '../queryClient';
+import { useResourceMutation } from '../useResourceMutation';
 
 const MEMBER_LIST_KEY = ['members'];
 
@@ -16,7 +17,8 @@ const memberListQuery = {
   meta: { persist: true },
 };
 
-export const useMemberList = () => useQuery(memberListQuery);
+export const useMemberList = ({ enabled } = {}) =>
+  useQuery({ ...memberListQuery, enabled });
 
 /** The query's data is null if `memberId` is not in the group. */
 export const useMember = memberId =>
@@ -57,6 +59,24 @@ export const useUpdateMember = () =>
       mergeCachedMembers([member]);
       if (member.id === useSessionStore.getState().member?.id) {
         useSessionStore.setState({ member });
+      }
+    },
+  });
+
+export const useSetAdmin = memberId =>
+  useResourceMutation('members', isAdmin =>
+    apiClient.put(`/members/${memberId}/admin`, { isAdmin }),
+  );
+
+/** Removing oneself also signs this device out. */
+export const useRemoveMember = memberId =>
+  useMutation({
+    mutationFn: () => apiClient.delete(`/members/${memberId}`),
+    onSuccess: () => {
+      if (memberId === useSessionStore.getState().member?.id) {
+        clearSession();
+      } else {
+        queryClient.invalidateQueries({ queryKey: MEMBER_LIST_KEY });
       }
     },
   });

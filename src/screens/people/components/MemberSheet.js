@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import AutoAnswerSwitch from '@components/calls/AutoAnswerSwitch';
 import MemberPickerSheet from '@components/MemberPickerSheet';
+import ShortcutTile from '@components/ShortcutTile';
 import {
   Avatar,
   BottomSheet,
@@ -18,7 +19,6 @@ import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 import { getShortName } from '@utils/names';
 import { hasNeverConnected } from '../memberList';
-import ShortcutTile from './ShortcutTile';
 
 const MemberSheet = ({ member, subtitle, onClose }) => {
   const { t } = useTranslation();

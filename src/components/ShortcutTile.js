@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, IconTile, Typography } from '@components/ui';
+import { Card, IconTile, Typography } from './ui';
 import { spacing } from '@theme';
 
 const ShortcutTile = ({ icon, tone, label, ...cardProps }) => (

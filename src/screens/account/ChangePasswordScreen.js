@@ -1,0 +1,55 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useChangePassword } from '@api/services/auth';
+import NewPasswordField from '@components/fields/NewPasswordField';
+import { Button, Card, FormError, Notice, Screen } from '@components/ui';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { showToast } from '@store/toastStore';
+import { createSubmitHandler, getNextFieldProps } from '@utils/forms';
+import CurrentPasswordField from './components/CurrentPasswordField';
+
+const ChangePasswordScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const changePassword = useChangePassword();
+  const form = useForm({
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const allowLeave = useDiscardGuard(form.formState.isDirty);
+
+  const savePassword = async values => {
+    await changePassword.mutateAsync(values);
+    showToast(t('account.password.changed'));
+    allowLeave();
+    navigation.goBack();
+  };
+  const submit = createSubmitHandler(form, savePassword, {
+    wrong_password: 'currentPassword',
+  });
+
+  return (
+    <Screen title={t('settings.rows.changePassword')} width="form">
+      <Card isForm>
+        <CurrentPasswordField
+          control={form.control}
+          name="currentPassword"
+          {...getNextFieldProps(form, 'newPassword')}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="newPassword"
+          label={t('account.password.new')}
+          onSubmitEditing={submit}
+        />
+        <FormError control={form.control} />
+        <Button
+          label={t('account.password.submit')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      </Card>
+      <Notice icon="devices" message={t('account.password.effect')} />
+    </Screen>
+  );
+};
+
+export default ChangePasswordScreen;

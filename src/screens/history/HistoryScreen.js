@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MemberPickerSheet from '@components/MemberPickerSheet';
+import { IconButton, Screen, SegmentedControl } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
+import { spacing } from '@theme';
+import ExportButton from './components/ExportButton';
+import FilterChips from './components/FilterChips';
+import HistoryList from './components/HistoryList';
+import { ALL_DATES, DEFAULT_DATE_RANGE } from './dateRanges';
+
+const RESOURCES = ['calls', 'nurseCalls'];
+
+const HistoryScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { isLandscape } = useLayout();
+  const [resource, setResource] = useState('calls');
+  const [dateRange, setDateRange] = useState(DEFAULT_DATE_RANGE);
+  const [isPickingMember, setIsPickingMember] = useState(false);
+  const memberId = route.params?.memberId;
+  const filter = { ...dateRange, memberId };
+  const isFiltered = Object.values(filter).some(Boolean);
+
+  const selectMember = member => {
+    setIsPickingMember(false);
+    navigation.setParams({ memberId: member.id });
+  };
+  const clearMember = () => navigation.setParams({ memberId: undefined });
+  const clearFilter = () => {
+    setDateRange(ALL_DATES);
+    clearMember();
+  };
+
+  return (
+    <Screen
+      title={t('history.services.history.title')}
+      isScrollable={false}
+      testID="history"
+      actions={
+        <>
+          <IconButton
+            icon="account-filter"
+            label={t('history.filter.person')}
+            onPress={() => setIsPickingMember(true)}
+          />
+          <ExportButton resource={resource} filter={filter} />
+        </>
+      }
+    >
+      <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
+        <SegmentedControl
+          options={RESOURCES.map(value => ({
+            value,
+            label: t(`history.resource.${value}`),
+          }))}
+          value={resource}
+          onChange={setResource}
+          style={isLandscape && styles.landscapeSegments}
+        />
+        <FilterChips
+          filter={filter}
+          onDateRangeChange={setDateRange}
+          onClearMember={clearMember}
+        />
+      </View>
+      <HistoryList
+        // A new key resets the scroll position.
+        key={JSON.stringify([resource, filter])}
+        resource={resource}
+        filter={filter}
+        onClearFilter={isFiltered ? clearFilter : undefined}
+      />
+      <MemberPickerSheet
+        isVisible={isPickingMember}
+        onClose={() => setIsPickingMember(false)}
+        title={t('history.filter.person')}
+        selectedIds={[memberId]}
+        onSelect={selectMember}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md },
+  landscapeControls: { alignItems: 'center', flexDirection: 'row' },
+  landscapeSegments: { width: '42%' },
+});
+
+export default HistoryScreen;

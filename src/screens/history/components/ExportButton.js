@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import moment from 'moment';
+import { useMember } from '@api/services/members';
+import {
+  BottomSheet,
+  Button,
+  IconButton,
+  IconTile,
+  Notice,
+} from '@components/ui';
+import { useFileExport } from '@hooks/useFileExport';
+import { useLayout } from '@hooks/useLayout';
+import { useIsOffline } from '@store/connectionStore';
+import { spacing } from '@theme';
+import { formatDateRange } from '../dateRanges';
+
+const ExportButton = ({ resource, filter }) => {
+  const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
+  const isOffline = useIsOffline();
+  const memberName = useMember(filter.memberId).data?.displayName;
+  const { saveFile, shareFile, isSaving, isSharing } = useFileExport();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const closeSheet = () => setIsSheetVisible(false);
+  const startExport = exportFile => {
+    const baseName = resource.toLowerCase();
+    const file = {
+      path: `/export/${baseName}.csv`,
+      params: filter,
+      fileName: `${baseName}-${moment().format('YYYY-MM-DD-HHmm')}.csv`,
+      mimeType: 'text/csv',
+    };
+    exportFile(file, { onSettled: closeSheet });
+  };
+  const triggerProps = {
+    icon: 'tray-arrow-down',
+    label: t('history.export.action'),
+    variant: 'tinted',
+    disabled: isOffline,
+    onPress: () => setIsSheetVisible(true),
+  };
+  const scope = [
+    t(`history.resource.${resource}`),
+    formatDateRange(filter),
+    memberName,
+  ];
+
+  return (
+    <>
+      {hasLargeText ? (
+        <IconButton {...triggerProps} />
+      ) : (
+        <Button size="small" style={styles.trigger} {...triggerProps} />
+      )}
+      <BottomSheet
+        isVisible={isSheetVisible}
+        onClose={closeSheet}
+        leading={<IconTile icon="file-table" tone="success" />}
+        title={t('history.export.action')}
+        subtitle={scope.filter(Boolean).join(' · ')}
+      >
+        <Notice
+          tone="neutral"
+          icon="shield-lock-outline"
+          message={t('history.export.privacy')}
+        />
+        <Button
+          icon="tray-arrow-down"
+          label={t('history.export.save')}
+          isLoading={isSaving}
+          disabled={isSharing}
+          hasPreferredFocus
+          onPress={() => startExport(saveFile)}
+        />
+        <Button
+          icon="share-variant"
+          label={t('common.share')}
+          variant="tinted"
+          isLoading={isSharing}
+          disabled={isSaving}
+          onPress={() => startExport(shareFile)}
+        />
+      </BottomSheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  trigger: { paddingHorizontal: spacing.md },
+});
+
+export default ExportButton;

@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import moment from 'moment';
+import { useHistoryList } from '@api/services/history';
+import DayGroupedList from '@components/DayGroupedList';
+import CallRow from '@components/history/CallRow';
+import {
+  EmptyState,
+  Notice,
+  QueryState,
+  SkeletonList,
+  Typography,
+} from '@components/ui';
+import { useIsOffline } from '@store/connectionStore';
+import { getGroupTime } from '@utils/callHistory';
+import { getErrorMessage } from '@utils/errors';
+import { navigateTo } from '@utils/navigation';
+import { formatUtcOffset } from '@utils/timeZones';
+import NurseCallRow from './NurseCallRow';
+
+const LISTS = {
+  calls: {
+    emptyIcon: 'phone-log',
+    tabName: 'People',
+    getTime: call => getGroupTime(call, call.startedAt),
+    renderRow: call => <CallRow call={call} />,
+  },
+  nurseCalls: {
+    emptyIcon: 'bell-check',
+    tabName: 'Alerts',
+    getTime: nurseCall => getGroupTime(nurseCall, nurseCall.receivedAt),
+    renderRow: nurseCall => <NurseCallRow nurseCall={nurseCall} />,
+  },
+};
+
+const NextPageState = ({ query }) => {
+  const { t } = useTranslation();
+
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return (
+      <Notice
+        tone="warning"
+        message={getErrorMessage(query.error)}
+        actionLabel={t('common.retry')}
+        onAction={query.loadMore}
+      />
+    );
+  }
+  return query.isFetchingNextPage && <SkeletonList rowCount={2} />;
+};
+
+const TimeZoneHint = ({ groupTime }) => {
+  const { t } = useTranslation();
+  const offsetMinutes = groupTime.utcOffset();
+
+  return (
+    offsetMinutes !== moment(groupTime).local().utcOffset() && (
+      <Typography variant="small" color="textMuted">
+        {t('history.list.timeZone', { offset: formatUtcOffset(offsetMinutes) })}
+      </Typography>
+    )
+  );
+};
+
+/** `onClearFilter` is undefined when `filter` already matches every record. */
+const HistoryList = ({ resource, filter, onClearFilter }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const query = useHistoryList(resource, filter);
+  const { emptyIcon, tabName, getTime, renderRow } = LISTS[resource];
+
+  const emptyProps = onClearFilter
+    ? {
+        message: t('history.list.noMatch'),
+        actionLabel: t('history.list.showAll'),
+        onAction: onClearFilter,
+      }
+    : {
+        message: t(`history.list.${resource}.emptyMessage`),
+        actionLabel: t(`history.list.${resource}.emptyAction`),
+        onAction: () => navigateTo(tabName),
+      };
+
+  return (
+    <QueryState
+      query={query}
+      empty={
+        <EmptyState
+          icon={emptyIcon}
+          title={t(`history.list.${resource}.emptyTitle`)}
+          {...emptyProps}
+        />
+      }
+    >
+      {([newestRecord]) => (
+        <>
+          {(isOffline || query.isRefetchError) && (
+            <Notice
+              tone="neutral"
+              icon="cloud-off-outline"
+              message={t('history.list.cached')}
+            />
+          )}
+          <TimeZoneHint groupTime={getTime(newestRecord)} />
+          <DayGroupedList
+            query={query}
+            getTime={getTime}
+            renderRow={renderRow}
+            ListFooterComponent={<NextPageState query={query} />}
+            testID="history-list"
+          />
+        </>
+      )}
+    </QueryState>
+  );
+};
+
+export default HistoryList;
