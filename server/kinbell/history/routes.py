@@ -8,9 +8,15 @@ from kinbell.calls.models import Call
 from kinbell.groups.access import Access, Actor, require_access
 from kinbell.groups.queries import get_group_record
 from kinbell.history import time_zones
-from kinbell.history.exports import CALL_EXPORT, NURSE_CALL_EXPORT, CsvExport, stream_csv
+from kinbell.history.csv_stream import CsvExport, stream_csv
+from kinbell.history.exports import CALL_EXPORT, NURSE_CALL_EXPORT
 from kinbell.history.filters import HistoryFilter, build_filter
-from kinbell.history.queries import fetch_call_page, fetch_nurse_call_page
+from kinbell.history.queries import (
+    SELECT_CALLS,
+    SELECT_NURSE_CALLS,
+    fetch_call_page,
+    fetch_nurse_call_page,
+)
 from kinbell.history.schemas import (
     CallRecordPageSchema,
     CallRecordSchema,
@@ -22,7 +28,7 @@ from kinbell.history.schemas import (
 )
 from kinbell.history.summary import GroupSummary, compute_summary
 from kinbell.nurse_calls.models import NurseCall
-from kinbell.paging import Cursor, Item, Page
+from kinbell.paging import Cursor, Page
 
 CSV_MEDIA_TYPE = "text/csv"
 
@@ -35,7 +41,8 @@ blueprint = Blueprint("history", __name__)
 @blueprint.response(200, CallRecordPageSchema)
 def list_calls(actor: Actor, cursor: Cursor | None, limit: int, **criteria: Any) -> Page[Call]:
     """List calls, newest first. Dates are in the group's time zone."""
-    return fetch_call_page(build_filter(actor.member.group, **criteria), cursor, limit)
+    history_filter = build_filter(actor.member.group, **criteria)
+    return fetch_call_page(SELECT_CALLS, history_filter, cursor, limit)
 
 
 @blueprint.get("/calls/<uuid:call_id>")
@@ -54,7 +61,8 @@ def list_nurse_calls(
     actor: Actor, cursor: Cursor | None, limit: int, **criteria: Any
 ) -> Page[NurseCall]:
     """List nurse calls and emergencies, newest first. Dates are in the group's time zone."""
-    return fetch_nurse_call_page(build_filter(actor.member.group, **criteria), cursor, limit)
+    history_filter = build_filter(actor.member.group, **criteria)
+    return fetch_nurse_call_page(SELECT_NURSE_CALLS, history_filter, cursor, limit)
 
 
 @blueprint.get("/export/calls.csv")
@@ -91,7 +99,7 @@ def list_time_zones(**_kwargs: Actor) -> list[time_zones.TimeZoneOption]:
     return time_zones.list_time_zones()
 
 
-def _build_csv_response(export: CsvExport[Item], history_filter: HistoryFilter) -> Response:
+def _build_csv_response(export: CsvExport, history_filter: HistoryFilter) -> Response:
     headers = {
         "Content-Disposition": f'attachment; filename="{export.file_name}"',
         "Cache-Control": "no-store",

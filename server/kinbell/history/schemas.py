@@ -44,7 +44,6 @@ class HistoryQuerySchema(HistoryFilterSchema, PageQuerySchema):
 class CallRecordParticipantSchema(CamelCaseSchema):
     member_id = fields.UUID(required=True)
     display_name = fields.String(attribute="member.display_name", required=True)
-    invited_at = TimestampField(required=True)
     joined_at = TimestampField(required=True, allow_none=True)
     end_reason = EnumField(EndReason, required=True, allow_none=True)
 

@@ -6,7 +6,7 @@ import gevent
 import pytest
 
 from kinbell.extensions import db
-from kinbell.history import exports
+from kinbell.history import csv_stream
 from tests.support.calls import connect_device, establish_call
 from tests.support.nurse_calls import Button, acknowledge_nurse_call, fetch_nurse_call
 
@@ -18,7 +18,7 @@ def download_rows(client, url="/export/calls.csv"):
 @pytest.fixture
 def batched_call_ids(monkeypatch, add_missed_call):
     """The ids of five calls, which are exported in three batches."""
-    monkeypatch.setattr(exports, "BATCH_SIZE", 2)
+    monkeypatch.setattr(csv_stream, "BATCH_SIZE", 2)
     return [add_missed_call() for _ in range(5)]
 
 
@@ -55,6 +55,18 @@ def test_call_row_describes_the_call(admin, staff, caller, callee, move_to):
             "durationSec": "120",
         }
     ]
+
+
+def test_broadcast_callees_match_the_list(admin, staff, caller, callee):
+    responder = connect_device(staff)
+    call = callee.invite()
+    caller.reject(call)
+    responder.answer(call)
+
+    [row] = download_rows(admin, f"/export/calls.csv?memberId={callee.member_id}")
+
+    assert row["callees"] == "Ken Sato"
+    assert admin.get(f"/calls/{call['id']}").json["calleeIds"] == [staff.member_id]
 
 
 def test_nurse_call_row_names_the_responder(admin, staff, patient, move_to):
