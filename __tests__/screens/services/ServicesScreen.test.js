@@ -1,0 +1,74 @@
+import { Linking } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import ServicesScreen from '@screens/services/ServicesScreen';
+import { buildAdmin, buildGroup, buildPatient } from '../../support/factories';
+import { renderScreen } from '../../support/render';
+import { refuseWith } from '../../support/stubApi';
+
+const member = buildAdmin();
+const summary = {
+  callCount: 12,
+  missedCallCount: 2,
+  medianAnswerSeconds: 8.2,
+  photoCount: 38,
+  showingMessageCount: 0,
+};
+
+const renderHub = api =>
+  renderScreen(ServicesScreen, {
+    member,
+    api: {
+      'GET /summary': summary,
+      'GET /group': buildGroup(),
+      'GET /members': [
+        member,
+        buildPatient(),
+        buildPatient({ presence: 'offline' }),
+      ],
+      ...api,
+    },
+  });
+
+test.each([
+  '12',
+  '8 s',
+  '1 person online',
+  '2 missed today',
+  '38 photos',
+  'None on screen',
+])('the hub shows "%s"', async expected => {
+  renderHub();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Calls', 'People'],
+  ['Sensors', 'Sensors'],
+  ['History', 'History'],
+  ['Cameras', 'Monitor'],
+  ['Albums', 'Albums'],
+  ['Messages', 'Messages'],
+])(
+  'the %s tile opens %s even if the figures failed to load',
+  async (title, expectedName) => {
+    const { navigations } = renderHub({
+      'GET /summary': refuseWith(503, 'unavailable'),
+    });
+    await screen.findByText('Try again');
+
+    fireEvent.press(screen.getByText(title));
+
+    expect(navigations).toEqual([{ name: expectedName }]);
+  },
+);
+
+test('the web-conference row opens the group’s link', async () => {
+  const conferenceUrl = 'https://meet.example.org/maple';
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  renderHub({ 'GET /group': buildGroup({ conferenceUrl }) });
+
+  fireEvent.press(await screen.findByText('meet.example.org'));
+
+  expect(openUrl).toHaveBeenCalledWith(conferenceUrl);
+});
