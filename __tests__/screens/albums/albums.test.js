@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import AlbumScreen from '@screens/albums/AlbumScreen';
 import AlbumsScreen from '@screens/albums/AlbumsScreen';
+import { useUploadStore } from '@store/uploadStore';
 import { edith, haru } from '../../support/callFactories';
 import {
   buildAlbum,
@@ -118,6 +119,21 @@ describe('an album', () => {
 
     await waitFor(() => expect(screen.queryByText('No photos yet')).toBeNull());
     expect(deleteAlbum).toHaveBeenCalled();
+  });
+
+  test('shows queued uploads even if its photos cannot be loaded', async () => {
+    useUploadStore.setState({
+      uploads: [
+        { id: 'upload-1', kind: 'photo', target: { albumId: album.id } },
+      ],
+    });
+
+    renderAlbum({
+      [`GET ${ALBUM_PATH}/photos`]: refuseWith(503, 'unavailable'),
+    });
+
+    await screen.findByText(/Kinbell is unavailable/);
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
   });
 
   test('says that someone else deleted it', async () => {

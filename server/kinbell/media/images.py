@@ -13,7 +13,7 @@ from kinbell.media.storage import ORIGINAL_FILE, SOURCE_FILE, THUMBNAIL_FILE, Fi
 register_heif_opener()
 
 INPUT_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
-PHOTO_SIZE = (4096, 4096)
+MAX_PHOTO_SIDE = 4032
 THUMBNAIL_SIZE = (512, 512)
 JPEG_QUALITY = 88
 # Below this standard deviation of luminance (0 to 255), an image is one flat colour.
@@ -50,7 +50,10 @@ def _load_image(path: Path) -> Image.Image:
         with Image.open(path, formats=INPUT_FORMATS) as image:
             if image.width * image.height // 1_000_000 > MAX_IMAGE_MEGAPIXELS:
                 raise pixel_limit_error
-            image.thumbnail(PHOTO_SIZE)
+            # A 50-megapixel JPEG is decoded at half size, in a quarter of the memory.
+            divisor = max(1, max(image.size) // MAX_PHOTO_SIDE)
+            image.draft(None, (max(1, image.width // divisor), max(1, image.height // divisor)))
+            image.thumbnail((MAX_PHOTO_SIDE, MAX_PHOTO_SIDE))
             ImageOps.exif_transpose(image, in_place=True)
             return _convert_to_rgb(image)
     except Image.DecompressionBombError as error:

@@ -13,7 +13,7 @@ import {
   startPlayback,
   usePlaybackStore,
 } from '@store/playbackStore';
-import { colors, radii } from '@theme';
+import { colors, radii, spacing } from '@theme';
 import { isVideoDue } from './familyMessages/isVideoDue';
 import {
   hasPlayableVideo,
@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
   stage: {
     backgroundColor: colors.darkBackground,
     borderRadius: radii.xxl,
+    // The rounded corners would otherwise reveal the text below.
+    marginHorizontal: -spacing.sm,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -91,6 +91,7 @@ const MessagesScreen = ({ navigation, route }) => {
       }
     >
       {scope.controls}
+      {!messagesQuery.data && <UploadList uploads={uploads} />}
       <QueryState
         query={messagesQuery}
         empty={

@@ -1,7 +1,8 @@
 const FULL_WIDTH_START = 0x2e80;
 const ELLIPSIS = '…';
-// Spaces are kept with the preceding word, and Japanese punctuation with its clause.
-const SEGMENT_PATTERN = /[^\s、。！？]{1,20}[\s、。！？]*|[\s、。！？]+/gu;
+const CLAUSE_PATTERN = /.+?(?:[,.;!?]\s+|[、。！？]+|$)/gu;
+// Japanese has no spaces, so a long run of characters is cut into several words.
+const WORD_PATTERN = /\S{1,20}\s*/gu;
 
 /** Returns the width of `text` in Latin letters. A full-width character or an emoji counts two. */
 const measureText = text =>
@@ -11,10 +12,16 @@ const measureText = text =>
     0,
   );
 
-/** Splits `text` between words into pages of at most `maxWidth`, marking each break with "…". */
+/** Half a clause can mislead, so only one that is wider than a page is split into words. */
+const splitIntoSegments = (text, maxWidth) =>
+  (text.match(CLAUSE_PATTERN) ?? []).flatMap(clause =>
+    measureText(clause) > maxWidth ? clause.match(WORD_PATTERN) : clause,
+  );
+
+/** Splits `text` into pages of at most `maxWidth`, marking each break with "…". */
 export const splitIntoPages = (text, maxWidth) => {
   const pages = [''];
-  for (const segment of text.match(SEGMENT_PATTERN) ?? []) {
+  for (const segment of splitIntoSegments(text, maxWidth)) {
     if (measureText(pages.at(-1) + segment.trimEnd()) > maxWidth) {
       pages.push('');
     }
@@ -22,9 +29,9 @@ export const splitIntoPages = (text, maxWidth) => {
   }
   return pages.map((page, index) =>
     [
-      index > 0 ? ELLIPSIS : '',
+      index > 0 ? `${ELLIPSIS} ` : '',
       page.trimEnd(),
-      index < pages.length - 1 ? ELLIPSIS : '',
+      index < pages.length - 1 ? ` ${ELLIPSIS}` : '',
     ].join(''),
   );
 };

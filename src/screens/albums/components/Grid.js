@@ -17,6 +17,9 @@ const Grid = ({ query, minCellWidth, gap, header, empty, renderCell }) => {
   const columnCount = Math.max(1, Math.floor(contentWidth / minCellWidth));
   const cellStyle = { padding: gap / 2 };
 
+  const headerCell = header ? (
+    <View style={[cellStyle, styles.header]}>{header}</View>
+  ) : null;
   const skeleton = (
     <View accessible aria-label={t('common.loading')} style={styles.skeleton}>
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
@@ -32,6 +35,7 @@ const Grid = ({ query, minCellWidth, gap, header, empty, renderCell }) => {
 
   return (
     <View style={[styles.grid, { marginHorizontal: -gap / 2 }]}>
+      {!query.data && headerCell}
       <QueryState query={query} skeleton={skeleton} empty={!header && empty}>
         {items => (
           <ScreenList
@@ -42,11 +46,7 @@ const Grid = ({ query, minCellWidth, gap, header, empty, renderCell }) => {
             renderItem={({ item }) => (
               <View style={[styles.cell, cellStyle]}>{renderCell(item)}</View>
             )}
-            ListHeaderComponent={
-              header ? (
-                <View style={[cellStyle, styles.header]}>{header}</View>
-              ) : null
-            }
+            ListHeaderComponent={headerCell}
             onEndReached={query.loadMore}
             onRefresh={query.refetch}
           />
