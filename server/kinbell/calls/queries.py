@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinbell.calls.models import Call, CallKind, CallParticipant, CallState
 from kinbell.errors import ApiError, NotFoundError
@@ -11,6 +11,8 @@ from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
 from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.transactions import get_transaction_list
+
+_SELECT_LIVE_CALLS = select(Call).filter_by(group_id=bindparam("group_id"), ended_at=None)
 
 
 def list_live_calls(group_id: UUID) -> list[Call]:
@@ -67,8 +69,8 @@ def _load_calls_once(group_id: UUID) -> list[Call]:
     calls = get_transaction_list(f"calls:{group_id}")
     if group_id not in loaded_group_ids:
         lock_group(group_id)
-        statement = select(Call).where(Call.group_id == group_id, Call.ended_at.is_(None))
+        live_calls = db.session.scalars(_SELECT_LIVE_CALLS, {"group_id": group_id})
         # Sorted here: ORDER BY would tempt the planner to scan the history index.
-        calls.extend(sorted(db.session.scalars(statement), key=lambda call: call.created_at))
+        calls.extend(sorted(live_calls, key=lambda call: call.created_at))
         loaded_group_ids.append(group_id)
     return calls

@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinbell.auth.models import Account, DeviceSession
 from kinbell.auth.sessions import parse_session_token, renew_session
@@ -18,6 +18,12 @@ from kinbell.groups.models import Member, Role
 from kinbell.groups.queries import get_member
 
 View = Callable[..., Any]
+
+_SELECT_SESSION = (
+    select(DeviceSession, Member)
+    .outerjoin(Member, Member.id == DeviceSession.member_id)
+    .where(DeviceSession.id == bindparam("session_id"))
+)
 
 
 class Access(StrEnum):
@@ -110,11 +116,7 @@ def _parse_bearer_token() -> UUID:
 
 
 def _load_session(session_id: UUID) -> tuple[DeviceSession, Member | None]:
-    row = db.session.execute(
-        select(DeviceSession, Member)
-        .outerjoin(Member, Member.id == DeviceSession.member_id)
-        .where(DeviceSession.id == session_id)
-    ).first()
+    row = db.session.execute(_SELECT_SESSION, {"session_id": session_id}).first()
     if row is None:
         raise UnauthorizedError
     session, member = row

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from kinbell.errors import NotFoundError
 from kinbell.extensions import db
@@ -12,6 +12,8 @@ from kinbell.groups.models import Group, GroupRecord, Member, Role
 from kinbell.transactions import get_transaction_list
 
 GroupRecordType = TypeVar("GroupRecordType", bound=GroupRecord)
+
+_LOCK_GROUP = select(Group.id).filter_by(id=bindparam("group_id")).with_for_update(key_share=True)
 
 
 def lock_group(group_id: UUID) -> None:
@@ -22,7 +24,7 @@ def lock_group(group_id: UUID) -> None:
     locked_group_ids = get_transaction_list("locked_group_ids")
     if group_id in locked_group_ids:
         return
-    db.session.execute(select(Group.id).where(Group.id == group_id).with_for_update(key_share=True))
+    db.session.execute(_LOCK_GROUP, {"group_id": group_id})
     db.session.expire_all()
     locked_group_ids.append(group_id)
 
