@@ -1,0 +1,102 @@
+import { expect, test } from '../support/capture';
+import { getVisibleText, openDevices } from '../support/deviceScreens';
+import { addDevice, createGateway } from '../support/gateway';
+import { getButton, getField } from '../support/locators';
+
+const LABELS = {
+  en: {
+    pushButton: 'Bedroom button',
+    nurseCall: 'Pull cord in the upstairs bathroom',
+    motion: 'Living room',
+    co2: 'Bedroom air',
+    key: 'Hallway',
+  },
+  ja: {
+    pushButton: '寝室のボタン',
+    nurseCall: '2階の浴室の引きひもスイッチ',
+    motion: 'リビング',
+    co2: '寝室の空気',
+    key: '廊下',
+  },
+};
+const PHONE_ONLY = { sizes: ['phone'] };
+
+test('first device', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin } = await createGroup({
+    patientCount: 2,
+    patientDevice: { kind: 'phone' },
+  });
+  const phone = await openDevice(admin);
+  await openDevices(phone, t);
+  await capture(phone, 'empty');
+
+  await getButton(phone, t('devices.list.addFirst')).click();
+  await capture(phone, 'add-without-key', PHONE_ONLY);
+  await getButton(phone, t('devices.noKey.action')).click();
+  await capture(phone, 'keys-empty', PHONE_ONLY);
+  await getButton(phone, t('devices.keys.create')).click();
+  await getField(phone, t('devices.keys.label')).fill(LABELS[language].key);
+  await capture(phone, 'key-form', PHONE_ONLY);
+  await getButton(phone, t('devices.keys.submit')).click();
+  await expect(phone.getByText(/^Bearer /)).toBeVisible();
+  await capture(phone, 'key-issued');
+  await getButton(phone, t('common.done')).click();
+
+  const gateway = await createGateway(admin);
+  await gateway.postEvent({ deviceId: '24E124535B31AB01', event: 'press' });
+  await gateway.postEvent({ deviceId: '002E5C72', event: 'heartbeat' });
+  await capture(phone, 'keys');
+  await getButton(phone, t('common.back')).click();
+  await phone.getByRole('radio').first().click();
+  await capture(phone, 'add-pairing');
+  await getButton(phone, t('devices.form.submit')).click();
+  await capture(phone, 'add-error', PHONE_ONLY);
+});
+
+test('device list and test mode', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 2 });
+  const addLabelledDevice = (patient, type) =>
+    addDevice(admin, patient, { type, label: LABELS[language][type] });
+  const button = await addLabelledDevice(patients[0], 'pushButton');
+  const motionSensor = await addLabelledDevice(patients[0], 'motion');
+  await addLabelledDevice(patients[0], 'co2');
+  await addLabelledDevice(patients[1], 'nurseCall');
+  await button.postEvent({ event: 'heartbeat', batteryPercent: 86 });
+  await motionSensor.postEvent({ event: 'heartbeat', batteryPercent: 12 });
+  await expect
+    .poll(() => admin.api.get('/notices'), { timeout: 40_000 })
+    .toHaveLength(1);
+  const phone = await openDevice(admin);
+  await openDevices(phone, t);
+  await capture(phone, 'list');
+
+  await getVisibleText(phone, button.label).click();
+  await capture(phone, 'detail');
+  await getButton(phone, t('devices.test.start')).click();
+  await capture(phone, 'test-waiting');
+  await admin.api.delete(`/devices/${button.id}/test-mode`);
+  await capture(phone, 'test-expired', PHONE_ONLY);
+  await getButton(phone, t('devices.test.again')).click();
+  await expect(phone.getByText(t('devices.test.waiting.title'))).toBeVisible();
+  await button.postEvent({ event: 'press' });
+  await capture(phone, 'test-passed', PHONE_ONLY);
+  await getButton(phone, t('common.done')).click();
+
+  await getVisibleText(phone, t('devices.detail.remove')).click();
+  await capture(phone, 'remove', PHONE_ONLY);
+  await getButton(phone, t('common.cancel')).click();
+  await getVisibleText(phone, t('devices.detail.edit')).click();
+  await capture(phone, 'edit', PHONE_ONLY);
+});
