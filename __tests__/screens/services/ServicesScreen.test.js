@@ -14,8 +14,9 @@ const summary = {
   showingMessageCount: 0,
 };
 
-const renderHub = api =>
+const renderHub = (api, options) =>
   renderScreen(ServicesScreen, {
+    ...options,
     member,
     api: {
       'GET /summary': summary,
@@ -62,6 +63,13 @@ test.each([
     expect(navigations).toEqual([{ name: expectedName }]);
   },
 );
+
+test('offline, the hub does not claim that no alert is open', async () => {
+  renderHub({}, { isConnected: false });
+  await screen.findByText('12');
+
+  expect(screen.queryByText('0')).toBeNull();
+});
 
 test('the web-conference row opens the group’s link', async () => {
   const conferenceUrl = 'https://meet.example.org/maple';

@@ -7,12 +7,22 @@ import {
   getCallAppearance,
   getGroupTime,
 } from '@utils/callHistory';
-import { formatTime } from '@utils/time';
+import { formatDateTime, formatTime } from '@utils/time';
 import { ListRow } from '../ui';
 
-const CallRow = ({ call, formatStartTime = formatTime }) => {
+/** `hasName={false}` suits one member's page: the row then shows its day instead of a name. */
+const CallRow = ({ call, hasName = true }) => {
   const navigation = useNavigation();
   const viewerId = useCurrentMember().id;
+  const startTime = getGroupTime(call, call.startedAt);
+  const summary = formatCallSummary(call, viewerId);
+  const textProps = hasName
+    ? {
+        title: formatCallTitle(call, viewerId),
+        subtitle: summary,
+        value: formatTime(startTime),
+      }
+    : { title: summary, subtitle: formatDateTime(startTime) };
 
   const openDetail = () => {
     cacheHistoryRecord('calls', call);
@@ -22,10 +32,8 @@ const CallRow = ({ call, formatStartTime = formatTime }) => {
   return (
     <ListRow
       {...getCallAppearance(call, viewerId)}
-      title={formatCallTitle(call, viewerId)}
-      subtitle={formatCallSummary(call, viewerId)}
-      value={formatStartTime(getGroupTime(call, call.startedAt))}
-      hasChevron={false}
+      {...textProps}
+      hasChevron={!hasName}
       onPress={openDetail}
       testID="call-row"
     />

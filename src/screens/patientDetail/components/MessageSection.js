@@ -11,7 +11,8 @@ const MessageSection = ({ patientId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const messages = (useMessageList(patientId).data ?? [])
+  const query = useMessageList(patientId);
+  const messages = (query.data ?? [])
     .filter(message => Date.parse(message.showUntil) > now)
     .slice(0, MAX_MESSAGE_COUNT);
 
@@ -38,6 +39,7 @@ const MessageSection = ({ patientId }) => {
         <ListRow
           icon="forum"
           title={t('admin.patient.allMessages')}
+          subtitle={query.isError && t('admin.patient.messagesFailed')}
           onPress={() => navigation.navigate('Messages', { patientId })}
         />
       </ListGroup>

@@ -29,7 +29,6 @@ const PatientActions = ({ patientId }) => {
       />
       <ShortcutTile
         icon="image-multiple"
-        tone="held"
         label={t('people.sheet.album')}
         onPress={() => navigation.navigate('Albums', { patientId })}
       />

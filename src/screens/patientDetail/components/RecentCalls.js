@@ -10,11 +10,8 @@ import {
   SectionLabel,
   SkeletonList,
 } from '@components/ui';
-import { formatDay, formatTime } from '@utils/time';
 
 const CALL_COUNT = 3;
-
-const formatStartTime = time => `${formatDay(time)}\n${formatTime(time)}`;
 
 const RecentCalls = ({ patientId }) => {
   const { t } = useTranslation();
@@ -42,11 +39,7 @@ const RecentCalls = ({ patientId }) => {
         {calls => (
           <ListGroup>
             {calls.map(call => (
-              <CallRow
-                key={call.id}
-                call={call}
-                formatStartTime={formatStartTime}
-              />
+              <CallRow key={call.id} call={call} hasName={false} />
             ))}
             <ListRow
               icon="history"

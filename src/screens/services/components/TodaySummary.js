@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import FigureCard, { MISSING_FIGURE } from '@components/FigureCard';
 import { Notice } from '@components/ui';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
+import { useIsOffline } from '@store/connectionStore';
 import { getErrorMessage } from '@utils/errors';
 import { formatDuration } from '@utils/time';
 
@@ -11,6 +12,7 @@ const formatAnswerTime = seconds =>
 const TodaySummary = ({ query }) => {
   const { t } = useTranslation();
   const openAlertCount = useOpenAlerts().length;
+  const isOffline = useIsOffline();
   const summary = query.data;
   const unloadedValue = query.isError ? MISSING_FIGURE : undefined;
 
@@ -32,12 +34,12 @@ const TodaySummary = ({ query }) => {
           },
           {
             label: t('history.hub.openAlerts', { count: openAlertCount }),
-            value: openAlertCount,
+            value: isOffline ? MISSING_FIGURE : openAlertCount,
             color: openAlertCount > 0 ? 'danger' : 'primary',
           },
         ]}
       />
-      {query.isError && (
+      {query.isError && !isOffline && (
         <Notice
           tone="warning"
           title={t('history.hub.loadFailed')}

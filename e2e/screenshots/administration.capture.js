@@ -1,0 +1,57 @@
+import { openTab } from '../support/alerts';
+import { expect, test } from '../support/capture';
+import { getRow, openAdmin } from '../support/history';
+import { getButton } from '../support/locators';
+
+const SMALL = { sizes: ['small'] };
+
+test('admin', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin, patients } = await createGroup({
+    staffCount: 2,
+    patientCount: 2,
+  });
+  await admin.api.post('/invites', {
+    role: 'staff',
+    email: 'dana@example.org',
+  });
+  const page = await openDevice(admin);
+  const goBack = () => getButton(page, t('common.back')).click();
+  const closeSheet = () => getButton(page, t('common.close')).click();
+
+  await openAdmin(page, t);
+  await capture(page, 'admin');
+  await getRow(page, t('calls.autoAnswer.title')).click();
+  await capture(page, 'auto-answer', SMALL);
+  await goBack();
+  await getRow(page, t('admin.timeZone.title')).click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await capture(page, 'time-zone', SMALL);
+  await closeSheet();
+  await getRow(page, t('admin.group.conferenceUrl')).click();
+  await capture(page, 'conference-link', SMALL);
+  await closeSheet();
+  await getRow(page, t('admin.members.title')).click();
+  await capture(page, 'members', SMALL);
+  await getRow(page, admin.displayName).click();
+  await capture(page, 'last-admin', SMALL);
+  await goBack();
+  await getRow(page, patients[0].displayName).click();
+  await capture(page, 'patient', SMALL);
+  await getRow(page, t('admin.removal.remove.row')).click();
+  await capture(page, 'removal', SMALL);
+});
+
+test('account', async ({ addSession, capture, createGroup, openDevice, t }) => {
+  const { staff } = await createGroup({ staffCount: 2, patientCount: 0 });
+  await addSession(staff[1], { name: 'iPhone 15', platform: 'ios' });
+  const page = await openDevice(staff[1]);
+
+  await openTab(page, t('common.tabs.Settings'));
+  await page.getByTestId('identity-card').click();
+  await capture(page, 'profile', SMALL);
+  for (const name of ['signedInDevices', 'changePassword', 'deleteAccount']) {
+    await getButton(page, t('common.back')).click();
+    await getRow(page, t(`settings.rows.${name}`)).click();
+    await capture(page, name, SMALL);
+  }
+});

@@ -1,0 +1,99 @@
+import { openTab } from '../support/alerts';
+import { expect, test } from '../support/capture';
+import { postMessage } from '../support/files';
+import { addButton } from '../support/gateway';
+import { getRow, logCall, openHistory } from '../support/history';
+import { getButton } from '../support/locators';
+import { openMemberSheet } from '../support/people';
+import { failRequests, goOffline, stallRequests } from '../support/states';
+
+const SMALL = { sizes: ['small'] };
+
+async function createActiveGroup(createGroup, t) {
+  const { admin, staff, patients } = await createGroup({
+    staffCount: 2,
+    patientCount: 3,
+  });
+  await admin.api.patch('/group', {
+    conferenceUrl: 'https://meet.example.org/maple',
+  });
+  await postMessage(admin, patients[0], {
+    text: t('history.services.calls.description'),
+  });
+  await logCall(patients[1], [staff[1]], 'call:answer');
+  await logCall(admin, [patients[2]], 'call:reject');
+  await logCall(staff[1], patients.slice(0, 2), 'call:answer');
+  await logCall(admin, [patients[0]], 'call:answer');
+  await logCall(patients[2], [staff[1]]);
+  await (await addButton(admin, patients[0])).press();
+  const [{ id }] = (await admin.api.get('/nurse-calls')).items;
+  await admin.api.post(`/nurse-calls/${id}/acknowledge`);
+  await admin.api.post(`/nurse-calls/${id}/close`, {
+    note: t('alerts.button.steps.testPassed.title'),
+  });
+  return { admin, patients };
+}
+
+test('hub and history', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin } = await createActiveGroup(createGroup, t);
+  const page = await openDevice(admin);
+  const closeSheet = () => getButton(page, t('common.close')).click();
+  const rows = page.getByTestId('call-row');
+
+  await openTab(page, t('common.tabs.Services'));
+  await capture(page, 'hub');
+  await page.getByTestId('service-history').click();
+  await expect(rows.first()).toBeVisible();
+  await capture(page, 'calls');
+  await rows.nth(2).click();
+  await capture(page, 'detail', SMALL);
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('history.export.action')).click();
+  await capture(page, 'export', SMALL);
+  await closeSheet();
+  await getRow(page, t('history.filter.dates')).click();
+  await capture(page, 'dates', SMALL);
+  await getButton(page, t('history.filter.apply')).click();
+  await openTab(page, t('history.resource.nurseCalls'));
+  await capture(page, 'nurse-calls', SMALL);
+  await goOffline(page);
+  await expect(page.getByText(t('history.list.cached'))).toBeVisible();
+  await capture(page, 'offline', SMALL);
+});
+
+test('history states', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin } = await createGroup();
+  const page = await openDevice(admin);
+
+  const resumeRequests = await stallRequests(page, '/calls');
+  await failRequests(page, '/summary');
+  await openHistory(page, t);
+  await capture(page, 'loading', SMALL);
+  await resumeRequests();
+  await getButton(page, t('history.filter.person')).click();
+  await page.getByRole('radio').first().click();
+  await capture(page, 'empty', SMALL);
+  await failRequests(page, '/nurse-calls');
+  await openTab(page, t('history.resource.nurseCalls'));
+  await capture(page, 'error', SMALL);
+  await getButton(page, t('common.back')).click();
+  await capture(page, 'hub-error', SMALL);
+});
+
+test('patient page', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin, patients } = await createActiveGroup(createGroup, t);
+  await admin.api.patch(`/members/${patients[0].id}`, {
+    address: '12 Maple Lane, Flat 3',
+    phoneNumber: '555-0142',
+  });
+  const page = await openDevice(admin);
+
+  await openMemberSheet(page, patients[0]);
+  await getRow(page, t('people.sheet.patientPage')).click();
+  await capture(page, 'patient');
+  await getButton(page, t('admin.patient.editCare')).click();
+  await capture(page, 'patient-edit', SMALL);
+  await getButton(page, t('common.close')).click();
+  await page.getByText(t('admin.patient.recentCalls')).scrollIntoViewIfNeeded();
+  await capture(page, 'patient-calls', { sizes: ['phone'] });
+});
