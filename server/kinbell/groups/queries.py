@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, func, select, true
 
 from kinbell.errors import NotFoundError
 from kinbell.extensions import db
@@ -13,7 +13,18 @@ from kinbell.transactions import get_transaction_list
 
 GroupRecordType = TypeVar("GroupRecordType", bound=GroupRecord)
 
-_LOCK_GROUP = select(Group.id).filter_by(id=bindparam("group_id")).with_for_update(key_share=True)
+# PostgreSQL ends a transaction that holds the lock and idles for this long, so that a frozen
+# process or a lost machine cannot block the group's presses.
+LOCK_IDLE_TIMEOUT = "10s"
+
+_SET_IDLE_TIMEOUT = func.set_config(
+    "idle_in_transaction_session_timeout", bindparam("idle_timeout"), true()
+)
+_LOCK_GROUP = (
+    select(Group.id, _SET_IDLE_TIMEOUT)
+    .where(Group.id == bindparam("group_id"))
+    .with_for_update(key_share=True)
+)
 
 
 def lock_group(group_id: UUID) -> None:
@@ -24,7 +35,7 @@ def lock_group(group_id: UUID) -> None:
     locked_group_ids = get_transaction_list("locked_group_ids")
     if group_id in locked_group_ids:
         return
-    db.session.execute(_LOCK_GROUP, {"group_id": group_id})
+    db.session.execute(_LOCK_GROUP, {"group_id": group_id, "idle_timeout": LOCK_IDLE_TIMEOUT})
     db.session.expire_all()
     locked_group_ids.append(group_id)
 

@@ -7,8 +7,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.exc import OperationalError
-from tenacity import RetryCallState, retry, retry_if_exception_type, stop_after_delay, wait_fixed
+from sqlalchemy.exc import DBAPIError, OperationalError
+from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
 
 from kinbell.clock import get_current_time
 from kinbell.devices.gateway_keys import authenticate_gateway
@@ -43,6 +43,12 @@ class IngestResult:
     ignored_fields: dict[str, Any]
 
 
+def _is_transient_error(error: BaseException) -> bool:
+    # The group lock's idle timeout closes the connection with an InternalError.
+    is_connection_lost = isinstance(error, DBAPIError) and error.connection_invalidated
+    return is_connection_lost or isinstance(error, OperationalError)
+
+
 def _prepare_retry(state: RetryCallState) -> None:
     if state.attempt_number == 1:
         logger.warning("The database is unavailable; retrying a gateway message.")
@@ -50,7 +56,7 @@ def _prepare_retry(state: RetryCallState) -> None:
 
 
 @retry(
-    retry=retry_if_exception_type(OperationalError),
+    retry=retry_if_exception(_is_transient_error),
     stop=stop_after_delay(RETRY_TIMEOUT_SECONDS),
     wait=wait_fixed(RETRY_INTERVAL_SECONDS),
     before_sleep=_prepare_retry,

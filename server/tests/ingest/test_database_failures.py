@@ -1,12 +1,17 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
+from uuid import UUID
 
 import pytest
 from sqlalchemy import event, text
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 
 from kinbell.extensions import db
+from kinbell.groups import queries
 from kinbell.ingest import service
 from tests.support.devices import count_presses, format_time_ago
+from tests.support.live_server import TIMEOUT_SECONDS
 
 
 def test_press_survives_a_terminated_connection(gateway, button, database, monkeypatch):
@@ -18,6 +23,31 @@ def test_press_survives_a_terminated_connection(gateway, button, database, monke
     monkeypatch.setattr(service, "emit_device_update", terminate_connection)
 
     assert gateway.send_event(button, event="press").json["outcome"] == "press"
+    assert count_presses(database) == 1
+
+
+def test_press_passes_a_frozen_holder_of_the_group_lock(app, group, gateway, button, monkeypatch):
+    monkeypatch.setattr(queries, "LOCK_IDLE_TIMEOUT", "500ms")
+
+    with ThreadPoolExecutor() as executor, app.app_context():
+        queries.lock_group(UUID(group.id))
+        response = executor.submit(gateway.press, button).result(TIMEOUT_SECONDS)
+        with pytest.raises(DBAPIError):
+            db.session.commit()
+
+    assert response.json["outcome"] == "press"
+
+
+def test_press_survives_a_pause_of_its_own_process(gateway, button, database, monkeypatch):
+    def pause_once(*_arguments):
+        monkeypatch.setattr(service, "emit_device_update", emit_device_update)
+        time.sleep(1)
+
+    emit_device_update = service.emit_device_update
+    monkeypatch.setattr(service, "emit_device_update", pause_once)
+    monkeypatch.setattr(queries, "LOCK_IDLE_TIMEOUT", "500ms")
+
+    assert gateway.press(button).json["outcome"] == "press"
     assert count_presses(database) == 1
 
 
