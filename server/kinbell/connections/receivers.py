@@ -1,7 +1,11 @@
 """Reactions of open sockets to a revoked session and to a gap in the message bus."""
 
+import logging
+
 from flask import Flask, current_app
 from sqlalchemy import select
+from sqlalchemy.exc import SQLAlchemyError
+from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from kinbell.auth.models import DeviceSession
 from kinbell.calls.models import Call
@@ -16,7 +20,10 @@ from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC, publish_on_commit, subscri
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_session_room
 
+logger = logging.getLogger(__name__)
+
 CLOSE_SOCKETS_TOPIC = "close_sockets"
+RESYNCHRONIZATION_TIMEOUT_SECONDS = 120
 
 
 @session_revoked.connect
@@ -38,6 +45,13 @@ def start_resynchronization(_message: None) -> None:
     socketio.start_background_task(_resynchronize_sockets, app)
 
 
+@retry(
+    retry=retry_if_exception_type(SQLAlchemyError),
+    stop=stop_after_delay(RESYNCHRONIZATION_TIMEOUT_SECONDS),
+    wait=wait_exponential(multiplier=0.1, max=5),
+    before_sleep=lambda _state: logger.warning("Could not resend the state to sockets; retrying."),
+    reraise=True,
+)
 def _resynchronize_sockets(app: Flask) -> None:
     """Resend the current state to each socket, first to staff whom a call or alert waits for."""
     with app.app_context():

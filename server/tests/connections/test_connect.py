@@ -3,9 +3,11 @@ from base64 import b64decode
 from threading import Semaphore
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from kinbell.clock import get_current_time
-from kinbell.connections import events
+from kinbell.connections import events, receivers
+from kinbell.connections.service import synchronize_socket
 from kinbell.presence.models import SocketConnection
 from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.calls import connect_device
@@ -82,6 +84,20 @@ def test_resynchronization_resends_the_state(app, admin, patient):
     app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
 
     assert [live_call["id"] for live_call in callee.receive_state()["calls"]] == [call["id"]]
+
+
+def test_resynchronization_survives_a_database_error(app, patient, monkeypatch):
+    def fail_once(*_arguments):
+        monkeypatch.setattr(receivers, "synchronize_socket", synchronize_socket)
+        raise OperationalError("SELECT 1", None, ConnectionResetError())
+
+    socket = patient.connect_socket()
+    socket.receive_events("nurse:state")
+    monkeypatch.setattr(receivers, "synchronize_socket", fail_once)
+
+    app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+
+    assert len(socket.receive_events("nurse:state")) == 1
 
 
 def test_there_is_no_default_ice_server(staff):
