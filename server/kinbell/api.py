@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Request, Response, current_app, jsonify
 from flask_smorest import Api
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
@@ -30,7 +30,16 @@ class KinbellApi(Api):
         return response
 
 
+class SizeLimitedRequest(Request):
+    def get_data(self, *args: Any, **kwargs: Any) -> Any:
+        data = super().get_data(*args, **kwargs)
+        # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
+        self.stream.read(1)
+        return data
+
+
 def create_api(app: Flask) -> Api:
+    app.request_class = SizeLimitedRequest
     api = KinbellApi(
         app,
         spec_kwargs={
