@@ -10,6 +10,7 @@ from kinbell.clock import get_current_time
 from kinbell.errors import ForbiddenError, UnauthorizedError
 from kinbell.extensions import db
 from kinbell.groups.access import Access, Actor, authorize_session
+from kinbell.groups.models import Member
 from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.media.library import delete_media
 from kinbell.media.models import Media
@@ -45,6 +46,7 @@ def list_recordings(
         )
     )
     if member_id:
+        get_group_record(Member, group_id, member_id)
         statement = statement.where(Recording.device_member_id == member_id)
     return fetch_page(statement, Recording.started_at, Recording.id, cursor, limit)
 

@@ -108,3 +108,9 @@ def test_cleared_retention_period_deletes_nothing(database, time_machine, admin,
 
 def test_only_an_admin_sets_the_retention_period(staff):
     assert get_error(staff.put("/recording-retention", {"retentionDays": 7})) == (403, "forbidden")
+
+
+def test_filter_by_another_groups_member_is_not_found(other_group, patient):
+    response = other_group.admin.get(f"/recordings?memberId={patient.member_id}")
+
+    assert get_error(response) == (404, "not_found")
