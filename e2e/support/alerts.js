@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { openAdmin } from './history';
 import { getButton } from './locators';
 import { openPatientSetup } from './people';
 
@@ -15,12 +16,7 @@ export const getAlertDetail = page => page.getByTestId('alert-detail');
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function openRouting(page, t) {
-  await openTab(page, t('common.tabs.Settings'));
-  await page
-    .getByText(t('settings.rows.admin'), { exact: true })
-    .filter({ visible: true })
-    .last()
-    .click();
+  await openAdmin(page, t);
   await page.getByText(t('alerts.routing.title'), { exact: true }).click();
 }
 
