@@ -2,15 +2,15 @@
 
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 
 from kinbell.models import Base
+from kinbell.smtp import VerifyingMail
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 limiter = Limiter(get_remote_address)
-mail = Mail()
+mail = VerifyingMail()
 migrate = Migrate()
 socketio = SocketIO()
