@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from kinbell.errors import InvalidInputError, NotFoundError
+from kinbell.errors import ApiError, InvalidInputError, NotFoundError
 from kinbell.extensions import db, limiter
 from kinbell.groups.access import Access, Actor, require_access
 from kinbell.groups.models import Member
@@ -15,7 +15,7 @@ from kinbell.media.errors import FileTooLargeError
 from kinbell.media.limits import BYTES_PER_MEGABYTE, MAX_UPLOAD_MEGABYTES
 from kinbell.media.models import Media, MediaKind, MediaState
 from kinbell.media.schemas import AvatarUpdateSchema, MediaSchema, UploadQuerySchema
-from kinbell.media.storage import THUMBNAIL_FILE, get_media_directory
+from kinbell.media.storage import THUMBNAIL_FILE, get_media_directory, has_free_space
 from kinbell.signing import MEDIA_AUDIENCE, verify_token
 
 blueprint = Blueprint("media", __name__)
@@ -35,6 +35,8 @@ UPLOAD_SCHEMA = {"type": "object", "properties": {"file": BINARY_SCHEMA}, "requi
 @blueprint.response(201, MediaSchema)
 def upload_media(actor: Actor, kind: str, client_id: UUID) -> Media:
     """Store a file. It is deleted after a day unless a further request attaches it."""
+    if not has_free_space():
+        raise ApiError("storage_full", "MEDIA_DIRECTORY has too little free space.", 507)
     # Return the database connection to the pool while the body is received and converted.
     db.session.commit()
     with limiter.limit(UPLOAD_RATE_LIMIT, key_func=lambda: str(actor.member_id)):

@@ -18,6 +18,9 @@ SOURCE_FILE = "source"
 ORIGINAL_FILE = "original"
 THUMBNAIL_FILE = "thumbnail"
 
+# Left for conversions in progress, and for PostgreSQL if it is on the same disk.
+RESERVED_BYTES = 1024**3
+
 
 @dataclass(frozen=True)
 class FileProperties:
@@ -30,6 +33,12 @@ class FileProperties:
     def copy_to(self, media: Media) -> None:
         for name, value in vars(self).items():
             setattr(media, name, value)
+
+
+def has_free_space() -> bool:
+    directory = current_app.config["MEDIA_DIRECTORY"]
+    directory.mkdir(parents=True, exist_ok=True)
+    return shutil.disk_usage(directory).free >= RESERVED_BYTES
 
 
 def get_group_directory(group_id: UUID) -> Path:

@@ -1,10 +1,11 @@
 import io
+import sys
 import threading
 from uuid import uuid4
 
 import pytest
 
-from kinbell.media import images, uploads
+from kinbell.media import images, storage, uploads
 from kinbell.media.models import MediaKind
 from kinbell.media.tasks import delete_expired_media
 from tests.support.clients import get_error
@@ -57,6 +58,12 @@ def test_oversized_upload_is_refused_before_its_body_is_read(admin, kind, megaby
     assert get_error(response) == (413, "file_too_large")
     assert f"{megabytes} MB" in response.json["message"]
     assert body.tell() == 0
+
+
+def test_upload_is_refused_when_the_disk_is_nearly_full(admin, monkeypatch):
+    monkeypatch.setattr(storage, "RESERVED_BYTES", sys.maxsize)
+
+    assert get_error(send_upload(admin, "photo", encode_image())) == (507, "storage_full")
 
 
 def test_upload_without_a_file_is_refused(admin):

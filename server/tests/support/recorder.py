@@ -12,7 +12,7 @@ from unittest.mock import patch
 from aiortc import MediaStreamTrack, RTCConfiguration, RTCPeerConnection, RTCSessionDescription
 
 from kinbell.app import create_app
-from kinbell.monitoring.recorder import spool
+from kinbell.media import storage
 from kinbell.monitoring.recorder.process import run_recorder
 from tests.support.live_server import SERVER_DIRECTORY, TIMEOUT_SECONDS
 from tests.support.video import FRAME_RATE, build_numbered_frame
@@ -79,6 +79,6 @@ async def stream_to_recorder(camera, duration_seconds):
 
 
 if __name__ == "__main__":
-    set_signal_handler(SIGUSR1, lambda *_: setattr(spool, "RESERVED_BYTES", sys.maxsize))
+    set_signal_handler(SIGUSR1, lambda *_: setattr(storage, "RESERVED_BYTES", sys.maxsize))
     with confine_ice_to_loopback():
         run_recorder(create_app())

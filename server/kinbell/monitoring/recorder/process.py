@@ -15,6 +15,7 @@ from flask import Flask
 from sqlalchemy.exc import SQLAlchemyError
 
 from kinbell.extensions import db
+from kinbell.media import storage
 from kinbell.monitoring.models import EndReason, Stream
 from kinbell.monitoring.recorder import spool
 from kinbell.monitoring.recorder.job import RecordingJob, Signal
@@ -87,7 +88,7 @@ class Recorder:
             await asyncio.to_thread(listener_connected.wait, 1)
 
     async def _synchronize_jobs(self) -> None:
-        has_free_space = await self._call_in_thread(spool.has_free_space)
+        has_free_space = await self._call_in_thread(storage.has_free_space)
         await self._call_in_thread(record_heartbeat, has_free_space)
         # Read before the query, so that a job which finishes during it is not started again.
         known_jobs = dict(self.jobs)

@@ -4,7 +4,6 @@ A file stays in the spool until its row is committed, so any step can fail and b
 """
 
 import logging
-import shutil
 from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import UUID
@@ -30,17 +29,11 @@ from kinbell.monitoring.recordings import emit_recording_change
 
 logger = logging.getLogger(__name__)
 
-# Left for the remuxing of open segments, and for PostgreSQL and uploads on the same disk.
-RESERVED_BYTES = 1024**3
 REMUX_FILE = "remuxed.mp4"
 
 
 def get_spool_directory() -> Path:
     return current_app.config["MEDIA_DIRECTORY"] / "recorder"
-
-
-def has_free_space() -> bool:
-    return shutil.disk_usage(get_spool_directory()).free >= RESERVED_BYTES
 
 
 def close_interrupted_segments() -> None:
