@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import AlertsScreen from '@screens/alerts/AlertsScreen';
 import { storeAlert } from '@store/alertStore';
 import { buildAcknowledgedAlert, buildAlert } from '../../support/alerts';
+import { buildNotice } from '../../support/deviceFactories';
+import { buildPatient } from '../../support/factories';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
 
@@ -28,6 +30,16 @@ test('does not claim that no one is waiting while offline', async () => {
   expect(
     await screen.findByText('New alerts can’t reach this phone'),
   ).toBeOnTheScreen();
+  expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+});
+
+test('does not claim that no one is waiting beside an active notice', async () => {
+  const notice = buildNotice(buildPatient(), { kind: 'fault' });
+  renderAlerts([], {
+    api: { 'GET /nurse-calls/recent': [], 'GET /notices': [notice] },
+  });
+
+  await screen.findByText('Haru Sato may need help');
   expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
 });
 

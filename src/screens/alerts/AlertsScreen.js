@@ -11,6 +11,7 @@ import {
   Screen,
   SectionLabel,
 } from '@components/ui';
+import { useActiveNoticeCount } from '@hooks/useActiveNoticeCount';
 import { useIsOffline } from '@store/connectionStore';
 import AlertRow from './components/AlertRow';
 import OpenAlertCard from './components/OpenAlertCard';
@@ -21,6 +22,7 @@ const AlertsScreen = ({ navigation }) => {
   const groupName = useGroup().data?.name;
   const alertsQuery = useAlertList();
   const isOffline = useIsOffline();
+  const noticeCount = useActiveNoticeCount();
 
   const renderAlerts = (Component, alerts) =>
     alerts.map(alert => (
@@ -51,7 +53,7 @@ const AlertsScreen = ({ navigation }) => {
           message={t('alerts.list.offline')}
         />
       )}
-      {!isOffline && open.length + acknowledged.length === 0 && (
+      {!isOffline && open.length + acknowledged.length + noticeCount === 0 && (
         <EmptyState
           icon="check-circle"
           tone="success"
