@@ -19,6 +19,7 @@ from kinbell.extensions import db, limiter, mail, migrate, socketio
 from kinbell.mail.gateway import MailGateway
 from kinbell.push.gateway import OutboxPushGateway, PushGateway
 from kinbell.realtime.bus import listen_forever
+from kinbell.realtime.compression import decline_websocket_compression
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -88,6 +89,7 @@ def create_app(
         ping_timeout=app.config["SOCKET_PING_TIMEOUT_SECONDS"],
         max_http_buffer_size=MAX_JSON_BODY_BYTES,
     )
+    app.wsgi_app = decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return app
 
 

@@ -3,6 +3,7 @@ from base64 import b64decode
 from threading import Semaphore
 
 import pytest
+import websocket
 from sqlalchemy.exc import OperationalError
 
 from kinbell.clock import get_current_time
@@ -12,6 +13,7 @@ from kinbell.presence.models import SocketConnection
 from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.calls import connect_device
 from tests.support.clients import Socket
+from tests.support.live_server import run_live_server
 
 TURN_SECRET = "turn-secret"
 TURN_URLS = ["turn:127.0.0.1:3478"]
@@ -122,3 +124,15 @@ def test_turn_credential_is_refreshed_before_it_expires(patient, advance_time):
 
     [event] = socket.receive_events("call:iceServers")
     assert get_remaining_hours(event["iceServers"][0]) == 24
+
+
+def test_offer_of_websocket_compression_is_declined(environment):
+    with run_live_server(environment) as server:
+        connection = websocket.create_connection(
+            server.url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket",
+            header=["Sec-WebSocket-Extensions: permessage-deflate"],
+        )
+        response_headers = connection.getheaders()
+        connection.shutdown()
+
+    assert "sec-websocket-extensions" not in response_headers
