@@ -33,6 +33,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": int(environment.get("DATABASE_POOL_SIZE", "10")),
             "pool_pre_ping": True,
+            # The most recently used connection's backend has the warmest caches.
+            "pool_use_lifo": True,
             # Bound parameters contain personal data, and exception messages are logged.
             "hide_parameters": True,
             # Without these, a connection to a host that vanished blocks a press for minutes.

@@ -17,9 +17,9 @@ from kinbell.calls.queries import (
 from kinbell.calls.recovery import claim_leg
 from kinbell.calls.ringing_devices import assign_ringing_devices
 from kinbell.calls.transitions import CallEvent, record_transition
-from kinbell.groups.models import Member, Role
+from kinbell.groups.models import Member
 from kinbell.groups.queries import lock_group
-from kinbell.presence.queries import ReachableDevice, list_reachable_devices
+from kinbell.presence.queries import ReachableDevice, list_staff_devices
 
 
 def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
@@ -51,7 +51,7 @@ def link_nurse_call(call: Call, nurse_call_id: UUID) -> None:
 
 def _list_staff_devices(group_id: UUID) -> list[ReachableDevice]:
     lock_group(group_id)
-    return list_reachable_devices(Member.group_id == group_id, Member.role == Role.STAFF)
+    return list_staff_devices(group_id)
 
 
 def _ring_staff(

@@ -2,15 +2,14 @@
 
 from kinbell.calls.auto_answer import should_auto_answer
 from kinbell.calls.models import Call
-from kinbell.groups.models import Member
-from kinbell.presence.queries import ReachableDevice, list_reachable_devices
+from kinbell.presence.queries import ReachableDevice, list_member_devices
 
 # Each one costs the caller a peer connection and a TURN allocation.
 MAX_EARLY_SESSION_COUNT = 4
 
 
 def list_ringing_devices(call: Call) -> list[ReachableDevice]:
-    return list_reachable_devices(Member.id.in_(call.ringing_member_ids))
+    return list_member_devices(call.ringing_member_ids)
 
 
 def assign_ringing_devices(call: Call, devices: list[ReachableDevice]) -> None:

@@ -8,7 +8,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from kinbell.clock import get_current_time
 from kinbell.devices.models import GatewayKey
@@ -22,6 +22,10 @@ MAX_KEY_COUNT = 200
 SECRET_PREFIX = "kbg_"
 # `last_used_at` is written at most this often.
 USAGE_RESOLUTION = timedelta(minutes=1)
+
+_SELECT_KEY = select(GatewayKey.id, GatewayKey.group_id, GatewayKey.last_used_at).where(
+    GatewayKey.secret_digest == bindparam("digest")
+)
 
 
 @dataclass(frozen=True)
@@ -69,11 +73,7 @@ def revoke_gateway_key(group_id: UUID, key_id: UUID) -> None:
 
 def authenticate_gateway(secret: str) -> UUID:
     """Return the id of the group that `secret` belongs to, and note the use. Does not commit."""
-    key = db.session.execute(
-        select(GatewayKey.id, GatewayKey.group_id, GatewayKey.last_used_at).where(
-            GatewayKey.secret_digest == _compute_secret_digest(secret)
-        )
-    ).first()
+    key = db.session.execute(_SELECT_KEY, {"digest": _compute_secret_digest(secret)}).first()
     if key is None:
         raise ApiError("unauthorized", "The gateway key is missing, invalid or revoked.", 401)
     now = get_current_time()

@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy.orm import joinedload
 
 from kinbell.clock import get_current_time
 from kinbell.devices.models import BUTTON_TYPES, GATEWAY_DEVICE_TYPES, Device, DeviceType
@@ -24,6 +25,11 @@ CO2_SILENCE_TIMEOUT_HOURS = 2
 # Tolerates one lost heartbeat of a button that sends one every 18 hours.
 DEFAULT_SILENCE_TIMEOUT_HOURS = 48
 
+_SELECT_DEVICE = (
+    select(Device)
+    .filter_by(group_id=bindparam("group_id"), external_id=bindparam("external_id"))
+    .options(joinedload(Device.patient, innerjoin=True))
+)
 _device_schema = DeviceSchema()
 
 
@@ -34,9 +40,7 @@ def list_devices(group_id: UUID) -> Sequence[Device]:
 
 
 def find_device(group_id: UUID, external_id: str) -> Device | None:
-    return db.session.scalar(
-        select(Device).where(Device.group_id == group_id, Device.external_id == external_id)
-    )
+    return db.session.scalar(_SELECT_DEVICE, {"group_id": group_id, "external_id": external_id})
 
 
 def create_device(group_id: UUID, attributes: dict[str, Any]) -> Device:

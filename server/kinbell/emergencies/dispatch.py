@@ -13,7 +13,7 @@ from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.escalation import escalate_nurse_call
 from kinbell.nurse_calls.mailing import mail_iphone_recipients
 from kinbell.nurse_calls.models import NoCallReason, NurseCall
-from kinbell.presence.queries import list_online_sessions
+from kinbell.presence.queries import list_online_session_ids
 from kinbell.push.messages import build_wake_push
 from kinbell.push.service import send_push
 from kinbell.transactions import begin_savepoint
@@ -67,7 +67,7 @@ def _start_call(emergency: NurseCall, preferred_session_id: UUID | None) -> NoCa
 
 
 def _choose_session(patient_id: UUID, preferred_session_id: UUID | None) -> UUID | None:
-    online_ids = [session.id for session in list_online_sessions(patient_id)]
+    online_ids = list_online_session_ids(patient_id)
     if preferred_session_id in online_ids:
         return preferred_session_id
     return online_ids[0] if online_ids else None

@@ -3,7 +3,7 @@
 from kinbell.clock import get_current_time
 from kinbell.groups.models import Member
 from kinbell.nurse_calls.models import NurseCall
-from kinbell.nurse_calls.queries import CURRENT_ROW_LIMITS, list_nurse_calls
+from kinbell.nurse_calls.queries import SELECT_CURRENT_NURSE_CALLS, list_nurse_calls
 from kinbell.nurse_calls.schemas import NurseCallSchema
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_member_room, get_staff_room
@@ -21,7 +21,9 @@ def emit_nurse_call_change(nurse_call: NurseCall) -> None:
 def emit_current_nurse_calls(member: Member, room: str) -> None:
     """The caller holds the group lock, so that no `nurse:event` can overtake this snapshot."""
     payload = {
-        "nurseCalls": _event_schema.dump(list_nurse_calls(member, CURRENT_ROW_LIMITS), many=True),
+        "nurseCalls": _event_schema.dump(
+            list_nurse_calls(member, SELECT_CURRENT_NURSE_CALLS), many=True
+        ),
         "serverTime": get_current_time().isoformat(timespec="milliseconds"),
     }
     emit_on_commit("nurse:state", payload, [room])

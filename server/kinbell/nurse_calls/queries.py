@@ -1,7 +1,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select, union_all
+from sqlalchemy import Select, Uuid, bindparam, select, union_all
 from sqlalchemy.orm import selectinload
 
 from kinbell.extensions import db
@@ -15,20 +15,18 @@ CURRENT_ROW_LIMITS: RowLimits = {NurseCallState.OPEN: None, NurseCallState.ACKNO
 RECENT_ROW_LIMITS: RowLimits = {**CURRENT_ROW_LIMITS, NurseCallState.CLOSED: 20}
 
 
-def select_open_nurse_calls(group_id: UUID) -> Select[NurseCall]:
-    return select(NurseCall).filter_by(group_id=group_id, state=NurseCallState.OPEN)
-
-
-def list_nurse_calls(member: Member, row_limits: RowLimits) -> Sequence[NurseCall]:
-    """Return the newest nurse calls that `member` may read, for each state in `row_limits`."""
-    visible_ids = select(NurseCall.id).filter_by(group_id=member.group_id)
-    if not member.is_staff:
-        visible_ids = visible_ids.filter_by(patient_id=member.id)
+def _select_newest_nurse_calls(row_limits: RowLimits) -> Select[NurseCall]:
+    """Select a group's newest rows for each state. A null `patient_id` matches every patient."""
+    patient_id = bindparam("patient_id", type_=Uuid)
+    visible_ids = select(NurseCall.id).where(
+        NurseCall.group_id == bindparam("group_id"),
+        patient_id.is_(None) | (NurseCall.patient_id == patient_id),
+    )
     newest_ids = [
         visible_ids.filter_by(state=state).order_by(NurseCall.received_at.desc()).limit(row_limit)
         for state, row_limit in row_limits.items()
     ]
-    return db.session.scalars(
+    return (
         select(NurseCall)
         .where(NurseCall.id.in_(union_all(*newest_ids)))
         .order_by(NurseCall.received_at.desc())
@@ -37,4 +35,18 @@ def list_nurse_calls(member: Member, row_limits: RowLimits) -> Sequence[NurseCal
             selectinload(NurseCall.acknowledged_by),
             selectinload(NurseCall.closed_by),
         )
-    ).all()
+    )
+
+
+SELECT_CURRENT_NURSE_CALLS = _select_newest_nurse_calls(CURRENT_ROW_LIMITS)
+SELECT_RECENT_NURSE_CALLS = _select_newest_nurse_calls(RECENT_ROW_LIMITS)
+
+
+def select_open_nurse_calls(group_id: UUID) -> Select[NurseCall]:
+    return select(NurseCall).filter_by(group_id=group_id, state=NurseCallState.OPEN)
+
+
+def list_nurse_calls(member: Member, statement: Select[NurseCall]) -> Sequence[NurseCall]:
+    """Return the rows that `member` may read of `statement`, one of the two constants above."""
+    parameters = {"group_id": member.group_id, "patient_id": None if member.is_staff else member.id}
+    return db.session.scalars(statement, parameters).all()

@@ -7,7 +7,7 @@ from kinbell.groups.access import Access, Actor, require_access
 from kinbell.groups.queries import get_group_record
 from kinbell.nurse_calls import responses, routing
 from kinbell.nurse_calls.models import NurseCall
-from kinbell.nurse_calls.queries import RECENT_ROW_LIMITS, list_nurse_calls
+from kinbell.nurse_calls.queries import SELECT_RECENT_NURSE_CALLS, list_nurse_calls
 from kinbell.nurse_calls.schemas import (
     NurseCallClosureSchema,
     NurseCallSchema,
@@ -23,7 +23,7 @@ blueprint = Blueprint("nurse_calls", __name__)
 @blueprint.response(200, NurseCallSchema(many=True))
 def list_recent_nurse_calls(actor: Actor) -> Sequence[NurseCall]:
     """List every open nurse call, and the newest acknowledged and closed ones."""
-    return list_nurse_calls(actor.member, RECENT_ROW_LIMITS)
+    return list_nurse_calls(actor.member, SELECT_RECENT_NURSE_CALLS)
 
 
 @blueprint.get("/nurse-calls/<uuid:nurse_call_id>")

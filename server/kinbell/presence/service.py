@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kinbell.auth.models import DeviceSession
@@ -14,28 +14,30 @@ from kinbell.groups.models import Member, Presence
 from kinbell.groups.queries import lock_group
 from kinbell.groups.schemas import MemberSchema
 from kinbell.presence.models import SocketConnection
-from kinbell.presence.queries import IS_SESSION_ONLINE, list_online_sessions
+from kinbell.presence.queries import IS_SESSION_ONLINE, list_online_session_ids
 from kinbell.presence.signals import session_offline, session_online, socket_connected
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_staff_room
 
-_SELECT_SESSION = select(DeviceSession, Member, IS_SESSION_ONLINE).join(
-    Member, Member.id == DeviceSession.member_id
+_SELECT_SESSION = (
+    select(DeviceSession, Member, IS_SESSION_ONLINE)
+    .join(Member, Member.id == DeviceSession.member_id)
+    .where(DeviceSession.id == bindparam("session_id"))
 )
+_INSERT_SOCKET = insert(SocketConnection).on_conflict_do_nothing()
 _presence_schema = MemberSchema(only=["id", "presence", "last_seen_at"])
 
 
 def store_socket(socket_id: str, group_id: UUID, session_id: UUID, process_id: UUID) -> None:
     """Record an open socket, unless it is already recorded, and send it the current state."""
     lock_group(group_id)
-    row = db.session.execute(_SELECT_SESSION.where(DeviceSession.id == session_id)).first()
+    row = db.session.execute(_SELECT_SESSION, {"session_id": session_id}).first()
     if row is None or row.DeviceSession.revoked_at:
         raise UnauthorizedError
     session, member, was_online = row
-    db.session.execute(
-        insert(SocketConnection)
-        .values(id=socket_id, group_id=group_id, session_id=session_id, process_id=process_id)
-        .on_conflict_do_nothing()
+    db.session.connection().execute(
+        _INSERT_SOCKET,
+        {"id": socket_id, "group_id": group_id, "session_id": session_id, "process_id": process_id},
     )
     if not was_online:
         session.last_active_at = get_current_time()
@@ -54,12 +56,13 @@ def delete_sockets(
         .where(SocketConnection.group_id == group_id, condition)
         .returning(SocketConnection.session_id)
     ).all()
-    offline_rows = db.session.execute(
-        _SELECT_SESSION.where(DeviceSession.id.in_(session_ids), ~IS_SESSION_ONLINE)
-    ).all()
-    for session, member, _is_online in offline_rows:
+    for session_id in set(session_ids):
+        row = db.session.execute(_SELECT_SESSION, {"session_id": session_id}).one()
+        session, member, is_online = row
+        if is_online:
+            continue
         session_offline.send(session, member=member, is_server_failure=is_server_failure)
-        if not list_online_sessions(member.id):
+        if not list_online_session_ids(member.id):
             _set_presence(member, Presence.OFFLINE)
 
 
