@@ -43,10 +43,16 @@ def handle_connect(auth: object = None) -> None:
 
 
 @socketio.on("disconnect")
-def handle_disconnect(_reason: str) -> None:
-    # Engine.IO detects a ping timeout while sending, so waiting here could stall the bus listener.
-    _start_row_update(partial(unregister_socket, _get_socket_id()), _unregistration_semaphore)
-    socketio.sleep(0)
+def handle_disconnect(reason: str) -> None:
+    delete_row = partial(unregister_socket, _get_socket_id())
+    unregistration = _start_row_update(delete_row, _unregistration_semaphore)
+    if reason in (socketio.reason.CLIENT_DISCONNECT, socketio.reason.TRANSPORT_CLOSE):
+        # Socket.IO scans every room once this handler returns. Waiting spreads out the scans of a
+        # mass disconnect, which would otherwise block the process for seconds.
+        unregistration.join()
+    else:
+        # For the other reasons this handler can run in the bus listener, which must not wait.
+        socketio.sleep(0)
 
 
 def _authenticate(auth: object) -> Actor:
