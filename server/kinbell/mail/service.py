@@ -6,6 +6,7 @@ from kinbell.background import enqueue_after_commit
 from kinbell.extensions import db
 from kinbell.mail.models import OutgoingMail
 from kinbell.mail.tasks import deliver_pending_mail
+from kinbell.transactions import get_transaction_list
 
 
 class Language(StrEnum):
@@ -28,4 +29,8 @@ def queue_mail(
     subject = " ".join(text.subject.format(**values).split())
     body = text.body.format(**values)
     db.session.add(OutgoingMail(recipient=recipient, subject=subject, body=body))
-    enqueue_after_commit(deliver_pending_mail)
+    # One task delivers all of the transaction's messages.
+    queued_recipients = get_transaction_list("queued_mail_recipients")
+    if not queued_recipients:
+        enqueue_after_commit(deliver_pending_mail)
+    queued_recipients.append(recipient)

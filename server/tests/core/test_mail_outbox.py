@@ -4,6 +4,7 @@ import pytest
 
 from kinbell.mail.models import OutgoingMail
 from kinbell.mail.service import Language, MailText, queue_mail
+from tests.support.failures import fail_once
 
 TEXTS = {Language.ENGLISH: MailText("Hello {name}", "Body")}
 
@@ -22,6 +23,14 @@ def test_mail_is_sent_once(queue_greeting, mail_gateway):
 
     assert len(mail_gateway.receive_messages()) == 1
     assert mail_gateway.receive_messages() == []
+
+
+def test_one_transaction_enqueues_one_delivery_task(database, enqueued_tasks):
+    with database.begin_transaction():
+        for recipient in ("ken@example.com", "dana@example.com"):
+            queue_mail(recipient, TEXTS, Language.ENGLISH, name="all")
+
+    assert len(enqueued_tasks) == 1
 
 
 def test_mail_is_retried_after_a_relay_failure(advance_time, queue_greeting, mail_gateway):
@@ -52,3 +61,11 @@ def test_line_break_in_a_value_cannot_add_a_header(queue_greeting, mail_gateway)
 
     [message] = mail_gateway.receive_messages()
     assert message.subject == "Hello Ken Bcc: other@example.com"
+
+
+def test_unsendable_mail_does_not_block_later_mail(queue_greeting, mail_gateway):
+    queue_greeting("Ken")
+    queue_greeting("Dana")
+    mail_gateway.send = fail_once(mail_gateway.send)
+
+    assert [message.subject for message in mail_gateway.receive_messages()] == ["Hello Dana"]
