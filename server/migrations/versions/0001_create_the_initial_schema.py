@@ -28,6 +28,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
     op.create_table(
+        "deleted_directories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_directories")),
+    )
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -423,6 +430,7 @@ def upgrade() -> None:
         "bluetooth_presses",
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("press_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["device_sessions.id"],
@@ -1530,4 +1538,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
     op.drop_table("groups")
+    op.drop_table("deleted_directories")
     op.drop_table("accounts")
