@@ -34,3 +34,10 @@ it('reports a failure by its code, without the file name', () => {
     new Error('Sound playback failed with code 22005.'),
   );
 });
+
+it('guards the audio session with an idle player that does not manage it', () => {
+  const { props } = render(<soundPlayer.AudioSessionGuard />).root;
+
+  expect(props.disableAudioSessionManagement).toBe(true);
+  expect(props.source).toBeUndefined();
+});

@@ -12,4 +12,7 @@ const SoundPlayer = ({ source, isLooping = false, onEnd, onError }) => (
   />
 );
 
-export const createSoundPlayerStandIn = () => ({ SoundPlayer });
+export const createSoundPlayerStandIn = () => ({
+  AudioSessionGuard: () => null,
+  SoundPlayer,
+});

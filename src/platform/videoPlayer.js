@@ -1,4 +1,4 @@
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 
 /** Plays `uri` once, from when it mounts. Unmount it for a call, which needs the audio session. */
 const VideoView = ({
@@ -17,8 +17,6 @@ const VideoView = ({
     muted={isMuted}
     ignoreSilentSwitch="ignore"
     resizeMode="contain"
-    // Unlike a SurfaceView, a TextureView can be clipped and drawn over.
-    viewType={ViewType.TEXTURE}
     onReadyForDisplay={onReady}
     onEnd={onEnd}
     onError={onError}

@@ -5,4 +5,6 @@ const SoundPlayer = ({ source, ...playerProps }) => (
   <View testID={`sound-${source}`} {...playerProps} />
 );
 
-export const createFakeSoundPlayer = () => ({ SoundPlayer });
+const AudioSessionGuard = () => <View testID="audio-session-guard" />;
+
+export const createFakeSoundPlayer = () => ({ AudioSessionGuard, SoundPlayer });

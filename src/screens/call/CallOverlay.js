@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { useAdapters } from '@hooks/useAdapters';
 import { useWakeLock } from '@hooks/useWakeLock';
 import {
   selectCurrentCall,
@@ -18,6 +19,7 @@ const WakeLock = () => {
 
 /** Shows every call state above the navigator, so that no navigation can drop a call. */
 const CallOverlay = () => {
+  const { AudioSessionGuard } = useAdapters().soundPlayer;
   const member = useCurrentMember();
   const currentCall = useCallStore(selectCurrentCall);
   const incomingCalls = useCallStore(useShallow(selectIncomingCalls));
@@ -27,6 +29,7 @@ const CallOverlay = () => {
 
   return (
     <>
+      {isCallShowing && <AudioSessionGuard />}
       <CallSounds />
       {isCallShowing && <WakeLock />}
       <CallView
