@@ -1,6 +1,9 @@
-import '../support/androidPlatform';
-import { NativeModules } from 'react-native';
-import { callService } from '../../src/platform/callService';
+import { readKotlinFile } from '../support/androidPlatform';
+import { AppRegistry, NativeModules } from 'react-native';
+
+const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+const { callService } = require('../../src/platform/callService');
+const [[registeredTaskKey]] = registerTask.mock.calls;
 
 it("passes on Android's refusal to start the service", async () => {
   NativeModules.KinbellCallService.start.mockRejectedValue({
@@ -16,4 +19,10 @@ it('stops the service', () => {
   callService.stop();
 
   expect(NativeModules.KinbellCallService.stop).toHaveBeenCalled();
+});
+
+it('registers the headless task that the native module starts', () => {
+  expect(readKotlinFile('call/CallServiceModule.kt')).toContain(
+    `taskKey = "${registeredTaskKey}"`,
+  );
 });
