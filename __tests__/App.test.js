@@ -7,9 +7,11 @@ import {
 } from '@testing-library/react-native';
 import { apiClient } from '@api/client';
 import { queryClient } from '@api/queryClient';
+import { revokeToken } from '@api/services/auth';
 import { getRuntime } from '@controllers/runtime';
 import { useConnectionStore } from '@store/connectionStore';
 import { setPreference } from '@store/preferenceStore';
+import { useSessionStore } from '@store/sessionStore';
 import App from '../App';
 import { startAccountServer } from '../dev/standInServers/accountServer';
 import { startSocketServer } from '../dev/standInServers/socketServer';
@@ -113,6 +115,31 @@ test('a 401 returns to sign-in and leaves no token or cached data', async () => 
     JSON.parse(await appProps.adapters.storage.getItem('session')).state.token,
   ).toBeNull();
   expect(queryClient.getQueryData(['albums'])).toBeUndefined();
+});
+
+test('signing out offline stops push and stores the token for revocation', async () => {
+  await signInAsPatient();
+  const { token } = useSessionStore.getState();
+  const { pushGateway, storage } = appProps.adapters;
+  pushGateway.register({ pushToken: 'push-token' });
+  accountServer.close();
+
+  await act(() => getRuntime(appProps).controllers.session.signOut());
+
+  expect(pushGateway.registration).toBeNull();
+  expect(JSON.parse(await storage.getItem('revocations')).state).toEqual({
+    pendingTokens: [token],
+  });
+});
+
+test('revoking an expired token leaves the current session signed in', async () => {
+  await signInAsPatient();
+
+  await act(() => revokeToken('expired-token'));
+
+  expect(useSessionStore.getState().member).toMatchObject({
+    displayName: 'Haru Sato',
+  });
 });
 
 test('Call is enabled again when the network returns', async () => {

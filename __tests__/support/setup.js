@@ -7,6 +7,7 @@ import { useButtonFeedbackStore, useButtonStore } from '@store/buttonStore';
 import { useConnectionStore } from '@store/connectionStore';
 import { useDialogStore } from '@store/dialogStore';
 import { usePreferenceStore } from '@store/preferenceStore';
+import { useRevocationStore } from '@store/revocationStore';
 import { useSessionStore } from '@store/sessionStore';
 import { useToastStore } from '@store/toastStore';
 
@@ -50,6 +51,7 @@ const SHARED_STORES = [
   useConnectionStore,
   useDialogStore,
   usePreferenceStore,
+  useRevocationStore,
   useSessionStore,
   useToastStore,
 ];

@@ -1,7 +1,7 @@
 /** @import { AccountDeletion, Login, LoginRequest, PasswordChange, PasswordReset, SignUpRequest } from '../schema' */
 import { useMutation } from '@tanstack/react-query';
 import { clearSession, setSession } from '@store/sessionStore';
-import { apiClient, getAuthorizationHeaders } from '../client';
+import { apiClient } from '../client';
 
 /** @returns {Promise<Login>} */
 export const fetchSession = async () => (await apiClient.get('/auth/me')).data;
@@ -10,10 +10,12 @@ export const fetchSession = async () => (await apiClient.get('/auth/me')).data;
 export const updateAccountLanguage = async language =>
   (await apiClient.patch('/auth/me', { language })).data;
 
-/** Reads the token at once, so that the caller can clear the session without waiting. */
-export const revokeCurrentSession = () =>
+/** Revokes the session of `token`, which need not be the current one. */
+export const revokeToken = token =>
   apiClient.post('/auth/logout', undefined, {
-    headers: getAuthorizationHeaders(),
+    headers: { Authorization: `Bearer ${token}` },
+    // A 401 means that it is already revoked; as an error it would end the current session.
+    validateStatus: status => (status >= 200 && status < 300) || status === 401,
   });
 
 const useSessionMutation = path =>

@@ -1,11 +1,10 @@
-import { isConnectionError } from '@api/client';
 import { queryClient } from '@api/queryClient';
-import { revokeCurrentSession } from '@api/services/auth';
 import { connectSocket, disconnectSocket } from '@api/socket';
 import { i18n } from '@i18n';
 import { resolveConfirmation } from '@store/dialogStore';
 import { clearSession, useSessionStore } from '@store/sessionStore';
 import { showToast } from '@store/toastStore';
+import { createRevoker } from './revoker';
 import { startSynchronization } from './synchronization';
 
 export const endRevokedSession = () => {
@@ -19,6 +18,7 @@ export const createSessionController = ({
   config,
   featureControllers,
 }) => {
+  const revoker = createRevoker(adapters);
   let stopSynchronization = null;
   let unsubscribeFromSession;
 
@@ -54,6 +54,7 @@ export const createSessionController = ({
 
   return {
     start() {
+      revoker.start();
       unsubscribeFromSession = useSessionStore.subscribe(handleSessionChange);
       if (useSessionStore.getState().member) {
         startFeatures();
@@ -61,21 +62,18 @@ export const createSessionController = ({
     },
 
     stop() {
+      revoker.stop();
       unsubscribeFromSession();
       stopFeatures();
     },
 
-    /** Signs out at once, even offline: without its token the device cannot use the session. */
+    /** Signs out and stops push at once, even offline. The server is told as soon as it is reachable. */
     async signOut() {
-      const revocation = revokeCurrentSession();
+      const revocation = revoker.revokeSession(
+        useSessionStore.getState().token,
+      );
       clearSession();
-      try {
-        await revocation;
-      } catch (error) {
-        if (!isConnectionError(error) && error.status !== 401) {
-          adapters.crashReporter.recordError(error);
-        }
-      }
+      await revocation;
     },
   };
 };
