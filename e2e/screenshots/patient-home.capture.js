@@ -71,7 +71,7 @@ for (const [kind, sizes] of Object.entries(SIZES_BY_KIND)) {
     const { patients } = await createGroup();
     const page = await openDevice(patients[0], {
       kind,
-      deniedPermissions: ['microphone'],
+      deniedPermissions: ['microphone', 'headset'],
     });
     await expect(page.getByText(t('patient.home.microphoneOff'))).toBeVisible();
     await capture(page, 'permission-denied', { sizes });

@@ -3,7 +3,7 @@ import { getButton } from '../support/locators';
 
 test('settings', async ({ capture, createGroup, openDevice, t }) => {
   const { admin } = await createGroup();
-  const page = await openDevice(admin);
+  const page = await openDevice(admin, { deniedPermissions: ['headset'] });
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
   await capture(page, 'filled');
 

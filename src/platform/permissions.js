@@ -11,6 +11,7 @@ import {
 
 const NATIVE_PERMISSIONS = Platform.select({
   android: {
+    headset: PERMISSIONS.ANDROID.BLUETOOTH_CONNECT,
     camera: PERMISSIONS.ANDROID.CAMERA,
     microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
   },
@@ -23,25 +24,41 @@ const NATIVE_PERMISSIONS = Platform.select({
 const normalizeStatus = status =>
   status === RESULTS.LIMITED ? RESULTS.GRANTED : status;
 
+const readStatus = async name => {
+  if (name === 'notifications') {
+    return (await checkNotifications()).status;
+  }
+  return name in NATIVE_PERMISSIONS
+    ? check(NATIVE_PERMISSIONS[name])
+    : RESULTS.UNAVAILABLE;
+};
+
+const showPrompt = async name => {
+  if (name === 'notifications') {
+    return (await requestNotifications(['alert', 'sound'])).status;
+  }
+  return name in NATIVE_PERMISSIONS
+    ? request(NATIVE_PERMISSIONS[name])
+    : RESULTS.UNAVAILABLE;
+};
+
+let lastRequest = Promise.resolve();
+
 /**
- * `name` is `camera`, `microphone` or `notifications`. A status is `granted`, `denied` (can be
- * requested), `blocked` (needs the system settings) or `unavailable`. Android reports `blocked`
- * only from a request.
+ * `name` is `camera`, `microphone`, `notifications` or `headset`, which only Android 12 and later
+ * have. A status is `granted`, `denied` (can be requested), `blocked` (needs the system settings)
+ * or `unavailable`. Android reports `blocked` only from a request.
  */
 export const permissions = {
-  checkPermission: async name =>
-    normalizeStatus(
-      name === 'notifications'
-        ? (await checkNotifications()).status
-        : await check(NATIVE_PERMISSIONS[name]),
-    ),
+  checkPermission: name => readStatus(name).then(normalizeStatus),
 
-  requestPermission: async name =>
-    normalizeStatus(
-      name === 'notifications'
-        ? (await requestNotifications(['alert', 'sound'])).status
-        : await request(NATIVE_PERMISSIONS[name]),
-    ),
+  /** Requests are queued, because Android refuses one that is made while a prompt is showing. */
+  requestPermission(name) {
+    lastRequest = Promise.allSettled([lastRequest]).then(() =>
+      showPrompt(name),
+    );
+    return lastRequest.then(normalizeStatus);
+  },
 
   openSettings: () => openSettings('application'),
 };

@@ -103,7 +103,7 @@ describe('sign-in on a TV', () => {
     expect(requests).toEqual([]);
   });
 
-  test('a patient’s code is followed by the camera and microphone prompts', async () => {
+  test('a patient’s code is followed by the permission prompts for calls', async () => {
     const { adapters } = renderOnTv();
 
     submitForm({ 'Invite code': 'ａｃｄ efh347' }, 'Sign in');
@@ -112,6 +112,7 @@ describe('sign-in on a TV', () => {
       expect(adapters.permissions.requestPermission.mock.calls).toEqual([
         ['camera'],
         ['microphone'],
+        ['headset'],
       ]),
     );
   });

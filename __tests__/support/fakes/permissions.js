@@ -2,6 +2,7 @@
 export const createFakePermissions = () => {
   const statuses = {
     camera: 'granted',
+    headset: 'granted',
     microphone: 'granted',
     notifications: 'granted',
   };

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import WakeSettingList from '@components/push/WakeSettingList';
 import CallSettings from '@components/settings/CallSettings';
 import DisplaySettings from '@components/settings/DisplaySettings';
+import PermissionRow from '@components/settings/PermissionRow';
 import SignOutRow from '@components/settings/SignOutRow';
 import { Button, ListGroup, Screen, SectionLabel } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 import CameraAimRow from './components/CameraAimRow';
-import PermissionRow from './components/PermissionRow';
 
 /** Settings of the patient's device, for the relative or carer who installs it. */
 const PatientSetupScreen = ({ navigation }) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow, StatusChip } from '@components/ui';
 import { usePermission } from '@hooks/usePermission';
+import { ListRow, StatusChip } from '../ui';
 
 const CHIP_BY_STATUS = {
   granted: { icon: 'check-circle', tone: 'success' },
@@ -9,19 +9,20 @@ const CHIP_BY_STATUS = {
   unavailable: { icon: 'minus-circle', tone: 'neutral' },
 };
 
-const PermissionRow = ({ name, icon }) => {
+const PermissionRow = ({ name, icon, tone }) => {
   const { t } = useTranslation();
   const { status, isRefused, requestPermission } = usePermission(name);
 
   return (
     <ListRow
       icon={icon}
-      title={t(`patient.setup.permission.${name}`)}
-      subtitle={isRefused ? t('patient.setup.allowHint') : undefined}
+      tone={tone}
+      title={t(`settings.permission.name.${name}`)}
+      subtitle={isRefused ? t('settings.permission.allowHint') : undefined}
       trailing={
         status && (
           <StatusChip
-            label={t(`patient.setup.permissionStatus.${status}`)}
+            label={t(`settings.permission.status.${status}`)}
             {...CHIP_BY_STATUS[status]}
           />
         )
