@@ -11,6 +11,7 @@ import AlertOverlay from '@screens/alerts/AlertOverlay';
 import CallOverlay from '@screens/call/CallOverlay';
 import MonitorOverlay from '@screens/monitor/MonitorOverlay';
 import { useSessionStore } from '@store/sessionStore';
+import { recordTouch } from '@store/touchStore';
 import RootNavigator from './RootNavigator';
 
 const OVERLAYS_BOTTOM_TO_TOP = [
@@ -33,7 +34,13 @@ const LayerHost = () => {
   return (
     <>
       <StatusBar barStyle="dark-content" />
-      <View aria-hidden={isCovered} style={styles.navigator}>
+      {/* Were it collapsable, each change of `aria-hidden` would detach the native screens. */}
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        onTouchStart={recordTouch}
+        style={styles.navigator}
+      >
         <ErrorBoundary {...boundaryProps}>
           <OfflineBannerFrame>
             <RootNavigator />

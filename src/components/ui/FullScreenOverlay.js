@@ -29,6 +29,7 @@ const FullScreenOverlay = ({
   return (
     <View
       aria-hidden={isCovered}
+      collapsable={false}
       style={[StyleSheet.absoluteFill, styles.overlay, style]}
       {...viewProps}
     >

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
@@ -13,29 +12,13 @@ import { useNow } from '@hooks/useNow';
 import { usePatientLayout } from '@hooks/usePatientLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
 import { useIsConnected } from '@store/connectionStore';
-import { resolveConfirmation } from '@store/dialogStore';
 import { useCurrentMember } from '@store/sessionStore';
 import { colors, radii, spacing } from '@theme';
 import { getDayPeriod } from '@utils/time';
 import CallButton from './components/CallButton';
 import DeviceNotice from './components/DeviceNotice';
+import { useReturnHome } from './useReturnHome';
 import { useSetupGesture } from './useSetupGesture';
-
-export const RETURN_HOME_DELAY_MS = 10 * 60 * 1000;
-
-/** Closes set-up if it was left open, so that the Call button comes back by itself. */
-const useReturnHome = (navigation, isFocused) => {
-  useEffect(() => {
-    if (isFocused) {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
-      resolveConfirmation(false);
-      navigation.popToTop();
-    }, RETURN_HOME_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isFocused, navigation]);
-};
 
 const PatientHomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -88,6 +71,8 @@ const PatientHomeScreen = ({ navigation }) => {
       </View>
       <ScrollView
         focusable={false}
+        // Android focuses a ScrollView regardless; the gesture's timeout returns focus to Call.
+        onFocus={gesture.handleFocus}
         style={styles.notices}
         contentContainerStyle={styles.noticeContent}
       >
