@@ -112,6 +112,31 @@ describe('a press', () => {
     expect(useButtonFeedbackStore.getState().hasSendFailed).toBe(false);
   });
 
+  test('gets a new id while an earlier one, which may have arrived, is unconfirmed', async () => {
+    isServerAvailable = false;
+    await pressKey(SHUTTER_KEY);
+    await jest.advanceTimersByTimeAsync(DEBOUNCE_MS);
+
+    await pressKey(SHUTTER_KEY);
+
+    const [firstPress, secondPress] = listPresses();
+    expect(secondPress.pressId).not.toBe(firstPress.pressId);
+  });
+
+  test('made during a slow request is sent after it', async () => {
+    let sendResponse;
+    const response = new Promise(resolve => (sendResponse = resolve));
+    requests = stubApi({ [PRESS_ROUTE]: () => response });
+    await pressKey(SHUTTER_KEY);
+    await jest.advanceTimersByTimeAsync(DEBOUNCE_MS);
+    await pressKey(SHUTTER_KEY);
+
+    sendResponse(null);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listPresses()).toHaveLength(2);
+  });
+
   test('is not resent after sign-out', async () => {
     isServerAvailable = false;
     await pressKey(SHUTTER_KEY);

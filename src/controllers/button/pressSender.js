@@ -20,7 +20,11 @@ export const createPressSender = ({ crashReporter }) => {
     releaseFastReconnect = null;
   };
 
-  const handleSuccess = () => {
+  const handleSuccess = pressId => {
+    if (getPendingPress()?.pressId !== pressId) {
+      sendPendingPress();
+      return;
+    }
     useButtonStore.setState({ pendingPress: null });
     useButtonFeedbackStore.setState({ hasSendFailed: false });
     // The call starts once the socket is up, so it must not wait for the idle backoff.
@@ -52,23 +56,19 @@ export const createPressSender = ({ crashReporter }) => {
     isSending = true;
     clearTimeout(retryTimer);
     releaseFastReconnect ??= requestFastReconnect();
-    try {
-      await sendBluetoothPress({ pressId, label, delaySeconds });
-      handleSuccess();
-    } catch (error) {
-      handleFailure(error);
-    } finally {
-      isSending = false;
-    }
+    await sendBluetoothPress({ pressId, label, delaySeconds })
+      .finally(() => {
+        isSending = false;
+      })
+      .then(() => handleSuccess(pressId), handleFailure);
   };
 
-  /** Presses made before the server confirms the first one count as that press. */
+  /** Replaces the id of an unconfirmed press: the server may have stored it, and ignores a repeat. */
   const sendPress = label => {
-    if (!getPendingPress()) {
-      useButtonStore.setState({
-        pendingPress: { pressId: uuid.v4(), pressedAt: Date.now(), label },
-      });
-    }
+    const pressedAt = getPendingPress()?.pressedAt ?? Date.now();
+    useButtonStore.setState({
+      pendingPress: { pressId: uuid.v4(), pressedAt, label },
+    });
     return sendPendingPress();
   };
 
