@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@hooks/useLayout';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing, tones } from '@theme';
 import { Icon, Typography } from './ui';
 
@@ -47,6 +48,7 @@ const PatientNotice = ({
   const palette = getPalette(tone, isDimmed);
   const badgeSize = isCompact ? 44 : 76;
   const isNarrow = isCompact && !isLandscape;
+  useVoiceOverAnnouncement(title);
 
   const messageText = message ? (
     <Typography

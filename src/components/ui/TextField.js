@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing, typography } from '@theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -21,6 +22,7 @@ const TextField = ({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useVoiceOverAnnouncement(error);
 
   const handleBlur = event => {
     setIsFocused(false);

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, PulseRings, Typography } from '@components/ui';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing } from '@theme';
 import {
   ALERT_ICONS,
+  formatAlertHeadline,
   formatAlertSource,
   formatCallStatus,
 } from '@utils/alertText';
@@ -15,6 +17,7 @@ const AVATAR_SIZE = 80;
 /** Who pressed which button, how long ago, and why there is no call. */
 const AlertHero = ({ alert, hasAvatar, style }) => {
   const { t } = useTranslation();
+  useVoiceOverAnnouncement(formatAlertHeadline(alert));
   return (
     <View style={[styles.hero, style]}>
       <View style={styles.pill}>

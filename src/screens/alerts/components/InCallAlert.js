@@ -9,6 +9,7 @@ import {
   selectIsCallRinging,
   useCallStore,
 } from '@store/callStore';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { shadows, spacing } from '@theme';
 import {
   ALERT_ICONS,
@@ -41,6 +42,7 @@ const InCallAlert = ({ alerts }) => {
   const top = insets.top + reservedHeight + spacing.xs;
   const [isExpanded, setIsExpanded] = useState(false);
   const [alert, ...otherAlerts] = alerts;
+  useVoiceOverAnnouncement(formatAlertHeadline(alert));
 
   return isExpanded ? (
     <FullScreenAlert

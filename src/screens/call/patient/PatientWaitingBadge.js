@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Touchable, Typography } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, sizes, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
@@ -14,6 +15,7 @@ const PatientWaitingBadge = ({ call }) => {
   const label = t('calls.patient.incomingTitle', {
     name: getShortName(call.inviter.displayName),
   });
+  useVoiceOverAnnouncement(label);
 
   return (
     <Touchable

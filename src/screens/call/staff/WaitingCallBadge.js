@@ -10,6 +10,7 @@ import {
   Typography,
 } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, shadows, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
@@ -24,6 +25,8 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
   const status = t(
     isEmergency ? 'calls.waiting.needsHelp' : 'calls.waiting.isCalling',
   );
+  const label = `${inviter.displayName} ${status}`;
+  useVoiceOverAnnouncement(label);
 
   return (
     <SlideIn
@@ -34,7 +37,7 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
       style={[styles.badge, isEmergency && styles.emergency]}
     >
       <Touchable
-        accessibilityLabel={`${inviter.displayName} ${status}`}
+        accessibilityLabel={label}
         aria-expanded={isExpanded}
         onPress={() => setIsOpened(!isOpened)}
         style={styles.summary}
