@@ -10,6 +10,7 @@ import {
   buildAutoAnswerCall,
   buildBroadcast,
   buildEndedCall,
+  buildHeldCall,
   buildRingingCall,
   haru,
   maria,
@@ -123,4 +124,13 @@ it('leaves an unanswered emergency to the home screen', async () => {
   await receiveCall(buildEndedCall([haru], 'away', { nurseCallId: 'alert-1' }));
 
   expect(screen.queryByRole('heading')).toBeNull();
+});
+
+it('shows a lost connection when the caller whom the patient holds goes offline', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildHeldCall(haru, maria));
+
+  await receiveCall(buildEndedCall([haru, maria], 'disconnected'));
+
+  expect(screen.getByTestId('disconnected-icon')).toBeOnTheScreen();
 });

@@ -8,6 +8,9 @@ import { formatShortNames } from '@utils/callText';
 const TOAST_TYPES = ['ended', 'left', 'missed', 'heldPartyOffline'];
 const FAILURE_REASONS = ['disconnected', 'mediaFailed'];
 
+const isPatientDevice = () =>
+  useSessionStore.getState().member.role === 'patient';
+
 function describeIncomingOutcome(previous, next) {
   if (next.self?.state === 'joined' || next.self?.endReason === 'declined') {
     // This member responded on another device.
@@ -28,9 +31,10 @@ function describeIncomingOutcome(previous, next) {
 function describeJoinedOutcome(previous, next) {
   const endReason = next.endReason ?? next.self.endReason;
   if (previous.joinedOthers.length > 0) {
-    const failureType = previous.isHolding
-      ? 'heldPartyOffline'
-      : 'connectionLost';
+    const failureType =
+      previous.isHolding && !isPatientDevice()
+        ? 'heldPartyOffline'
+        : 'connectionLost';
     return {
       type: FAILURE_REASONS.includes(endReason) ? failureType : 'ended',
       members: previous.joinedOthers,
@@ -47,7 +51,7 @@ function describeJoinedOutcome(previous, next) {
 }
 
 function showOutcome(outcome) {
-  const isPatient = useSessionStore.getState().member.role === 'patient';
+  const isPatient = isPatientDevice();
   const hasCall = useCallStore.getState().calls.length > 0;
   if (!hasCall && (isPatient || !TOAST_TYPES.includes(outcome.type))) {
     useCallStore.setState({ outcome });
