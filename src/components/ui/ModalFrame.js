@@ -30,7 +30,7 @@ const ModalFrame = ({ isVisible, onClose, style, children }) => {
         {children}
         <Pressable
           aria-hidden
-
+          accessible={false}
           tabIndex={-1}
           onPress={onClose}
           style={[StyleSheet.absoluteFill, styles.dismissArea]}

@@ -11,6 +11,7 @@ import { colors } from '@theme';
 const Touchable = ({
   accessibilityLabel,
   disabled = false,
+  focusable = true,
   hasPreferredFocus = false,
   isOnDark = false,
   focusStyle,
@@ -21,11 +22,15 @@ const Touchable = ({
   const { isTv } = useAdapters().deviceInfo;
   const isCovered = useIsCovered();
   const [isFocused, setIsFocused] = useState(false);
+  const [isFocusRequested, setIsFocusRequested] = useState(false);
   const viewRef = useRef(null);
-  const isFocusable = !disabled && !isCovered;
+  const isFocusable = focusable && !disabled && !isCovered;
   const shouldTakeFocus = isTv && hasPreferredFocus && isFocusable;
 
+  // Android ignores `focus()`, and refuses `hasTVPreferredFocus` for a disabled view. It applies
+  // one render's props in no fixed order, so the request follows in the next render.
   useEffect(() => {
+    setIsFocusRequested(shouldTakeFocus);
     if (shouldTakeFocus) {
       viewRef.current.focus();
     }
@@ -38,7 +43,9 @@ const Touchable = ({
       aria-label={accessibilityLabel}
       disabled={disabled}
       tabIndex={isFocusable ? 0 : -1}
-      hasTVPreferredFocus={shouldTakeFocus}
+      // On Android, `tabIndex` leaves an accessible view focusable.
+      accessible={!isTv || (focusable && !isCovered)}
+      hasTVPreferredFocus={isFocusRequested}
       onFocus={() => {
         setIsFocused(true);
         onFocus?.();

@@ -24,7 +24,7 @@ const FittedVideo = ({ memberId, track }) => {
   return (
     <Pressable
       aria-hidden
-      focusable={false}
+      accessible={false}
       tabIndex={-1}
       onLayout={onLayout}
       onPress={() => setChosenFit(objectFit === 'cover' ? 'contain' : 'cover')}
