@@ -35,6 +35,8 @@ jest.mock('@utils/navigation');
 
 const [FIRST, SECOND, THIRD] = [0.1, 0.2, 0.3].map(x => [x, 0.5]);
 
+beforeEach(() => navigateTo.mockClear());
+
 async function openSnapshot(member = maria, call = undefined) {
   const { controller } = await joinCall(member, call);
   await receiveSnapshot(buildSnapshot());
@@ -174,4 +176,26 @@ test('staff can still save a snapshot when the call ends', async () => {
   await receiveCall(buildEndedCall([maria, haru], 'hungUp'));
 
   expect(navigateTo).toHaveBeenCalledWith('UnsavedSnapshot', { snapshot });
+});
+
+test('staff can still save a snapshot when the call ends on hold', async () => {
+  await openSnapshot();
+  const snapshot = getSnapshot();
+  await receiveCall(buildHeldCall(maria, haru));
+
+  await receiveCall(buildEndedCall([maria, haru], 'hungUp'));
+
+  expect(navigateTo).toHaveBeenCalledWith('UnsavedSnapshot', { snapshot });
+});
+
+test('a snapshot that was closed after a hold is not offered again', async () => {
+  const controller = await openSnapshot();
+  await receiveCall(buildHeldCall(maria, haru));
+  await receiveCall(buildActiveCall([maria, haru]));
+  await receiveSnapshot(buildSnapshot());
+  controller.closeSnapshot();
+
+  await receiveCall(buildEndedCall([maria, haru], 'hungUp'));
+
+  expect(navigateTo).not.toHaveBeenCalled();
 });

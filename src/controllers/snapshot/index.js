@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import { ApiError } from '@api/client';
 import { sendCommand, subscribeToEvent } from '@api/socket';
 import { MAX_STROKE_POINT_COUNT } from '@config/media';
-import { selectCurrentCall, useCallStore } from '@store/callStore';
+import { findCall, selectCurrentCall, useCallStore } from '@store/callStore';
 import { useSessionStore } from '@store/sessionStore';
 import { useSnapshotStore } from '@store/snapshotStore';
 import { showErrorToast } from '@store/toastStore';
@@ -27,6 +27,8 @@ const selectSharingCallId = state => {
 /** Shares a snapshot in a call. The store holds the server's state plus the unsent local changes. */
 export const createSnapshotController = ({ adapters }) => {
   const capture = createFrameCapture(adapters);
+  // The last snapshot of each call that stopped showing it, by call id.
+  const hiddenSnapshots = new Map();
   let unsubscribers = [];
   let strokeId = null;
 
@@ -70,22 +72,36 @@ export const createSnapshotController = ({ adapters }) => {
 
   const handleState = ({ callId, snapshot }) => {
     if (callId === selectSharingCallId(useCallStore.getState())) {
+      hiddenSnapshots.delete(callId);
       storeSnapshot(snapshot);
     }
   };
 
-  const handleCallChange = (state, previousState) => {
-    if (selectSharingCallId(state) === selectSharingCallId(previousState)) {
-      return;
-    }
+  const hideSnapshot = () => {
     const snapshot = getSnapshot();
-    storeSnapshot(null);
-    synchronizeSnapshot();
-    const isUnsaved =
-      snapshot && !state.calls.some(call => call.id === snapshot.callId);
-    if (isUnsaved && getMember()?.role === 'staff') {
-      navigateTo('UnsavedSnapshot', { snapshot });
+    if (snapshot) {
+      hiddenSnapshots.set(snapshot.callId, snapshot);
     }
+    storeSnapshot(null);
+  };
+
+  const offerSnapshotsOfEndedCalls = () => {
+    for (const [callId, snapshot] of hiddenSnapshots) {
+      if (!findCall(callId)) {
+        hiddenSnapshots.delete(callId);
+        if (getMember()?.role === 'staff') {
+          navigateTo('UnsavedSnapshot', { snapshot });
+        }
+      }
+    }
+  };
+
+  const handleCallChange = (state, previousState) => {
+    if (selectSharingCallId(state) !== selectSharingCallId(previousState)) {
+      hideSnapshot();
+      synchronizeSnapshot();
+    }
+    offerSnapshotsOfEndedCalls();
   };
 
   /** `point` is `[x, y]`, as fractions of the image's width and height. */
