@@ -72,7 +72,7 @@ apiClient.interceptors.response.use(
       sessionId &&
       sessionId === useSessionStore.getState().sessionId
     ) {
-      handleUnauthorized();
+      handleUnauthorized?.();
     }
     throw apiError;
   },

@@ -52,10 +52,7 @@ const memoizeByAdapters = create => {
 /** Loads saved state and configures the API client without connecting, as a background task needs. */
 export const prepareRuntime = memoizeByAdapters(
   async ({ adapters, config }) => {
-    configureApiClient({
-      serverUrl: config.serverUrl,
-      onUnauthorized: endRevokedSession,
-    });
+    configureApiClient({ serverUrl: config.serverUrl });
     await Promise.all([
       hydrateStores(adapters.storage),
       // The persister discards an unreadable cache; the app starts without it.
@@ -73,6 +70,13 @@ export const prepareRuntime = memoizeByAdapters(
  */
 export const getRuntime = memoizeByAdapters(dependencies => {
   const controllers = createControllers(dependencies);
-  const ready = prepareRuntime(dependencies).then(controllers.session.start);
+  const ready = prepareRuntime(dependencies).then(() => {
+    // Only running controllers clear a member's data, so an earlier 401 does not end the session.
+    configureApiClient({
+      serverUrl: dependencies.config.serverUrl,
+      onUnauthorized: endRevokedSession,
+    });
+    controllers.session.start();
+  });
   return { controllers, ready };
 });

@@ -1,8 +1,10 @@
 import { cacheMediaFile } from '@api/downloads';
 import { createUploadController, RETRY_DELAY_MS } from '@controllers/upload';
 import { hydrateStores } from '@store/persistence';
+import { clearSession, setSession } from '@store/sessionStore';
 import { useToastStore } from '@store/toastStore';
 import { useUploadStore } from '@store/uploadStore';
+import { buildSession, buildStaff } from '../../support/factories';
 import { createFakeAdapters } from '../../support/fakes';
 import { createFakeStorage } from '../../support/fakes/storage';
 import { buildMediaUrl } from '../../support/mediaFactories';
@@ -28,6 +30,7 @@ beforeEach(() => {
     [ATTACH_ROUTE]: respondToAttachment,
     'POST /messages': {},
   });
+  setSession(buildSession(buildStaff()));
   adapters = createFakeAdapters();
   controller = createUploadController({ adapters });
   controller.start();
@@ -177,6 +180,17 @@ test('signing out deletes the queue and the cached files', async () => {
 
   controller.stop();
 
+  expect(listQueue()).toEqual([]);
+  expect(adapters.fileSystem.files.size).toBe(0);
+});
+
+test('a file that is being queued during a sign-out is discarded', async () => {
+  const queuing = enqueueRingtones('first');
+
+  clearSession();
+  controller.stop();
+
+  await expect(queuing).rejects.toMatchObject({ code: 'unauthorized' });
   expect(listQueue()).toEqual([]);
   expect(adapters.fileSystem.files.size).toBe(0);
 });

@@ -3,8 +3,10 @@ import { ApiError, isConnectionError } from '@api/client';
 import { clearDownloads } from '@api/downloads';
 import { uploadMedia } from '@api/services/media';
 import { subscribeToEvent } from '@api/socket';
+import { useSessionStore } from '@store/sessionStore';
 import { showErrorToast } from '@store/toastStore';
 import { useUploadProgressStore, useUploadStore } from '@store/uploadStore';
+import { MediaError } from '@utils/MediaError';
 import { attachUpload, getMediaKind } from './attachments';
 import {
   getUploadPath,
@@ -125,6 +127,11 @@ export const createUploadController = ({ adapters }) => {
       if (uri) {
         await validateFileSize(fileSystem, uri, getMediaKind(kind));
         await fileSystem.moveFile(uri, getUploadPath(id));
+      }
+      // A picker or a file move can outlast the session, whose queue is already cleared.
+      if (!useSessionStore.getState().member) {
+        removeUpload(id);
+        throw new MediaError('unauthorized', `Upload ${id} has no session.`);
       }
       const upload = {
         id,
