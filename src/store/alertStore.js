@@ -1,6 +1,9 @@
 /** @import { NurseCall } from '@api/schema' */
 import { create } from 'zustand';
 
+// Equals the length of the server's recent list. A station's device may stay connected for months.
+const MAX_CLOSED_ALERT_COUNT = 20;
+
 const INITIAL_STATE = {
   /** @type {Record<string, NurseCall>} */
   alertsById: {},
@@ -18,12 +21,27 @@ export const useAlertStore = create(() => INITIAL_STATE);
 export const pickNewerAlert = (knownAlert, alert) =>
   knownAlert?.version > alert.version ? knownAlert : alert;
 
+const omitOldClosedAlerts = alertsById => {
+  const oldAlerts = Object.values(alertsById)
+    .filter(alert => alert.state === 'closed')
+    .sort(
+      (first, second) =>
+        Date.parse(second.closedAt) - Date.parse(first.closedAt),
+    )
+    .slice(MAX_CLOSED_ALERT_COUNT);
+  return Object.fromEntries(
+    Object.entries(alertsById).filter(
+      ([, alert]) => !oldAlerts.includes(alert),
+    ),
+  );
+};
+
 export const storeAlert = alert =>
   useAlertStore.setState(({ alertsById }) => ({
-    alertsById: {
+    alertsById: omitOldClosedAlerts({
       ...alertsById,
       [alert.id]: pickNewerAlert(alertsById[alert.id], alert),
-    },
+    }),
   }));
 
 export const replaceAlerts = ({ nurseCalls, serverTime }) =>

@@ -3,7 +3,11 @@ import { createAlertController } from '@controllers/alert';
 import { selectOpenAlerts, useAlertStore } from '@store/alertStore';
 import { setSession } from '@store/sessionStore';
 import { useToastStore } from '@store/toastStore';
-import { buildAcknowledgedAlert, buildAlert } from '../../support/alerts';
+import {
+  buildAcknowledgedAlert,
+  buildAlert,
+  buildClosedAlert,
+} from '../../support/alerts';
 import { buildSession, buildStaff } from '../../support/factories';
 import { refuseWith, stubApi } from '../../support/stubApi';
 
@@ -13,7 +17,7 @@ const alert = buildAlert();
 const ACKNOWLEDGE_ROUTE = `POST /nurse-calls/${alert.id}/acknowledge`;
 const handlers = {};
 let controller;
-let startCall;
+let call;
 
 const getOpenAlerts = () => selectOpenAlerts(useAlertStore.getState());
 const getToast = () => useToastStore.getState().toast;
@@ -24,8 +28,8 @@ beforeEach(() => {
     return () => delete handlers[event];
   });
   setSession(buildSession(buildStaff({ id: 'staff-1' })));
-  startCall = jest.fn();
-  controller = createAlertController({ controllers: { call: { startCall } } });
+  call = { startCall: jest.fn(), dismissOutcome: jest.fn() };
+  controller = createAlertController({ controllers: { call } });
   controller.start();
   handlers['nurse:event'](alert);
 });
@@ -81,7 +85,28 @@ test('calling back acknowledges the alert and calls its patient', async () => {
   await controller.callPatientBack(alert.id);
 
   expect(getOpenAlerts()).toEqual([]);
-  expect(startCall).toHaveBeenCalledWith([alert.patientId]);
+  expect(call.startCall).toHaveBeenCalledWith([alert.patientId]);
+});
+
+test('acknowledging closes an "away" screen, which would hide the address', async () => {
+  stubApi({ [ACKNOWLEDGE_ROUTE]: buildAcknowledgedAlert(alert) });
+
+  await controller.acknowledgeAlert(alert.id);
+
+  expect(call.dismissOutcome).toHaveBeenCalled();
+});
+
+test('a long connection keeps the open alert and only the newest closed ones', () => {
+  const closedAlerts = Array.from({ length: 100 }, (_, index) =>
+    buildClosedAlert(buildAlert(), { closedAt: new Date(index).toISOString() }),
+  );
+
+  closedAlerts.forEach(handlers['nurse:event']);
+
+  expect(Object.values(useAlertStore.getState().alertsById)).toEqual([
+    alert,
+    ...closedAlerts.slice(-20),
+  ]);
 });
 
 test('a failed acknowledgement is shown and leaves the alert open', async () => {

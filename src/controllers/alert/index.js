@@ -49,6 +49,7 @@ export const createAlertController = ({ controllers }) => {
     try {
       const alert = await acknowledgeNurseCall(nurseCallId);
       applyAlertChange(alert);
+      controllers.call.dismissOutcome();
       navigateTo('AlertDetail', { nurseCallId });
       return alert;
     } catch (error) {
