@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import CrashFallback, {
-  PATIENT_RECOVERY_DELAY_MS,
+  RECOVERY_DELAY_MS,
 } from '@components/app/CrashFallback';
 import ErrorBoundary from '@components/app/ErrorBoundary';
 import { BottomSheet, FullScreenOverlay, Typography } from '@components/ui';
@@ -45,7 +45,7 @@ describe('ErrorBoundary', () => {
   const renderError = new Error('Render failed.');
 
   /** Renders a screen that fails now and works on any later attempt. */
-  const renderFailingScreen = member => {
+  const renderFailingScreen = (member, layer = 0) => {
     let isFailing = true;
     const FailingScreen = () => {
       if (isFailing) {
@@ -58,9 +58,11 @@ describe('ErrorBoundary', () => {
       .spyOn(console, 'error')
       .mockImplementation(() => {});
     renderElement(
-      <ErrorBoundary Fallback={CrashFallback} onError={onError}>
-        <FailingScreen />
-      </ErrorBoundary>,
+      <LayerContext value={layer}>
+        <ErrorBoundary Fallback={CrashFallback} onError={onError}>
+          <FailingScreen />
+        </ErrorBoundary>
+      </LayerContext>,
       { member },
     );
     consoleError.mockRestore();
@@ -77,7 +79,15 @@ describe('ErrorBoundary', () => {
   test('restores a patient’s screen with no touch', () => {
     renderFailingScreen(buildPatient());
 
-    act(() => jest.advanceTimersByTime(PATIENT_RECOVERY_DELAY_MS));
+    act(() => jest.advanceTimersByTime(RECOVERY_DELAY_MS));
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+
+  test('restores a staff member’s call or alert with no touch', () => {
+    renderFailingScreen(buildStaff(), 1);
+
+    act(() => jest.advanceTimersByTime(RECOVERY_DELAY_MS));
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

@@ -1,20 +1,16 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useControllers } from '@hooks/useControllers';
+import { LayerContext } from '@hooks/useIsCovered';
 import { useSessionStore } from '@store/sessionStore';
 import { colors, spacing } from '@theme';
 import { Button, EmptyState, Screen, Typography } from '../ui';
 
-export const PATIENT_RECOVERY_DELAY_MS = 3_000;
+export const RECOVERY_DELAY_MS = 3_000;
 
-const PatientRecovery = ({ onRetry }) => {
+const PatientRecovery = () => {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    const timer = setTimeout(onRetry, PATIENT_RECOVERY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [onRetry]);
 
   return (
     <View style={styles.recovery}>
@@ -26,16 +22,26 @@ const PatientRecovery = ({ onRetry }) => {
   );
 };
 
-/** Staff choose what to do next; a patient's screen restarts by itself. */
+/** Staff choose what to do next. A patient's screen restarts by itself, as does an overlay, which sounds the alarm. */
 const CrashFallback = ({ onRetry }) => {
   const { t } = useTranslation();
   const { session } = useControllers();
   const { token, member } = useSessionStore();
+  const isPatient = member?.role === 'patient';
+  const restartsAutomatically = useContext(LayerContext) > 0 || isPatient;
+
+  useEffect(() => {
+    if (!restartsAutomatically) {
+      return undefined;
+    }
+    const timer = setTimeout(onRetry, RECOVERY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [onRetry, restartsAutomatically]);
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      {member?.role === 'patient' ? (
-        <PatientRecovery onRetry={onRetry} />
+      {isPatient ? (
+        <PatientRecovery />
       ) : (
         <Screen
           width="form"
