@@ -5,10 +5,12 @@ import FamilyMessageBanner, {
 import { isVideoDue } from '@components/media/familyMessages/isVideoDue';
 import { splitIntoPages } from '@components/media/familyMessages/splitIntoPages';
 import FamilyVideoStage from '@components/media/FamilyVideoStage';
-import { clearAlerts, storeAlert } from '@store/alertStore';
+import { clearAlerts, replaceAlerts, storeAlert } from '@store/alertStore';
+import { useButtonFeedbackStore } from '@store/buttonStore';
 import { registerOverlay } from '@store/overlayStore';
 import { buildAlert } from '../../support/alerts';
 import { buildPatient } from '../../support/factories';
+import { createFakeAdapters } from '../../support/fakes';
 import {
   buildMessage,
   buildPage,
@@ -30,13 +32,17 @@ const findPlayer = () => screen.findByTestId('video-player');
 
 const queryPlayer = () => screen.queryByTestId('video-player');
 
-async function renderMessages(messages, { isDimmed = false } = {}) {
+async function renderMessages(messages, { isDimmed = false, adapters } = {}) {
   renderElement(
     <>
       <FamilyVideoStage isDimmed={isDimmed} />
       <FamilyMessageBanner isDimmed={isDimmed} />
     </>,
-    { member: buildPatient(), api: { 'GET /messages': buildPage(messages) } },
+    {
+      adapters,
+      member: buildPatient(),
+      api: { 'GET /messages': buildPage(messages) },
+    },
   );
   await advanceTime(100);
 }
@@ -68,6 +74,14 @@ describe('the banner', () => {
     await advanceTime(65_000);
 
     expect(screen.queryByTestId('family-message')).toBeNull();
+  });
+
+  test('expires a message by the server’s clock', async () => {
+    replaceAlerts({ nurseCalls: [], serverTime: '2020-01-01T09:00:00Z' });
+
+    await renderMessages([buildMessage({ showUntil: '2020-01-01T10:00:00Z' })]);
+
+    expect(screen.getByTestId('family-message')).toBeOnTheScreen();
   });
 
   test('does not announce a video that is still being prepared', async () => {
@@ -136,6 +150,26 @@ describe('a video', () => {
     act(closeCall);
 
     expect(await findPlayer()).toBeOnTheScreen();
+  });
+
+  test('plays after its first download failed', async () => {
+    const adapters = createFakeAdapters();
+    adapters.fileSystem.downloadStatus = null;
+    await renderMessages([buildVideoMessage()], { adapters });
+
+    adapters.fileSystem.downloadStatus = 200;
+    await advanceTime(60_000);
+
+    expect(queryPlayer()).toBeOnTheScreen();
+  });
+
+  test('stops while a press cannot be sent', async () => {
+    await renderMessages([buildVideoMessage()]);
+    await findPlayer();
+
+    act(() => useButtonFeedbackStore.setState({ hasSendFailed: true }));
+
+    expect(queryPlayer()).toBeNull();
   });
 
   test('stops while the patient waits for help', async () => {

@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
 import { useAdapters } from '@hooks/useAdapters';
 import { useCachedMedia } from '@hooks/useCachedMedia';
 import { useIsAppActive } from '@hooks/useIsAppActive';
-import { useIsCovered } from '@hooks/useIsCovered';
+import { useIsAwaitingHelp } from '@hooks/useIsAwaitingHelp';
+import { useIsHidden } from '@hooks/useIsHidden';
 import { useNow } from '@hooks/useNow';
-import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import {
   finishPlayback,
   interruptPlayback,
@@ -52,11 +51,10 @@ const Playlist = ({ isMuted }) => {
 
 /** Plays family videos over its parent by itself: silently at night, and never during a call. */
 const FamilyVideoStage = ({ isDimmed }) => {
-  const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isCovered = useIsCovered();
-  const hasEmergency = useOpenAlerts().length > 0;
-  return isFocused && isAppActive && !isCovered && !hasEmergency ? (
+  const isHidden = useIsHidden();
+  const isAwaitingHelp = useIsAwaitingHelp();
+  return isAppActive && !isHidden && !isAwaitingHelp ? (
     <Playlist isMuted={isDimmed} />
   ) : null;
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { resolveServerUrl } from '@api/client';
 import { useAdapters } from '@hooks/useAdapters';
-import { useIsCovered } from '@hooks/useIsCovered';
+import { useIsHidden } from '@hooks/useIsHidden';
 import { colors } from '@theme';
 import DarkMessage from './DarkMessage';
 
@@ -30,7 +30,7 @@ const Playback = ({ url, onError }) => {
 /** Plays a server path or a local URI with the platform's controls. It stops for a call. */
 const VideoPlayer = ({ url, style }) => {
   const { t } = useTranslation();
-  const isCovered = useIsCovered();
+  const isHidden = useIsHidden();
   const [hasFailed, setHasFailed] = useState(false);
 
   return (
@@ -44,7 +44,7 @@ const VideoPlayer = ({ url, style }) => {
           onAction={() => setHasFailed(false)}
         />
       )}
-      {!hasFailed && !isCovered && (
+      {!hasFailed && !isHidden && (
         <Playback url={url} onError={() => setHasFailed(true)} />
       )}
     </View>

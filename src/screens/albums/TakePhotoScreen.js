@@ -7,7 +7,7 @@ import ViewerFrame from '@components/media/ViewerFrame';
 import { useAdapters } from '@hooks/useAdapters';
 import { useControllers } from '@hooks/useControllers';
 import { useIsAppActive } from '@hooks/useIsAppActive';
-import { useIsCovered } from '@hooks/useIsCovered';
+import { useIsHidden } from '@hooks/useIsHidden';
 import { usePermission } from '@hooks/usePermission';
 import { showErrorToast } from '@store/toastStore';
 
@@ -15,7 +15,7 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
   const { t } = useTranslation();
   const { CameraPreview, useCameraCount } = useAdapters().camera;
   const cameraCount = useCameraCount();
-  const isCovered = useIsCovered();
+  const isHidden = useIsHidden();
   const isAppActive = useIsAppActive();
   const cameraRef = useRef(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -64,7 +64,7 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
         },
       ]}
     >
-      {isAppActive && !isCovered && (
+      {isAppActive && !isHidden && (
         <CameraPreview
           ref={cameraRef}
           facing={facing}

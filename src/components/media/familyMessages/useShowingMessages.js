@@ -1,5 +1,5 @@
 import { useMessageList } from '@api/services/messages';
-import { useNow } from '@hooks/useNow';
+import { useServerNow } from '@hooks/useServerNow';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
@@ -8,7 +8,7 @@ export const hasPlayableVideo = message => message.video?.state === 'ready';
 /** Returns the patient's unexpired messages, newest first. They also expire while offline. */
 export const useShowingMessages = () => {
   const { data: messages = [] } = useMessageList();
-  const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
+  const now = useServerNow(EXPIRY_CHECK_INTERVAL_MS);
   return messages
     .filter(message => Date.parse(message.showUntil) > now)
     .filter(message => message.text || hasPlayableVideo(message))

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
 import DarkMessage from '@components/media/DarkMessage';
 import OverlayLabel from '@components/OverlayLabel';
 import { IconButton } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
 import { useControllers } from '@hooks/useControllers';
 import { useIsAppActive } from '@hooks/useIsAppActive';
-import { useIsCovered } from '@hooks/useIsCovered';
+import { useIsHidden } from '@hooks/useIsHidden';
 import { useMonitorStore } from '@store/monitorStore';
 import { colors, spacing } from '@theme';
 
@@ -20,9 +19,8 @@ const AimPreview = ({ style }) => {
   const { videoTrack, videoFailure } = useMonitorStore(
     state => state.localMedia,
   );
-  const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isVisible = !useIsCovered() && isFocused && isAppActive;
+  const isVisible = !useIsHidden() && isAppActive;
 
   useEffect(() => {
     monitor.setPreviewing(isVisible);

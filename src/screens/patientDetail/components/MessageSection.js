@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { useMessageList } from '@api/services/messages';
 import { ListGroup, ListRow, SectionLabel } from '@components/ui';
-import { useNow } from '@hooks/useNow';
+import { useServerNow } from '@hooks/useServerNow';
 import { formatDateTime } from '@utils/time';
 
 const MAX_MESSAGE_COUNT = 3;
@@ -10,7 +10,7 @@ const MAX_MESSAGE_COUNT = 3;
 const MessageSection = ({ patientId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
+  const now = useServerNow();
   const query = useMessageList(patientId);
   const messages = (query.data ?? [])
     .filter(message => Date.parse(message.showUntil) > now)
