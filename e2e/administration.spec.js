@@ -62,7 +62,7 @@ test('removing the last recipient of a route flags it', async ({
   await removeMember(page, staff[1]);
   await getButton(page, 'Back').click();
 
-  await expect(page.getByText('1 route needs a recipient')).toBeVisible();
+  await expect(page.getByText('1 button needs a recipient')).toBeVisible();
 });
 
 test('the last admin leaves only after naming another', async ({

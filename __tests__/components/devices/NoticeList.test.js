@@ -55,5 +55,5 @@ test('a fault opens the patient', async () => {
 test('a failed request is not presented as having no notices', async () => {
   renderElement(<NoticeList />);
 
-  expect(await screen.findByText(/could not be loaded/)).toBeOnTheScreen();
+  expect(await screen.findByText(/notices didn’t load/)).toBeOnTheScreen();
 });

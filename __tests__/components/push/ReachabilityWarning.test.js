@@ -45,7 +45,7 @@ it('tells an admin when no staff phone can be woken', async () => {
   renderWarning({ statuses: ['emailOnly', 'disconnected'] });
 
   expect(
-    await screen.findByText('No staff phone can be woken'),
+    await screen.findByText('No staff phone is sure to ring'),
   ).toBeOnTheScreen();
 });
 

@@ -39,7 +39,7 @@ it.each([
 
   fireEvent.press(await screen.findByRole('button', { name }));
 
-  expect(await screen.findByText('This phone can be woken')).toBeOnTheScreen();
+  expect(await screen.findByText('This phone will ring')).toBeOnTheScreen();
 });
 
 it('says when the device has no page for a setting', async () => {
