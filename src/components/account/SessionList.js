@@ -30,7 +30,7 @@ const SessionRow = ({ session }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      revocation.mutate(undefined, { onError: showErrorToast });
+      revocation.mutateAsync().catch(showErrorToast);
     }
   };
   const detail = isCurrent

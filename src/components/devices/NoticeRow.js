@@ -70,7 +70,7 @@ const NoticeRow = ({ notice, now }) => {
         variant="plain"
         label={t('sensors.notice.dismiss', { title })}
         disabled={dismissal.isPending}
-        onPress={() => dismissal.mutate(notice.id, { onError: showErrorToast })}
+        onPress={() => dismissal.mutateAsync(notice.id).catch(showErrorToast)}
       />
     </View>
   );

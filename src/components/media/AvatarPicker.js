@@ -35,7 +35,7 @@ const AvatarPicker = ({ member, size = 96 }) => {
 
   const removePhoto = () => {
     closeSheet();
-    removeAvatar.mutate(member.id, { onError: showErrorToast });
+    removeAvatar.mutateAsync(member.id).catch(showErrorToast);
   };
 
   return (

@@ -55,11 +55,12 @@ const PhotoViewerScreen = ({ navigation, route }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletePhoto.mutate(photo.id, {
-        onSuccess: () =>
-          adjacentPhoto ? setPhotoId(adjacentPhoto.id) : closeViewer(),
-        onError: showErrorToast,
-      });
+      deletePhoto
+        .mutateAsync(photo.id, {
+          onSuccess: () =>
+            adjacentPhoto ? setPhotoId(adjacentPhoto.id) : closeViewer(),
+        })
+        .catch(showErrorToast);
     }
   };
 

@@ -28,10 +28,11 @@ const ResetPasswordScreen = ({ route }) => {
   });
 
   const resendCode = () =>
-    requestResetCode.mutate(email, {
-      onSuccess: () => showToast(t('auth.resetPassword.resent')),
-      onError: showErrorToast,
-    });
+    requestResetCode
+      .mutateAsync(email, {
+        onSuccess: () => showToast(t('auth.resetPassword.resent')),
+      })
+      .catch(showErrorToast);
 
   return (
     <Screen title={t('auth.resetPassword.title')} width="form">

@@ -13,7 +13,7 @@ import {
   ScreenList,
   SectionLabel,
 } from '@components/ui';
-import { useNow } from '@hooks/useNow';
+import { useServerNow } from '@hooks/useServerNow';
 import { requestConfirmation } from '@store/dialogStore';
 import { showErrorToast } from '@store/toastStore';
 import { useQueuedUploads } from '@store/uploadStore';
@@ -34,7 +34,7 @@ const buildRows = (messages, now) =>
 
 const MessagesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useServerNow();
   const fixedPatientId = route.params?.patientId;
   const scope = usePatientScope({
     fixedPatientId,
@@ -56,7 +56,7 @@ const MessagesScreen = ({ navigation, route }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      removeMessage.mutate(message.id, { onError: showErrorToast });
+      removeMessage.mutateAsync(message.id).catch(showErrorToast);
     }
   };
 

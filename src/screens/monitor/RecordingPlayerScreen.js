@@ -33,13 +33,14 @@ const RecordingPlayerScreen = ({ navigation, route }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(recording.id, {
-        onError: showErrorToast,
-        onSuccess: () => {
-          showToast(t('monitor.player.deleted'));
-          navigation.goBack();
-        },
-      });
+      deletion
+        .mutateAsync(recording.id, {
+          onSuccess: () => {
+            showToast(t('monitor.player.deleted'));
+            navigation.goBack();
+          },
+        })
+        .catch(showErrorToast);
     }
   };
 

@@ -38,10 +38,9 @@ const InviteMemberScreen = ({ navigation, route }) => {
 
   if (patientId) {
     const issueDeviceCode = () =>
-      createInvite.mutate(
-        { role: 'patient', patientId },
-        { onError: showErrorToast },
-      );
+      createInvite
+        .mutateAsync({ role: 'patient', patientId })
+        .catch(showErrorToast);
     return (
       <Screen
         title={t('people.invite.deviceTitle')}

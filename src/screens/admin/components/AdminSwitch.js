@@ -21,11 +21,12 @@ const AdminSwitch = ({ member, isSelf, disabled }) => {
       isDestructive: !isAdmin,
     });
     if (isConfirmed) {
-      setAdmin.mutate(isAdmin, {
-        // The admin screens below this one are no longer accessible.
-        onSuccess: () => isSelf && navigation.popToTop(),
-        onError: showErrorToast,
-      });
+      setAdmin
+        .mutateAsync(isAdmin, {
+          // The admin screens below this one are no longer accessible.
+          onSuccess: () => isSelf && navigation.popToTop(),
+        })
+        .catch(showErrorToast);
     }
   };
 

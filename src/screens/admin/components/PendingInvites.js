@@ -30,7 +30,7 @@ const InviteRow = ({ invite }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      revocation.mutate(invite.id, { onError: showErrorToast });
+      revocation.mutateAsync(invite.id).catch(showErrorToast);
     }
   };
 

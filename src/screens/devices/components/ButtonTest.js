@@ -14,13 +14,14 @@ const ButtonTest = ({ device }) => {
   const stop = useStopTestMode(device.id);
 
   const startTest = () =>
-    start.mutate(undefined, {
-      onSuccess: setDeviceAtStart,
-      onError: showErrorToast,
-    });
+    start
+      .mutateAsync(undefined, {
+        onSuccess: setDeviceAtStart,
+      })
+      .catch(showErrorToast);
   const stopTest = () => {
     setDeviceAtStart(null);
-    stop.mutate(undefined, { onError: showErrorToast });
+    stop.mutateAsync().catch(showErrorToast);
   };
 
   return (

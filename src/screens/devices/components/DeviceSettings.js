@@ -27,7 +27,7 @@ const DeviceSettings = ({ device }) => {
   const [isEditing, setIsEditing] = useState(false);
   const update = useUpdateDevice(device.id);
   const saveChanges = changes =>
-    update.mutate(changes, { onError: showErrorToast });
+    update.mutateAsync(changes).catch(showErrorToast);
 
   return (
     <>

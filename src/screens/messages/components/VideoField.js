@@ -16,6 +16,7 @@ import {
 import { MAX_VIDEO_SECONDS } from '@config/media';
 import { validateFileSize } from '@controllers/upload/files';
 import { useAdapters } from '@hooks/useAdapters';
+import { showErrorToast } from '@store/toastStore';
 import { radii, spacing } from '@theme';
 import { getErrorMessage } from '@utils/errors';
 import { MediaError } from '@utils/MediaError';
@@ -126,7 +127,7 @@ const VideoField = ({ control, name, rules }) => {
           actionLabel={t('common.openSettings')}
           onAction={
             selection.error.code === 'picker_denied'
-              ? () => adapters.permissions.openSettings()
+              ? () => adapters.permissions.openSettings().catch(showErrorToast)
               : undefined
           }
         />

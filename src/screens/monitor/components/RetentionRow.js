@@ -9,7 +9,7 @@ const RETENTION_DAYS = [7, 30, 90, 365];
 /** `retentionDays` is null while recordings are kept indefinitely. */
 const RetentionRow = ({ retentionDays }) => {
   const { t } = useTranslation();
-  const { mutate } = useSetRetentionDays();
+  const { mutateAsync } = useSetRetentionDays();
 
   const confirmDeletion = days =>
     requestConfirmation({
@@ -22,7 +22,7 @@ const RetentionRow = ({ retentionDays }) => {
   const changeRetention = async days => {
     const isShorter = (days ?? Infinity) < (retentionDays ?? Infinity);
     if (!isShorter || (await confirmDeletion(days))) {
-      mutate(days, { onError: showErrorToast });
+      mutateAsync(days).catch(showErrorToast);
     }
   };
 

@@ -32,7 +32,7 @@ const RingtoneList = ({ memberId, ringtones }) => {
       isSelected: ringtone.id === selectedId,
       isPlaying,
       onSelect: () =>
-        selectRingtone.mutate(ringtone.id, { onError: showErrorToast }),
+        selectRingtone.mutateAsync(ringtone.id).catch(showErrorToast),
       onTogglePreview: () => setPreviewed(isPlaying ? null : ringtone),
     };
   };
@@ -46,7 +46,7 @@ const RingtoneList = ({ memberId, ringtones }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteRingtone.mutate(id, { onError: showErrorToast });
+      deleteRingtone.mutateAsync(id).catch(showErrorToast);
     }
   };
 

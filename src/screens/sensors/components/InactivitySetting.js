@@ -30,9 +30,7 @@ const InactivitySetting = ({ patientId }) => {
             description={t('sensors.inactivity.hint')}
             options={buildHourOptions(PRESET_HOURS, rule.hours)}
             value={rule.hours}
-            onChange={hours =>
-              update.mutate(hours, { onError: showErrorToast })
-            }
+            onChange={hours => update.mutateAsync(hours).catch(showErrorToast)}
           />
         </ListGroup>
       )}

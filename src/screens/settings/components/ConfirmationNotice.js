@@ -8,10 +8,11 @@ const ConfirmationNotice = ({ email }) => {
   const resendConfirmation = useResendConfirmation();
 
   const resendMail = () =>
-    resendConfirmation.mutate(undefined, {
-      onSuccess: () => showToast(t('settings.confirmation.sent', { email })),
-      onError: showErrorToast,
-    });
+    resendConfirmation
+      .mutateAsync(undefined, {
+        onSuccess: () => showToast(t('settings.confirmation.sent', { email })),
+      })
+      .catch(showErrorToast);
 
   return (
     <Notice
