@@ -1,13 +1,7 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useIsCovered } from '@hooks/useIsCovered';
 import { colors } from '@theme';
-
-const ORIENTATIONS = ['portrait', 'landscape'];
+import StackableModal from './StackableModal';
 
 /**
  * The backdrop of sheets and dialogs. A native modal draws above every view, so it
@@ -19,13 +13,7 @@ const ModalFrame = ({ isVisible, onClose, style, children }) => {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onClose}
-    >
+    <StackableModal onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
         {children}
         <Pressable
@@ -36,7 +24,7 @@ const ModalFrame = ({ isVisible, onClose, style, children }) => {
           style={[StyleSheet.absoluteFill, styles.dismissArea]}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </StackableModal>
   );
 };
 
