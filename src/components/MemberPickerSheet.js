@@ -40,7 +40,7 @@ const MemberOptions = ({ members, selectedIds, isMultiple, onSelect }) => {
     ) : (
       <ListRow
         key={member.id}
-        trailing={<MemberStatusChip member={member} />}
+        accessory={<MemberStatusChip member={member} />}
         {...rowProps}
       />
     );

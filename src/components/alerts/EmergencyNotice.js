@@ -5,6 +5,7 @@ import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useServerNow } from '@hooks/useServerNow';
 import { selectLastAcknowledgedAlert, useAlertStore } from '@store/alertStore';
 import { useButtonFeedbackStore } from '@store/buttonStore';
+import { preventLineBreaks } from '@utils/lineBreaks';
 import { getShortName } from '@utils/names';
 
 export const RESPONSE_NOTICE_DURATION_MS = 30 * 60 * 1000;
@@ -28,7 +29,9 @@ const EmergencyNotice = () => {
         title={t('alerts.patient.unsentTitle')}
         message={
           phoneNumber
-            ? t('alerts.patient.unsentWithNumber', { phoneNumber })
+            ? t('alerts.patient.unsentWithNumber', {
+                phoneNumber: preventLineBreaks(phoneNumber),
+              })
             : t('alerts.patient.unsent')
         }
       />

@@ -29,7 +29,7 @@ const WakeSettingList = () => {
         tone={isOn ? 'primary' : 'warning'}
         title={title}
         subtitle={t(`push.setting.${name}.${isOn ? 'purpose' : 'risk'}`)}
-        trailing={
+        accessory={
           isOn ? (
             <StatusChip
               icon="check-circle"

@@ -6,7 +6,10 @@ import IconTile from './IconTile';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-/** A pressable row shows a chevron unless it has `trailing` content. Children go below the subtitle. */
+/**
+ * `trailing` is a fixed-size icon or switch; `accessory` is a chip or captioned button. With large text,
+ * `value` and `accessory` move below the subtitle, where children go.
+ */
 const ListRow = ({
   title,
   subtitle,
@@ -15,9 +18,10 @@ const ListRow = ({
   tone = 'primary',
   leading,
   trailing,
+  accessory,
   onPress,
   isDestructive = false,
-  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  hasChevron = Boolean(onPress) && !trailing && !accessory && !isDestructive,
   style,
   children,
   ...containerProps
@@ -33,6 +37,11 @@ const ListRow = ({
       {value}
     </Typography>
   );
+  const accessoryView = accessory ? (
+    <View style={hasLargeText ? styles.stackedAccessory : styles.trailing}>
+      {accessory}
+    </View>
+  ) : null;
 
   const content = (
     <>
@@ -49,7 +58,7 @@ const ListRow = ({
         <Typography
           variant="subheading"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={3}
+          numberOfLines={hasLargeText ? 5 : 3}
         >
           {title}
         </Typography>
@@ -59,9 +68,11 @@ const ListRow = ({
           </Typography>
         ) : null}
         {hasLargeText && valueText}
+        {hasLargeText && accessoryView}
         {children}
       </View>
       {!hasLargeText && valueText}
+      {!hasLargeText && accessoryView}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (
         <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
@@ -99,6 +110,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   value: { maxWidth: '38%', textAlign: 'right' },
   trailing: { maxWidth: '50%' },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.xs },
   chevron: { marginHorizontal: -spacing.xs },
 });
 

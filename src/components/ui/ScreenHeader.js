@@ -28,7 +28,6 @@ const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
             role="heading"
             variant={onBack ? 'titleSmall' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
           >
             {title}
           </Typography>

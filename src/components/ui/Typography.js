@@ -3,6 +3,13 @@ import { colors, typography } from '@theme';
 
 // Patient text starts at twice the usual size, so it needs less system scaling.
 const PATIENT_MAX_FONT_SCALE = 1.3;
+// Body text can double. Headings stop at this size, so that a long word still fits a phone's width.
+const MAX_STAFF_FONT_SIZE = 34;
+
+const getMaxFontScale = variant =>
+  variant.startsWith('patient')
+    ? PATIENT_MAX_FONT_SCALE
+    : MAX_STAFF_FONT_SIZE / typography[variant].fontSize;
 
 /** `color` is a key of the theme's `colors`, or a colour value taken from the theme. */
 const Typography = ({
@@ -13,9 +20,7 @@ const Typography = ({
   ...textProps
 }) => (
   <Text
-    maxFontSizeMultiplier={
-      variant.startsWith('patient') ? PATIENT_MAX_FONT_SCALE : undefined
-    }
+    maxFontSizeMultiplier={getMaxFontScale(variant)}
     style={[
       typography[variant],
       { color: colors[color] ?? color, textAlign: align },

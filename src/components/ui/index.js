@@ -12,6 +12,7 @@ export { default as FormField } from './FormField';
 export { default as FullScreenOverlay } from './FullScreenOverlay';
 export { default as GradientBackground } from './GradientBackground';
 export { default as GroupedRow } from './GroupedRow';
+export { default as HeaderButton } from './HeaderButton';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';

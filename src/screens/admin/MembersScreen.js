@@ -4,9 +4,9 @@ import { refreshQueries } from '@api/queryClient';
 import { useMemberList } from '@api/services/members';
 import {
   Avatar,
-  Button,
   EmptyState,
   GroupedRow,
+  HeaderButton,
   ListRow,
   QueryState,
   Screen,
@@ -69,10 +69,9 @@ const MembersScreen = ({ navigation }) => {
       title={t('admin.members.title')}
       isScrollable={false}
       actions={
-        <Button
+        <HeaderButton
           icon="account-plus"
           label={t('admin.members.invite')}
-          size="small"
           onPress={() => navigation.navigate('InviteMember')}
         />
       }

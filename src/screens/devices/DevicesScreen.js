@@ -65,7 +65,6 @@ const DevicesScreen = ({ navigation }) => {
             />
             <IconButton
               icon="plus"
-              variant="primary"
               label={t('devices.list.add')}
               onPress={addDevice}
             />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   Card,
   EmptyState,
   GroupedRow,
+  HeaderButton,
   ListGroup,
   ListRow,
   QueryState,
@@ -109,11 +109,9 @@ const MonitorScreen = ({ navigation, route }) => {
       title={t('monitor.list.title')}
       isScrollable={false}
       actions={
-        <Button
+        <HeaderButton
           label={t('monitor.recordings.title')}
           icon="filmstrip"
-          variant="tinted"
-          size="small"
           onPress={() => navigation.navigate('Recordings', { memberId })}
         />
       }

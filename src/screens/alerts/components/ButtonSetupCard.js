@@ -49,6 +49,7 @@ const ButtonSetupCard = () => {
 
   const confirmUnpairing = async () => {
     const isConfirmed = await requestConfirmation({
+      icon: 'bluetooth-off',
       title: t('alerts.button.unpairTitle'),
       message: t('alerts.button.unpairWarning', textValues),
       confirmLabel: t('common.remove'),

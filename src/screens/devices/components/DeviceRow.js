@@ -38,7 +38,7 @@ const DeviceRow = ({ device, onPress }) => {
             })
           : t('devices.status.neverSeen')
       }
-      trailing={
+      accessory={
         level && (
           <View
             role="img"

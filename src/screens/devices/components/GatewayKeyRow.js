@@ -18,6 +18,7 @@ const GatewayKeyRow = ({ gatewayKey }) => {
 
   const revokeKey = async () => {
     const isConfirmed = await requestConfirmation({
+      icon: 'key-remove',
       title: t('devices.keys.revokeTitle', { label }),
       message: t('devices.keys.revokeMessage'),
       confirmLabel: t('devices.keys.revoke'),
@@ -35,7 +36,7 @@ const GatewayKeyRow = ({ gatewayKey }) => {
       tone={lastUsedAt ? 'success' : 'neutral'}
       title={label}
       subtitle={`${usage}\n${t('devices.keys.suffix', { suffix: secretSuffix })}`}
-      trailing={
+      accessory={
         <Button
           size="small"
           variant="dangerTinted"

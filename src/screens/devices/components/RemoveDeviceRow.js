@@ -20,6 +20,7 @@ const RemoveDeviceRow = ({ device, onRemoved }) => {
 
   const removeDevice = async () => {
     const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
       title: t('devices.detail.removeTitle', { label }),
       message: t(`devices.detail.removeMessage.${getMessageKey(device.type)}`),
       confirmLabel: t('common.remove'),

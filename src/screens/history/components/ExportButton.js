@@ -1,24 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import moment from 'moment';
 import { useMember } from '@api/services/members';
 import {
   BottomSheet,
   Button,
-  IconButton,
+  HeaderButton,
   IconTile,
   Notice,
 } from '@components/ui';
 import { useFileExport } from '@hooks/useFileExport';
-import { useLayout } from '@hooks/useLayout';
 import { useIsOffline } from '@store/connectionStore';
-import { spacing } from '@theme';
 import { formatDateRange } from '../dateRanges';
 
 const ExportButton = ({ resource, filter }) => {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
   const isOffline = useIsOffline();
   const memberName = useMember(filter.memberId).data?.displayName;
   const { saveFile, shareFile, isSaving, isSharing } = useFileExport();
@@ -35,13 +31,6 @@ const ExportButton = ({ resource, filter }) => {
     };
     exportFile(file, { onSettled: closeSheet });
   };
-  const triggerProps = {
-    icon: 'tray-arrow-down',
-    label: t('history.export.action'),
-    variant: 'tinted',
-    disabled: isOffline,
-    onPress: () => setIsSheetVisible(true),
-  };
   const scope = [
     t(`history.resource.${resource}`),
     formatDateRange(filter),
@@ -50,11 +39,12 @@ const ExportButton = ({ resource, filter }) => {
 
   return (
     <>
-      {hasLargeText ? (
-        <IconButton {...triggerProps} />
-      ) : (
-        <Button size="small" style={styles.trigger} {...triggerProps} />
-      )}
+      <HeaderButton
+        icon="tray-arrow-down"
+        label={t('history.export.action')}
+        disabled={isOffline}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <BottomSheet
         isVisible={isSheetVisible}
         onClose={closeSheet}
@@ -87,9 +77,5 @@ const ExportButton = ({ resource, filter }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  trigger: { paddingHorizontal: spacing.md },
-});
 
 export default ExportButton;

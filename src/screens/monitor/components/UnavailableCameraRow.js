@@ -14,7 +14,7 @@ const UnavailableCameraRow = ({ camera }) => {
       leading={<Avatar member={camera.member} />}
       title={camera.deviceName}
       subtitle={camera.member.displayName}
-      trailing={
+      accessory={
         isAdmin && !camera.isEnabled ? (
           <Button
             label={t('monitor.enable.action')}

@@ -4,9 +4,7 @@ import PatientNotice from '@components/PatientNotice';
 import { usePermission } from '@hooks/usePermission';
 import { useButtonFeedbackStore } from '@store/buttonStore';
 import { useIsOffline } from '@store/connectionStore';
-
-const preventLineBreaks = text =>
-  text.replaceAll(' ', '\u00a0').replaceAll('-', '\u2011');
+import { preventLineBreaks } from '@utils/lineBreaks';
 
 /** Says what keeps this device from making a full call: its connection or a permission. */
 const DeviceNotice = ({ isDimmed }) => {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MemberStatusChip from '@components/MemberStatusChip';
 import { Avatar, GroupedRow, Icon, ListRow } from '@components/ui';
-import { useLayout } from '@hooks/useLayout';
 import { colors, radii, spacing } from '@theme';
 
 const MemberRow = ({
@@ -15,8 +14,6 @@ const MemberRow = ({
   onSelect,
 }) => {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
-  const statusChip = <MemberStatusChip member={member} />;
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
@@ -37,13 +34,10 @@ const MemberRow = ({
             )}
           </View>
         }
-        trailing={!hasLargeText && statusChip}
-        hasChevron={false}
+        accessory={<MemberStatusChip member={member} />}
         onPress={() => onSelect(member.id)}
         testID="member-row"
-      >
-        {hasLargeText && statusChip}
-      </ListRow>
+      />
     </GroupedRow>
   );
 };
