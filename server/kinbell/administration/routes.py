@@ -14,6 +14,7 @@ from kinbell.administration.schemas import (
 )
 from kinbell.auth.models import DeviceSession
 from kinbell.auth.rate_limits import limit_guesses_by_address, limit_guesses_by_email
+from kinbell.errors import ForbiddenError
 from kinbell.groups.access import Access, Actor, require_access, require_session
 from kinbell.groups.models import Member
 from kinbell.groups.schemas import LoginSchema, MemberSchema
@@ -87,8 +88,10 @@ def set_admin(actor: Actor, member_id: UUID, is_admin: bool) -> Member:
 
 
 @blueprint.delete("/members/<uuid:member_id>")
-@require_access(Access.ADMIN)
+@require_access(Access.STAFF)
 @blueprint.response(204)
 def remove_member(actor: Actor, member_id: UUID) -> None:
-    """Remove a member and end their calls, streams and pushes."""
+    """Remove oneself, or any member for an admin, and end their calls, streams and pushes."""
+    if member_id != actor.member_id and not actor.member.is_admin:
+        raise ForbiddenError("Removing another member requires admin access.")
     members.remove_member(actor.group_id, member_id)

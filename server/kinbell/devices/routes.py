@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from kinbell.devices import gateway_keys, service, unknown_devices
+from kinbell.devices import gateway_keys, reassignment, service, unknown_devices
 from kinbell.devices.models import Device, GatewayKey, UnknownDevice
 from kinbell.devices.schemas import (
     DeviceCreationSchema,
@@ -44,6 +44,14 @@ def create_device(body: dict[str, Any], actor: Actor) -> Device:
 def update_device(body: dict[str, Any], actor: Actor, device_id: UUID) -> Device:
     """Change a device's label, id, profile or silence timeout."""
     return service.update_device(actor.group_id, device_id, body)
+
+
+@blueprint.post("/devices/<uuid:device_id>/reassignment/<uuid:patient_id>")
+@require_access(Access.ADMIN)
+@blueprint.response(200, DeviceSchema)
+def reassign_device(actor: Actor, device_id: UUID, patient_id: UUID) -> Device:
+    """Move a button or sensor to another patient. It gets a new id and loses its readings."""
+    return reassignment.reassign_device(actor.group_id, device_id, patient_id)
 
 
 @blueprint.delete("/devices/<uuid:device_id>")
