@@ -14,7 +14,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from kinbell.api import create_api
 from kinbell.background import create_celery
 from kinbell.config import MAX_JSON_BODY_BYTES, load_config
-from kinbell.deadlines import poll_deadlines
+from kinbell.deadlines import start_deadline_polls
 from kinbell.extensions import db, limiter, mail, migrate, socketio
 from kinbell.mail.gateway import MailGateway
 from kinbell.push.gateway import OutboxPushGateway, PushGateway
@@ -96,7 +96,7 @@ def create_app(
 def start_background_loops(app: Flask) -> None:
     """Start the bus listener and the deadline poll. Call once in each web process."""
     socketio.start_background_task(listen_forever, app)
-    socketio.start_background_task(poll_deadlines, app)
+    start_deadline_polls(app)
 
 
 def _import_feature_modules(module_name: str) -> list[ModuleType]:

@@ -2,9 +2,9 @@
 
 import logging
 from collections.abc import Callable
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from flask import Flask, current_app
+from flask import Flask
 
 from kinbell.clock import get_current_time
 from kinbell.extensions import socketio
@@ -15,6 +15,7 @@ POLL_INTERVAL_SECONDS = 1
 STALL_TIMEOUT = timedelta(seconds=30)
 
 _handlers: list[Callable[[], None]] = []
+_completion_times: dict[Callable[[], None], datetime] = {}
 
 
 def deadline_handler(handler: Callable[[], None]) -> Callable[[], None]:
@@ -27,22 +28,27 @@ def get_deadline_handlers() -> list[Callable[[], None]]:
     return list(_handlers)
 
 
-def run_deadline_handlers(app: Flask) -> None:
+def start_deadline_polls(app: Flask) -> None:
+    """Give each handler its own loop, so that a slow one delays no ring deadline or heartbeat."""
     for handler in _handlers:
-        try:
-            with app.app_context():
-                handler()
-        except Exception:
-            logger.exception("Deadline handler %s failed.", handler.__name__)
-    app.extensions["last_deadline_poll_at"] = get_current_time()
+        socketio.start_background_task(_poll_forever, app, handler)
 
 
-def poll_deadlines(app: Flask) -> None:
-    while True:
-        run_deadline_handlers(app)
-        socketio.sleep(POLL_INTERVAL_SECONDS)
+def run_deadline_handler(app: Flask, handler: Callable[[], None]) -> None:
+    try:
+        with app.app_context():
+            handler()
+    except Exception:
+        logger.exception("Deadline handler %s failed.", handler.__name__)
+    _completion_times[handler] = get_current_time()
 
 
 def is_deadline_poll_running() -> bool:
-    last_poll_at = current_app.extensions.get("last_deadline_poll_at")
-    return last_poll_at is not None and get_current_time() - last_poll_at < STALL_TIMEOUT
+    stalled_at = get_current_time() - STALL_TIMEOUT
+    return all(_completion_times.get(handler, stalled_at) > stalled_at for handler in _handlers)
+
+
+def _poll_forever(app: Flask, handler: Callable[[], None]) -> None:
+    while True:
+        run_deadline_handler(app, handler)
+        socketio.sleep(POLL_INTERVAL_SECONDS)

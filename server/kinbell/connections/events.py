@@ -23,8 +23,10 @@ REGISTRATION_WAIT_SECONDS = 1
 # Thousands of sockets reconnect after an outage. These limits leave the connection pool, the group
 # lock and the CPU available to an emergency press.
 _authentication_semaphore = BoundedSemaphore(4)
-_registration_semaphore = BoundedSemaphore(2)
 _unregistration_semaphore = BoundedSemaphore(1)
+# Separate queues: staff learn of open emergencies on registration, so they must not wait for TVs.
+_staff_registration_semaphore = BoundedSemaphore(2)
+_patient_registration_semaphore = BoundedSemaphore(1)
 
 
 @socketio.on("connect")
@@ -38,7 +40,10 @@ def handle_connect(auth: object = None) -> None:
     if socket.is_staff:
         join_room(get_staff_room(actor.group_id))
     # Under load the socket is accepted first, and its presence and state follow.
-    registration = _start_row_update(partial(register_socket, socket), _registration_semaphore)
+    semaphore = (
+        _staff_registration_semaphore if socket.is_staff else _patient_registration_semaphore
+    )
+    registration = _start_row_update(partial(register_socket, socket), semaphore)
     registration.join(REGISTRATION_WAIT_SECONDS)
 
 

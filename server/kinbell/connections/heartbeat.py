@@ -13,11 +13,11 @@ from kinbell.presence.service import delete_sockets
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
 # After a restart or a database outage, other processes and clients get this long to report back.
 RECOVERY_PERIOD = timedelta(seconds=5)
-# Keeps one poll short, so that it delays neither ring deadlines nor the next heartbeat.
+# Keeps one poll short, so that the liveness check does not take it for a stall.
 REPAIR_BATCH_SIZE = 50
 
 
-def record_heartbeat() -> WebProcess:
+def record_heartbeat() -> None:
     now = get_current_time()
     process = db.session.get(WebProcess, PROCESS_ID)
     if process is None:
@@ -27,7 +27,13 @@ def record_heartbeat() -> WebProcess:
         process.healthy_since = now
     process.heartbeat_at = now
     db.session.commit()
-    return process
+
+
+def has_recovery_period_passed() -> bool:
+    """Whether this process has reached the database throughout the last `RECOVERY_PERIOD`."""
+    process = db.session.get(WebProcess, PROCESS_ID)
+    period_start = get_current_time() - RECOVERY_PERIOD
+    return process is not None and process.healthy_since <= period_start <= process.heartbeat_at
 
 
 def reconcile_local_sockets() -> None:

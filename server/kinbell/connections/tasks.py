@@ -7,9 +7,13 @@ from kinbell.realtime.ice import CREDENTIAL_REFRESH_INTERVAL, build_ice_servers
 
 
 @deadline_handler
-def maintain_socket_rows() -> None:
-    process = heartbeat.record_heartbeat()
-    if process.heartbeat_at - process.healthy_since >= heartbeat.RECOVERY_PERIOD:
+def record_process_heartbeat() -> None:
+    heartbeat.record_heartbeat()
+
+
+@deadline_handler
+def repair_socket_rows() -> None:
+    if heartbeat.has_recovery_period_passed():
         heartbeat.delete_orphaned_sockets()
     heartbeat.reconcile_local_sockets()
 

@@ -1,19 +1,21 @@
 import hmac
 from base64 import b64decode
 from threading import Semaphore
+from unittest.mock import Mock
 
 import pytest
 import websocket
 from sqlalchemy.exc import OperationalError
 
 from kinbell.clock import get_current_time
-from kinbell.connections import events, receivers
+from kinbell.connections import events, resynchronization
 from kinbell.connections.service import synchronize_socket
 from kinbell.presence.models import SocketConnection
 from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.calls import connect_device
 from tests.support.clients import Socket
 from tests.support.live_server import run_live_server
+from tests.support.nurse_calls import Button
 
 TURN_SECRET = "turn-secret"
 TURN_URLS = ["turn:127.0.0.1:3478"]
@@ -90,16 +92,34 @@ def test_resynchronization_resends_the_state(app, admin, patient):
 
 def test_resynchronization_survives_a_database_error(app, patient, monkeypatch):
     def fail_once(*_arguments):
-        monkeypatch.setattr(receivers, "synchronize_socket", synchronize_socket)
+        monkeypatch.setattr(resynchronization, "synchronize_socket", synchronize_socket)
         raise OperationalError("SELECT 1", None, ConnectionResetError())
 
     socket = patient.connect_socket()
     socket.receive_events("nurse:state")
-    monkeypatch.setattr(receivers, "synchronize_socket", fail_once)
+    monkeypatch.setattr(resynchronization, "synchronize_socket", fail_once)
 
     app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
 
     assert len(socket.receive_events("nurse:state")) == 1
+
+
+def test_resynchronization_rings_staff_before_it_visits_sockets(app, admin, patient, monkeypatch):
+    socket = admin.connect_socket()
+    patient.connect_socket()
+    Button(admin, patient).press()
+    socket.receive_events("call:update", "nurse:event")
+    monkeypatch.setattr(resynchronization, "synchronize_socket", Mock())
+
+    resynchronization.resynchronize_sockets(app)
+
+    call, emergency = socket.receive_events("call:update", "nurse:event")
+    assert (call["state"], call["nurseCallId"]) == ("ringing", emergency["id"])
+
+
+def test_staff_registration_does_not_wait_for_patients(staff):
+    with events._patient_registration_semaphore:
+        assert len(staff.connect_socket().receive_events("nurse:state")) == 1
 
 
 def test_there_is_no_default_ice_server(staff):

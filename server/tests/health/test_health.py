@@ -1,8 +1,13 @@
 import requests
 
-from kinbell.deadlines import run_deadline_handlers
+from kinbell.deadlines import get_deadline_handlers, run_deadline_handler
 from kinbell.health.tasks import record_worker_heartbeat
 from tests.support.live_server import run_live_server
+
+
+def run_deadline_handlers(app):
+    for handler in get_deadline_handlers():
+        run_deadline_handler(app, handler)
 
 
 def test_liveness_passes_after_a_deadline_poll(app, anonymous):
