@@ -1,7 +1,7 @@
 """Pages of calls and nurse calls, newest first."""
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import defer, selectinload
 
 from kinbell.calls.models import Call, CallParticipant
 from kinbell.groups.models import Role
@@ -11,6 +11,8 @@ from kinbell.paging import Cursor, Item, Page, fetch_page
 
 SELECT_CALLS = select(Call)
 SELECT_NURSE_CALLS = select(NurseCall).options(
+    defer(NurseCall.recipient_ids),
+    defer(NurseCall.mailed_staff_ids),
     selectinload(NurseCall.patient),
     selectinload(NurseCall.acknowledged_by),
     selectinload(NurseCall.closed_by),

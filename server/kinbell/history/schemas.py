@@ -69,6 +69,10 @@ class CallRecordSchema(CamelCaseSchema):
 
 
 class NurseCallRecordSchema(NurseCallSchema):
+    class Meta:
+        # An emergency is addressed to all staff, so a page would grow with the group.
+        exclude = ("recipients",)
+
     utc_offset_minutes = fields.Method("get_offset", required=True, metadata=_UTC_OFFSET_METADATA)
 
     def get_offset(self, nurse_call: NurseCall) -> int:
