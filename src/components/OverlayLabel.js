@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Typography } from '@components/ui';
+import { Icon, LIMITED_FONT_SCALE, Typography } from '@components/ui';
 import { colors, radii, spacing } from '@theme';
 
 /** Text that stays readable over video. */
@@ -22,6 +22,7 @@ const OverlayLabel = ({
       variant={isLarge ? 'patientLabel' : 'bodyStrong'}
       color="onDark"
       numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       style={styles.text}
     >
       {text}

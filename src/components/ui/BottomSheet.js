@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useDragToDismiss } from '@hooks/useDragToDismiss';
+import { useLayout } from '@hooks/useLayout';
 import { useSpringValue } from '@hooks/useSpringValue';
 import { colors, maxWidths, radii, spacing } from '@theme';
 import { getDiscardDialogProps } from '@utils/forms';
@@ -43,6 +44,7 @@ const BottomSheet = ({
 }) => {
   const { t } = useTranslation();
   const insets = useScreenInsets();
+  const { hasLargeText } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());
@@ -55,6 +57,12 @@ const BottomSheet = ({
     styles.section,
     { paddingBottom: insets.bottom + spacing.lg },
   ];
+  // A large subtitle scrolls with the content, because the header would otherwise fill the sheet.
+  const subtitleText = subtitle ? (
+    <Typography variant="small" color="textMuted">
+      {subtitle}
+    </Typography>
+  ) : null;
   const header = (
     <View style={styles.header}>
       {leading}
@@ -62,11 +70,7 @@ const BottomSheet = ({
         <Typography role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Typography>
-        {subtitle ? (
-          <Typography variant="small" color="textMuted">
-            {subtitle}
-          </Typography>
-        ) : null}
+        {!hasLargeText && subtitleText}
       </View>
       <IconButton
         icon="close"
@@ -88,6 +92,7 @@ const BottomSheet = ({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={footer ? styles.section : lastSection}
         >
+          {hasLargeText && subtitleText}
           {children}
         </ScrollView>
         {footer && <View style={lastSection}>{footer}</View>}

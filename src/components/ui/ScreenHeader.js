@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@theme';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
@@ -19,7 +20,12 @@ const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
       )}
       <View style={styles.titles}>
         {eyebrow ? (
-          <Typography variant="overline" color="primary" numberOfLines={1}>
+          <Typography
+            variant="overline"
+            color="primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {eyebrow}
           </Typography>
         ) : null}

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 import { colors, typography } from '@theme';
+import { FontScaleLimitContext } from './FontScaleLimit';
 
 // Patient text starts at twice the usual size, so it needs less system scaling.
 const PATIENT_MAX_FONT_SCALE = 1.3;
@@ -18,16 +20,19 @@ const Typography = ({
   align,
   style,
   ...textProps
-}) => (
-  <Text
-    maxFontSizeMultiplier={getMaxFontScale(variant)}
-    style={[
-      typography[variant],
-      { color: colors[color] ?? color, textAlign: align },
-      style,
-    ]}
-    {...textProps}
-  />
-);
+}) => {
+  const fontScaleLimit = useContext(FontScaleLimitContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), fontScaleLimit)}
+      style={[
+        typography[variant],
+        { color: colors[color] ?? color, textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
 
 export default Typography;

@@ -7,6 +7,10 @@ export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as FilterChip } from './FilterChip';
+export {
+  default as FontScaleLimit,
+  LIMITED_FONT_SCALE,
+} from './FontScaleLimit';
 export { default as FormError } from './FormError';
 export { default as FormField } from './FormField';
 export { default as FullScreenOverlay } from './FullScreenOverlay';

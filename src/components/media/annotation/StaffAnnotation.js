@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import RoundButton from '@components/RoundButton';
-import { ConfirmDialog, Typography } from '@components/ui';
+import { ConfirmDialog, FontScaleLimit, Typography } from '@components/ui';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
@@ -32,15 +32,17 @@ const StaffAnnotation = ({ snapshot, video, hangUpButton }) => {
     <SafeAreaView style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <View style={[styles.header, isLandscape && styles.landscapeHeader]}>
         <View style={styles.video}>{video}</View>
-        <View style={styles.titles}>
-          <Typography role="heading" variant="heading" color="onDark">
-            {t('media.snapshot.title')}
-          </Typography>
-          <Typography variant="small" color="onDarkMuted">
-            {t('media.snapshot.hint')}
-          </Typography>
-          <StrokeLegend strokeColors={snapshot.strokeColors} />
-        </View>
+        <FontScaleLimit>
+          <View style={styles.titles}>
+            <Typography role="heading" variant="heading" color="onDark">
+              {t('media.snapshot.title')}
+            </Typography>
+            <Typography variant="small" color="onDarkMuted">
+              {t('media.snapshot.hint')}
+            </Typography>
+            <StrokeLegend strokeColors={snapshot.strokeColors} />
+          </View>
+        </FontScaleLimit>
       </View>
       <AnnotationCanvas
         ref={canvasRef}

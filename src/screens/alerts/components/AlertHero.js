@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, PulseRings, Typography } from '@components/ui';
+import { FontScaleLimit, Icon, PulseRings, Typography } from '@components/ui';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing } from '@theme';
 import {
@@ -14,41 +14,43 @@ import WaitingTime from './WaitingTime';
 
 const AVATAR_SIZE = 80;
 
-/** Who pressed which button, how long ago, and why there is no call. */
+/** Who pressed which button, how long ago, and why there is no call. Its text scaling is limited to keep the address in view. */
 const AlertHero = ({ alert, hasAvatar, style }) => {
   const { t } = useTranslation();
   useVoiceOverAnnouncement(formatAlertHeadline(alert));
   return (
-    <View style={[styles.hero, style]}>
-      <View style={styles.pill}>
-        <Icon name={ALERT_ICONS[alert.kind]} size={18} color="onDark" />
-        <Typography variant="bodyStrong" color="onDark">
-          {t(`alerts.kind.${alert.kind}`)} ·
-        </Typography>
-        <WaitingTime alert={alert} variant="bodyStrong" color="onDark" />
+    <FontScaleLimit>
+      <View style={[styles.hero, style]}>
+        <View style={styles.pill}>
+          <Icon name={ALERT_ICONS[alert.kind]} size={18} color="onDark" />
+          <Typography variant="bodyStrong" color="onDark">
+            {t(`alerts.kind.${alert.kind}`)} ·
+          </Typography>
+          <WaitingTime alert={alert} variant="bodyStrong" color="onDark" />
+        </View>
+        {hasAvatar && (
+          <PulseRings size={AVATAR_SIZE}>
+            <PatientAvatar alert={alert} size={AVATAR_SIZE} />
+          </PulseRings>
+        )}
+        <View role="alert" aria-live="assertive" style={styles.texts}>
+          <Typography
+            role="heading"
+            variant="title"
+            color="onDark"
+            align="center"
+          >
+            {alert.patientName}
+          </Typography>
+          <Typography variant="subheading" color="onDark" align="center">
+            {formatAlertSource(alert)}
+          </Typography>
+          <Typography color="onDark" align="center">
+            {formatCallStatus(alert)}
+          </Typography>
+        </View>
       </View>
-      {hasAvatar && (
-        <PulseRings size={AVATAR_SIZE}>
-          <PatientAvatar alert={alert} size={AVATAR_SIZE} />
-        </PulseRings>
-      )}
-      <View role="alert" aria-live="assertive" style={styles.texts}>
-        <Typography
-          role="heading"
-          variant="title"
-          color="onDark"
-          align="center"
-        >
-          {alert.patientName}
-        </Typography>
-        <Typography variant="subheading" color="onDark" align="center">
-          {formatAlertSource(alert)}
-        </Typography>
-        <Typography color="onDark" align="center">
-          {formatCallStatus(alert)}
-        </Typography>
-      </View>
-    </View>
+    </FontScaleLimit>
   );
 };
 

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, IconTile, ListRow, SlideIn } from '@components/ui';
+import {
+  Card,
+  FontScaleLimit,
+  IconTile,
+  LIMITED_FONT_SCALE,
+  ListRow,
+  SlideIn,
+} from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import {
   selectCurrentCall,
@@ -38,7 +45,8 @@ const InCallAlert = ({ alerts }) => {
   const { isLandscape } = useLayout();
   const { fontScale } = useWindowDimensions();
   const reservedHeight =
-    useCallStore(selectReservedHeight) * Math.max(1, fontScale);
+    useCallStore(selectReservedHeight) *
+    Math.min(Math.max(1, fontScale), LIMITED_FONT_SCALE);
   const top = insets.top + reservedHeight + spacing.xs;
   const [isExpanded, setIsExpanded] = useState(false);
   const [alert, ...otherAlerts] = alerts;
@@ -59,31 +67,33 @@ const InCallAlert = ({ alerts }) => {
         { left: insets.left, top },
       ]}
     >
-      <Card
-        tone="danger"
-        role="alert"
-        aria-live="assertive"
-        testID="in-call-alert"
-        style={styles.card}
-      >
-        <ListRow
-          title={formatAlertHeadline(alert)}
-          subtitle={
-            otherAlerts.length > 0
-              ? t('alerts.moreOpen', { count: otherAlerts.length })
-              : formatAlertSource(alert)
-          }
-          leading={
-            <IconTile
-              icon={ALERT_ICONS[alert.kind]}
-              tone="danger"
-              size={40}
-              isFilled
-            />
-          }
-          onPress={() => setIsExpanded(true)}
-        />
-      </Card>
+      <FontScaleLimit>
+        <Card
+          tone="danger"
+          role="alert"
+          aria-live="assertive"
+          testID="in-call-alert"
+          style={styles.card}
+        >
+          <ListRow
+            title={formatAlertHeadline(alert)}
+            subtitle={
+              otherAlerts.length > 0
+                ? t('alerts.moreOpen', { count: otherAlerts.length })
+                : formatAlertSource(alert)
+            }
+            leading={
+              <IconTile
+                icon={ALERT_ICONS[alert.kind]}
+                tone="danger"
+                size={40}
+                isFilled
+              />
+            }
+            onPress={() => setIsExpanded(true)}
+          />
+        </Card>
+      </FontScaleLimit>
     </SlideIn>
   );
 };

@@ -22,7 +22,9 @@ const OpenAlertCard = ({ alert, onPress }) => (
     />
     <View style={styles.status}>
       <WaitingTime alert={alert} variant="label" color="danger" />
-      <Typography variant="small">{formatCallStatus(alert)}</Typography>
+      <Typography variant="small" style={styles.callStatus}>
+        {formatCallStatus(alert)}
+      </Typography>
     </View>
     <ResponseButtons alert={alert} size="small" />
   </Card>
@@ -31,6 +33,7 @@ const OpenAlertCard = ({ alert, onPress }) => (
 const styles = StyleSheet.create({
   header: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
   status: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  callStatus: { flexShrink: 1 },
 });
 
 export default OpenAlertCard;

@@ -98,8 +98,19 @@ const PatientActiveScreen = ({ call, waitingBadge }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  topRow: { flexDirection: 'row', gap: spacing.md, position: 'absolute' },
-  notices: { alignItems: 'flex-start', flex: 1 },
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    position: 'absolute',
+  },
+  // On a portrait phone the notices wrap below the self view, where a long word fits.
+  notices: {
+    alignItems: 'flex-start',
+    flexBasis: 280,
+    flexGrow: 1,
+    flexShrink: 1,
+  },
   panel: {
     gap: spacing.xxl,
     justifyContent: 'flex-end',

@@ -1,24 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, Typography } from '@components/ui';
+import { Button, FontScaleLimit, Typography } from '@components/ui';
 import { colors, spacing } from '@theme';
 
 /** A message with an optional action, between the tiles and the controls. */
 const CallBar = ({ leading, text, actionLabel, onAction }) => (
-  <View aria-live="polite" style={styles.bar}>
-    {leading}
-    <Typography variant="label" color="onDark" style={styles.text}>
-      {text}
-    </Typography>
-    {onAction && (
-      <Button
-        size="small"
-        variant="accent"
-        label={actionLabel}
-        onPress={onAction}
-        style={styles.action}
-      />
-    )}
-  </View>
+  <FontScaleLimit>
+    <View aria-live="polite" style={styles.bar}>
+      {leading}
+      <Typography variant="label" color="onDark" style={styles.text}>
+        {text}
+      </Typography>
+      {onAction && (
+        <Button
+          size="small"
+          variant="accent"
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
+    </View>
+  </FontScaleLimit>
 );
 
 const styles = StyleSheet.create({

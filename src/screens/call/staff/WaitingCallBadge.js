@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Button,
+  FontScaleLimit,
   Icon,
   SlideIn,
   Touchable,
@@ -29,57 +30,63 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
   useVoiceOverAnnouncement(label);
 
   return (
-    <SlideIn
-      offset={-24}
-      testID="waiting-call"
-      role="alert"
-      aria-live="assertive"
-      style={[styles.badge, isEmergency && styles.emergency]}
-    >
-      <Touchable
-        accessibilityLabel={label}
-        aria-expanded={isExpanded}
-        onPress={() => setIsOpened(!isOpened)}
-        style={styles.summary}
+    <FontScaleLimit>
+      <SlideIn
+        offset={-24}
+        testID="waiting-call"
+        role="alert"
+        aria-live="assertive"
+        style={[styles.badge, isEmergency && styles.emergency]}
       >
-        <Avatar member={inviter} size={40} />
-        <View style={styles.texts}>
-          <Typography variant="bodyStrong" color={textColor} numberOfLines={1}>
-            {getShortName(inviter.displayName)}
-          </Typography>
-          <Typography variant="small" color={textColor}>
-            {status}
-          </Typography>
-        </View>
-        <Icon
-          name={isEmergency ? 'alarm-light' : 'phone-ring'}
-          color={isEmergency ? 'onDark' : 'success'}
-        />
-      </Touchable>
-      {isExpanded && (
-        <View style={styles.actions}>
-          <Button
-            size="small"
-            icon="video"
-            label={t(
-              holdsCurrentCall
-                ? 'calls.waiting.holdAndAnswer'
-                : 'calls.controls.answer',
-            )}
-            variant={isEmergency ? 'light' : 'success'}
-            onPress={() => answerCall(call.id)}
-            style={styles.action}
+        <Touchable
+          accessibilityLabel={label}
+          aria-expanded={isExpanded}
+          onPress={() => setIsOpened(!isOpened)}
+          style={styles.summary}
+        >
+          <Avatar member={inviter} size={40} />
+          <View style={styles.texts}>
+            <Typography
+              variant="bodyStrong"
+              color={textColor}
+              numberOfLines={1}
+            >
+              {getShortName(inviter.displayName)}
+            </Typography>
+            <Typography variant="small" color={textColor}>
+              {status}
+            </Typography>
+          </View>
+          <Icon
+            name={isEmergency ? 'alarm-light' : 'phone-ring'}
+            color={isEmergency ? 'onDark' : 'success'}
           />
-          <Button
-            size="small"
-            label={t('calls.controls.decline')}
-            variant={isEmergency ? 'translucent' : 'dangerTinted'}
-            onPress={() => declineCall(call.id)}
-            style={styles.action}
-          />
-        </View>
-      )}
-    </SlideIn>
+        </Touchable>
+        {isExpanded && (
+          <View style={styles.actions}>
+            <Button
+              size="small"
+              icon="video"
+              label={t(
+                holdsCurrentCall
+                  ? 'calls.waiting.holdAndAnswer'
+                  : 'calls.controls.answer',
+              )}
+              variant={isEmergency ? 'light' : 'success'}
+              onPress={() => answerCall(call.id)}
+              style={styles.action}
+            />
+            <Button
+              size="small"
+              label={t('calls.controls.decline')}
+              variant={isEmergency ? 'translucent' : 'dangerTinted'}
+              onPress={() => declineCall(call.id)}
+              style={styles.action}
+            />
+          </View>
+        )}
+      </SlideIn>
+    </FontScaleLimit>
   );
 };
 
