@@ -1,13 +1,17 @@
 """State and callbacks scoped to the current database transaction."""
 
+import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import Any
 
 from sqlalchemy import event
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, SessionTransaction
 
 from kinbell.extensions import db
+
+logger = logging.getLogger(__name__)
 
 
 def get_transaction_list(key: str) -> list[Any]:
@@ -35,6 +39,35 @@ def begin_savepoint() -> Iterator[None]:
         session.info.clear()
         session.info.update(saved_state)
         raise
+
+
+@contextmanager
+def isolate_failure(action: str) -> Iterator[None]:
+    """If the block raises, undo it and log `action`. The transaction continues without it."""
+    db.session.flush()
+    try:
+        with begin_savepoint():
+            yield
+    except Exception as error:
+        if is_connection_lost(error):
+            raise
+        logger.exception("Could not %s.", action)
+
+
+@contextmanager
+def commit_separately(action: str) -> Iterator[None]:
+    """Commit the block, or roll back and log `action`, so that a loop reaches its other items."""
+    try:
+        yield
+        db.session.commit()
+    except Exception:
+        logger.exception("Could not %s.", action)
+        db.session.rollback()
+
+
+def is_connection_lost(error: BaseException) -> bool:
+    """Whether `error` ended the whole transaction, which no savepoint survives."""
+    return isinstance(error, DBAPIError) and error.connection_invalidated
 
 
 @event.listens_for(db.session, "after_commit")

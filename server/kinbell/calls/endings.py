@@ -12,6 +12,7 @@ from kinbell.clock import get_current_time
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
+from kinbell.transactions import commit_separately
 
 
 def reject_call(actor: Actor, call_id: UUID) -> Call:
@@ -58,10 +59,10 @@ def expire_overdue_legs() -> None:
         select(Call.group_id).where(Call.expires_at <= get_current_time())
     ).all()
     for group_id in set(group_ids):
-        for call in list_live_calls(group_id):
-            while call.expires_at and call.expires_at <= get_current_time():
-                _expire_earliest_deadline(call)
-        db.session.commit()
+        with commit_separately(f"expire the calls of group {group_id}"):
+            for call in list_live_calls(group_id):
+                while call.expires_at and call.expires_at <= get_current_time():
+                    _expire_earliest_deadline(call)
 
 
 def _expire_earliest_deadline(call: Call) -> None:

@@ -26,6 +26,7 @@ from kinbell.paging import Cursor, Page, fetch_page
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_staff_room
 from kinbell.signing import build_media_url, sign_token, verify_token
+from kinbell.transactions import commit_separately
 
 FILE_URL_LIFETIME = timedelta(hours=12)
 # A player makes many range requests, which are logged as one access.
@@ -100,14 +101,15 @@ def set_retention_days(group_id: UUID, retention_days: int | None) -> None:
 
 
 def apply_retention_policies() -> None:
-    for policy in db.session.scalars(select(RetentionPolicy)).all():
+    statement = select(RetentionPolicy.group_id, RetentionPolicy.retention_days)
+    for group_id, retention_days in db.session.execute(statement).all():
         expired_media_ids = select(Recording.media_id).where(
-            Recording.group_id == policy.group_id,
-            Recording.started_at < get_current_time() - timedelta(days=policy.retention_days),
+            Recording.group_id == group_id,
+            Recording.started_at < get_current_time() - timedelta(days=retention_days),
         )
-        delete_media(Media.id.in_(expired_media_ids))
-        emit_recording_change(policy.group_id)
-        db.session.commit()
+        with commit_separately(f"delete the expired recordings of group {group_id}"):
+            delete_media(Media.id.in_(expired_media_ids))
+            emit_recording_change(group_id)
 
 
 def emit_recording_change(group_id: UUID) -> None:

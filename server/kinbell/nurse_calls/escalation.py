@@ -3,29 +3,20 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-
 from kinbell.clock import get_current_time
 from kinbell.extensions import db
-from kinbell.groups.models import Member, Role
 from kinbell.groups.queries import lock_group
+from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.mailing import mail_recipients
 from kinbell.nurse_calls.models import NoCallReason, NurseCall
 from kinbell.nurse_calls.pushes import push_alert
 from kinbell.nurse_calls.queries import select_open_nurse_calls
+from kinbell.transactions import isolate_failure
 
 ALERT_INTERVAL = timedelta(seconds=60)
 # Presses in quick succession are counted, but do not restart the alarm on every phone.
 MIN_ALERT_INTERVAL = timedelta(seconds=10)
-
-_SELECT_STAFF_IDS = select(func.array_agg(Member.id)).where(
-    Member.group_id == bindparam("group_id"), Member.role == Role.STAFF, Member.removed_at.is_(None)
-)
-
-
-def list_staff_ids(group_id: UUID) -> list[UUID]:
-    return db.session.scalar(_SELECT_STAFF_IDS, {"group_id": group_id}) or []
 
 
 def escalate_nurse_call(nurse_call: NurseCall, reason: NoCallReason | None) -> None:
@@ -44,7 +35,7 @@ def escalate_nurse_call(nurse_call: NurseCall, reason: NoCallReason | None) -> N
 
 
 def escalate_overdue_nurse_calls(group_id: UUID) -> None:
-    """Alert all staff about each of the group's nurse calls whose deadline has passed."""
+    """Alert all staff about each of the group's overdue nurse calls. Does not commit."""
     lock_group(group_id)
     now = get_current_time()
     statement = select_open_nurse_calls(group_id).where(NurseCall.next_alert_at <= now)
@@ -55,7 +46,6 @@ def escalate_overdue_nurse_calls(group_id: UUID) -> None:
         nurse_call.recipient_ids = list_staff_ids(group_id)
         nurse_call.next_alert_at = now + ALERT_INTERVAL
         _alert_recipients(nurse_call)
-    db.session.commit()
 
 
 def _alert_recipients(nurse_call: NurseCall) -> None:
@@ -63,5 +53,8 @@ def _alert_recipients(nurse_call: NurseCall) -> None:
     nurse_call.alert_count += 1
     nurse_call.last_alert_at = get_current_time()
     emit_nurse_call_change(nurse_call)
-    push_alert(nurse_call)
-    mail_recipients(nurse_call)
+    # A failing channel must not roll back the press. The next alert tries it again.
+    with isolate_failure(f"push nurse call {nurse_call.id}"):
+        push_alert(nurse_call)
+    with isolate_failure(f"mail nurse call {nurse_call.id}"):
+        mail_recipients(nurse_call)

@@ -11,7 +11,7 @@ from kinbell.errors import NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.models import Member
 from kinbell.groups.queries import get_group_record, lock_group
-from kinbell.nurse_calls.escalation import list_staff_ids
+from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.models import NurseRoute
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_staff_room

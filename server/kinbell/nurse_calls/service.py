@@ -6,7 +6,8 @@ from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
 from kinbell.extensions import db
 from kinbell.groups.queries import lock_group
-from kinbell.nurse_calls.escalation import escalate_nurse_call, list_staff_ids
+from kinbell.groups.staff import list_staff_ids
+from kinbell.nurse_calls.escalation import escalate_nurse_call
 from kinbell.nurse_calls.models import NurseCall, NurseCallKind, NurseRoute
 from kinbell.nurse_calls.queries import select_open_nurse_calls
 

@@ -11,6 +11,7 @@ from kinbell.notices.models import Notice, NoticeKind
 from kinbell.notices.service import Condition, open_notice, resolve_notice
 from kinbell.presence.models import SocketConnection
 from kinbell.supervision import conditions
+from kinbell.transactions import commit_separately
 
 
 def reconcile_all_notices() -> None:
@@ -23,11 +24,14 @@ def reconcile_all_notices() -> None:
 
 
 def _update_online_tvs(now: datetime) -> None:
-    db.session.execute(
-        update(Device)
-        .where(Device.type == DeviceType.TV, Device.session_id == SocketConnection.session_id)
-        .values(last_seen_at=now)
+    # This takes no group lock, so waiting for a locked row could deadlock with its holder.
+    online_tv_ids = (
+        select(Device.id)
+        .join(SocketConnection, SocketConnection.session_id == Device.session_id)
+        .where(Device.type == DeviceType.TV)
+        .with_for_update(of=Device, key_share=True, skip_locked=True)
     )
+    db.session.execute(update(Device).where(Device.id.in_(online_tv_ids)).values(last_seen_at=now))
     db.session.commit()
 
 
@@ -40,9 +44,9 @@ def _reconcile_notices(kind: NoticeKind, current_conditions: list[Condition]) ->
     current_ids = {condition.subject_id for condition in current_conditions}
     for condition in current_conditions:
         if condition.subject_id not in reported_ids:
-            open_notice(kind, condition)
-            db.session.commit()
+            with commit_separately(f"open the {kind} notice of {condition.subject_id}"):
+                open_notice(kind, condition)
     for subject_id, group_id in unresolved_rows:
         if subject_id not in current_ids:
-            resolve_notice(group_id, kind, subject_id)
-            db.session.commit()
+            with commit_separately(f"resolve the {kind} notice of {subject_id}"):
+                resolve_notice(group_id, kind, subject_id)

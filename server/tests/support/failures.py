@@ -1,0 +1,30 @@
+"""Injected failures."""
+
+from contextlib import contextmanager
+
+from sqlalchemy import text
+
+
+def fail_once(function=lambda *_args, **_kwargs: None):
+    """Return a function that raises on its first call, and then calls `function`."""
+    errors = [RuntimeError("Simulated failure.")]
+
+    def call_function(*args, **kwargs):
+        if errors:
+            raise errors.pop()
+        return function(*args, **kwargs)
+
+    return call_function
+
+
+@contextmanager
+def refuse_writes(database, table_name, condition="true"):
+    """Make PostgreSQL refuse to insert or update the rows that match the SQL `condition`."""
+    constraint = f"refused CHECK (NOT ({condition})) NOT VALID"
+    with database.begin_transaction() as session:
+        session.execute(text(f"ALTER TABLE {table_name} ADD CONSTRAINT {constraint}"))
+    try:
+        yield
+    finally:
+        with database.begin_transaction() as session:
+            session.execute(text(f"ALTER TABLE {table_name} DROP CONSTRAINT refused"))
