@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import OperationalError
 from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
 
 from kinbell.clock import get_current_time
@@ -27,6 +27,7 @@ from kinbell.notices.service import report_fault
 from kinbell.nurse_calls.service import open_routed_nurse_call
 from kinbell.sensors.kinds import SensorKind
 from kinbell.sensors.readings import Reading, record_readings
+from kinbell.transactions import is_connection_lost
 
 logger = logging.getLogger(__name__)
 
@@ -45,8 +46,7 @@ class IngestResult:
 
 def _is_transient_error(error: BaseException) -> bool:
     # The group lock's idle timeout closes the connection with an InternalError.
-    is_connection_lost = isinstance(error, DBAPIError) and error.connection_invalidated
-    return is_connection_lost or isinstance(error, OperationalError)
+    return is_connection_lost(error) or isinstance(error, OperationalError)
 
 
 def _prepare_retry(state: RetryCallState) -> None:
@@ -86,7 +86,7 @@ def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Ou
         is_press = payload.signal == Signal.PRESS
         record_unknown_device(group_id, uplink.external_id, uplink.gateway_format, is_press)
         return Outcome.UNKNOWN_DEVICE
-    outcome = _apply_signal(device, payload.signal, uplink)
+    outcome = _apply_signal(device, _get_signal(device, payload), uplink)
     _update_device_status(device, payload, message.received_at)
     if outcome == Outcome.PRESS:
         # The press is stored even if its accompanying readings fail.
@@ -100,6 +100,11 @@ def _decode_content(uplink: Uplink, device: Device | None) -> Payload:
         return uplink.content
     profile = device.enocean_profile if device else None
     return decode_telegram(uplink.content, profile, uplink.occurred_at)
+
+
+def _get_signal(device: Device, payload: Payload) -> Signal:
+    may_be_press = payload.has_unknown_field and device.type in BUTTON_TYPES
+    return Signal.UNDECODABLE if may_be_press else payload.signal
 
 
 def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:

@@ -36,6 +36,8 @@ class Payload:
     signal: Signal
     readings: Sequence[Reading] = ()
     battery: Battery | None = None
+    # A field that no supported decoder produces is set. From a button, it may be a press.
+    has_unknown_field: bool = False
 
 
 @dataclass(frozen=True)

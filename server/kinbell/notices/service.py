@@ -11,8 +11,10 @@ from sqlalchemy import delete, select, update
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
 from kinbell.extensions import db
-from kinbell.groups.models import Role
-from kinbell.groups.queries import get_group_record, list_members, lock_group
+from kinbell.groups.queries import get_group_record, lock_group
+from kinbell.groups.staff import list_iphone_staff_accounts, list_staff_ids
+from kinbell.mail.service import queue_mail
+from kinbell.notices.mail_texts import FAULT_MAIL
 from kinbell.notices.models import Notice, NoticeKind
 from kinbell.notices.schemas import NoticeSchema
 from kinbell.push.messages import build_notice_push
@@ -39,32 +41,36 @@ def build_device_condition(device: Device, **details: Any) -> Condition:
     return Condition(device.group_id, device.id, device.patient_id, device.id, details)
 
 
-def open_notice(kind: NoticeKind, condition: Condition) -> None:
-    """Tell all staff, unless the subject already has an unresolved notice of `kind`."""
+def open_notice(kind: NoticeKind, condition: Condition) -> bool:
+    """Notify all staff, or return False if the subject has an unresolved notice of `kind`."""
     lock_group(condition.group_id)
     if db.session.scalar(
         select(Notice.id).filter_by(kind=kind, subject_id=condition.subject_id, resolved_at=None)
     ):
-        return
+        return False
     notice = Notice(kind=kind, **asdict(condition))
     db.session.add(notice)
     db.session.flush()
     payload = NoticeSchema().dump(notice)
-    staff_ids = [member.id for member in list_members(notice.group_id, Role.STAFF)]
-    send_push(notice.group_id, staff_ids, build_notice_push(notice.id, payload))
+    send_push(
+        notice.group_id, list_staff_ids(notice.group_id), build_notice_push(notice.id, payload)
+    )
     emit_on_commit("notice:open", payload, [get_staff_room(notice.group_id)])
     emit_notice_change(notice.group_id)
+    return True
 
 
 def report_fault(device: Device) -> None:
-    """Tell staff about an undecodable message. Each may be a press, so it replaces older faults."""
+    """Notify staff of an undecodable message. Each may be a press, so it replaces older faults."""
     lock_group(device.group_id)
     db.session.execute(
         delete(Notice)
         .filter_by(kind=NoticeKind.FAULT, device_id=device.id)
         .where(Notice.created_at <= get_current_time() - MIN_FAULT_INTERVAL)
     )
-    open_notice(NoticeKind.FAULT, build_device_condition(device))
+    if open_notice(NoticeKind.FAULT, build_device_condition(device)):
+        for _staff_id, account in list_iphone_staff_accounts(device.group_id):
+            queue_mail(account.email, FAULT_MAIL, account.language)
 
 
 def resolve_notice(group_id: UUID, kind: NoticeKind, subject_id: UUID) -> None:

@@ -92,6 +92,47 @@ def test_undecodable_button_uplink_raises_a_fault(network_server, button, admin,
     assert list_notice_kinds(admin) == ["fault"]
 
 
+@pytest.mark.parametrize(
+    "decoded",
+    [
+        {"battery": 90, "sos": True},
+        {"BatV": 3.9, "ALARM_status": "TRUE"},
+        {"motion": 3, "event": {"panic": 1}},
+    ],
+)
+def test_unknown_field_beside_known_ones_raises_a_fault(network_server, button, decoded):
+    assert network_server.post_uplink(decoded) == "fault"
+
+
+@pytest.mark.parametrize("value", [False, 0, "FALSE", None])
+def test_unknown_field_with_an_idle_value_is_a_heartbeat(network_server, button, value):
+    assert network_server.post_uplink({"battery": 90, "sos": value}) == "recorded"
+
+
+def test_unknown_field_of_a_sensor_is_a_heartbeat(network_server, admin, patient):
+    add_device(admin, patient, "co2", externalId=DEV_EUI)
+
+    assert network_server.post_uplink({"co2": 812, "tvoc": 120}) == "recorded"
+
+
+def test_fault_is_mailed_to_iphone_staff_only(network_server, button, group, mail_gateway):
+    iphone_staff = group.add_staff(platform="ios")
+
+    network_server.post_uplink(None)
+
+    [message] = mail_gateway.receive_messages()
+    assert message.recipients == [iphone_staff.email]
+
+
+def test_faults_within_a_minute_are_mailed_once(network_server, button, group, mail_gateway):
+    group.add_staff(platform="ios")
+
+    network_server.post_uplink(None, counter=1)
+    network_server.post_uplink(None, counter=2)
+
+    assert len(mail_gateway.receive_messages()) == 1
+
+
 def test_later_undecodable_uplink_is_told_again(
     network_server, button, admin, database, advance_time
 ):

@@ -22,11 +22,13 @@ PRESS_VALUES_BY_FIELD = {
 }
 IDLE_VALUES = {"false", "0"}
 
-# A field of each heartbeat, start-up, history and configuration frame of the supported buttons.
-_MILESIGHT_STATUS_FIELDS = {"battery", "ipso_version", "device_status", "reporting_interval"}
-_DRAGINO_STATUS_FIELDS = {"BatV", "BAT", "DATALOG"}
-_NETVOX_STATUS_FIELDS = {"Volt", "SWver", "Cmd"}
+# A field of each start-up, history and configuration frame of the supported buttons.
+_MILESIGHT_STATUS_FIELDS = {"ipso_version", "device_status", "reporting_interval"}
+_DRAGINO_STATUS_FIELDS = {"SENSOR_MODEL", "DATALOG"}
+_NETVOX_STATUS_FIELDS = {"SWver", "Cmd"}
 STATUS_FIELDS = _MILESIGHT_STATUS_FIELDS | _DRAGINO_STATUS_FIELDS | _NETVOX_STATUS_FIELDS
+BATTERY_FIELDS = {"battery", "BatV", "BAT", "Volt", "vdd"}
+IGNORED_FIELDS = {"Device", "temperature", "humidity", "light", "daylight"}
 
 # Each field maps to its units per volt, low voltage and recovered voltage.
 VOLTAGE_FIELDS = {"BatV": (1, 2.4, 2.7), "vdd": (1000, 3.2, 3.5)}
@@ -46,11 +48,23 @@ _READING_FIELDS: dict[str, tuple[SensorKind, fields.Field[Any]]] = {
 def decode_payload(message: GatewayMessage, path: str, occurred_at: datetime) -> Payload:
     """Interpret the decoded object at `path`."""
     readings = _read_readings(message, path, occurred_at)
+    battery = _read_battery(message, path)
+    if signal := _read_button_signal(message, path):
+        return Payload(signal, readings, battery)
+
     decoded = message.get_value(path)
-    is_status = isinstance(decoded, dict) and not STATUS_FIELDS.isdisjoint(decoded)
-    default_signal = Signal.HEARTBEAT if readings or is_status else Signal.UNDECODABLE
-    signal = _read_button_signal(message, path) or default_signal
-    return Payload(signal, readings, _read_battery(message, path))
+    names = set(decoded) if isinstance(decoded, dict) else set()
+    if names & STATUS_FIELDS:
+        return Payload(Signal.HEARTBEAT, readings, battery)
+    if not readings and not names & BATTERY_FIELDS:
+        return Payload(Signal.UNDECODABLE)
+    unknown_names = names - BATTERY_FIELDS - IGNORED_FIELDS - set(_READING_FIELDS)
+    has_unknown_field = not all(_is_idle_value(decoded[name]) for name in unknown_names)
+    return Payload(Signal.HEARTBEAT, readings, battery, has_unknown_field)
+
+
+def _is_idle_value(value: object) -> bool:
+    return not value or str(value).lower() in IDLE_VALUES
 
 
 def _read_button_signal(message: GatewayMessage, path: str) -> Signal | None:
