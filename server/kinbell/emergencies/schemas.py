@@ -1,11 +1,26 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import ValidationError, fields, pre_load, validate
 
 from kinbell.auth.schemas import MAX_NAME_LENGTH
 from kinbell.schemas import CamelCaseSchema, TextField
 
+FALLBACK_LABEL = "Bluetooth"
+
 
 class BluetoothButtonSchema(CamelCaseSchema):
     label = TextField(MAX_NAME_LENGTH, required=True)
+
+    @pre_load
+    def replace_invalid_label(self, body: Any, **_kwargs: Any) -> Any:
+        """The label comes from the button's firmware, and must not get a press refused."""
+        if not isinstance(body, dict):
+            return body
+        try:
+            self.fields["label"].deserialize(body.get("label"))
+        except ValidationError:
+            return {**body, "label": FALLBACK_LABEL}
+        return body
 
 
 class BluetoothPressSchema(BluetoothButtonSchema):

@@ -1,6 +1,8 @@
 from datetime import datetime, timedelta
 from uuid import uuid4
 
+import pytest
+
 from tests.support.calls import connect_device, get_participant
 from tests.support.clients import get_error
 from tests.support.nurse_calls import close_nurse_call, fetch_nurse_call, list_nurse_calls
@@ -60,6 +62,13 @@ def test_press_with_an_impossible_delay_is_clamped_and_kept(patient, admin):
     send_press(patient, delaySeconds=10**18)
 
     assert get_delay(fetch_nurse_call(admin)) == timedelta(days=7)
+
+
+@pytest.mark.parametrize("label", ["Shutter\x01", "Shutter\ud83d", "x" * 61, "", None])
+def test_press_with_an_invalid_label_is_kept(patient, admin, label):
+    send_press(patient, label=label)
+
+    assert fetch_nurse_call(admin)["sourceLabel"] == "Bluetooth"
 
 
 def test_staff_cannot_send_a_press(admin):
