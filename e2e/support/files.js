@@ -1,24 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { resolveProjectPath, resolvePythonTool } from '../../scripts/lib/paths';
+import { readSample } from '../../scripts/lib/samples';
 
 const HOUR_MS = 60 * 60 * 1000;
-const contentBySampleName = new Map();
-
-/** Returns the bytes of a picture, melody or `video` from dev/server/sample_media. */
-export function readSample(sampleName) {
-  if (!contentBySampleName.has(sampleName)) {
-    contentBySampleName.set(
-      sampleName,
-      execFileSync(
-        resolvePythonTool('python'),
-        ['-m', 'sample_media', sampleName],
-        { cwd: resolveProjectPath('dev/server') },
-      ),
-    );
-  }
-  return contentBySampleName.get(sampleName);
-}
 
 /** Presses `button` and answers the picker that it opens. A file is a sample's name or a Buffer. */
 export async function chooseFiles(button, ...files) {
