@@ -1,14 +1,8 @@
-from sqlalchemy import delete
-
-from kinbell.background import periodic_task
-from kinbell.clock import get_current_time
 from kinbell.devices.models import UnknownDevice
 from kinbell.devices.unknown_devices import UNKNOWN_DEVICE_LIFETIME
-from kinbell.extensions import db
+from kinbell.retention import cleanup_task, delete_expired_rows
 
 
-@periodic_task(3600)
+@cleanup_task
 def delete_expired_unknown_devices() -> None:
-    cutoff = get_current_time() - UNKNOWN_DEVICE_LIFETIME
-    db.session.execute(delete(UnknownDevice).where(UnknownDevice.last_seen_at < cutoff))
-    db.session.commit()
+    delete_expired_rows(UnknownDevice.last_seen_at, UNKNOWN_DEVICE_LIFETIME)

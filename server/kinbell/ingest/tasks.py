@@ -1,18 +1,12 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
-
-from kinbell.background import periodic_task
-from kinbell.clock import get_current_time
-from kinbell.extensions import db
 from kinbell.ingest.models import UplinkReceipt
+from kinbell.retention import cleanup_task, delete_expired_rows
 
 # The Things Stack retries a webhook for up to about 75 minutes.
 RECEIPT_LIFETIME = timedelta(days=1)
 
 
-@periodic_task(3600)
+@cleanup_task
 def delete_expired_receipts() -> None:
-    cutoff = get_current_time() - RECEIPT_LIFETIME
-    db.session.execute(delete(UplinkReceipt).where(UplinkReceipt.timestamp < cutoff))
-    db.session.commit()
+    delete_expired_rows(UplinkReceipt.timestamp, RECEIPT_LIFETIME)

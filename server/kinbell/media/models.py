@@ -6,6 +6,7 @@ from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinbell.groups.models import GroupRecord
+from kinbell.models import Record
 
 
 class MediaKind(StrEnum):
@@ -49,3 +50,12 @@ class Media(GroupRecord):
     attempt_count: Mapped[int] = mapped_column(default=0)
     # Null unless the state is PROCESSING.
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class DeletedDirectory(Record):
+    """A directory whose rows are deleted. The record lets a task repeat an interrupted removal."""
+
+    __tablename__ = "deleted_directories"
+
+    # Relative to MEDIA_DIRECTORY.
+    path: Mapped[str]

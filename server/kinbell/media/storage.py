@@ -8,10 +8,12 @@ from pathlib import Path
 from uuid import UUID
 
 from flask import current_app
+from sqlalchemy import delete, select
 
-from kinbell.media.models import Media
+from kinbell.extensions import db
+from kinbell.media.models import DeletedDirectory, Media
 from kinbell.threads import run_in_thread
-from kinbell.transactions import run_after_commit
+from kinbell.transactions import commit_separately, run_after_commit
 
 # The bytes as uploaded. They can contain a location, so they are never served.
 SOURCE_FILE = "source"
@@ -62,7 +64,20 @@ def create_media_directory(media: Media) -> Iterator[Path]:
 
 
 def remove_directories_after_commit(directories: list[Path]) -> None:
+    for directory in directories:
+        relative_path = directory.relative_to(current_app.config["MEDIA_DIRECTORY"])
+        db.session.add(DeletedDirectory(path=str(relative_path)))
     run_after_commit(lambda: run_in_thread(_remove_directories, directories))
+
+
+def complete_removals() -> None:
+    """Remove the directories that a failure left behind after their rows were deleted."""
+    for row_id, path in db.session.execute(
+        select(DeletedDirectory.id, DeletedDirectory.path)
+    ).all():
+        with commit_separately(f"remove media directory {path}"):
+            _remove_directories([current_app.config["MEDIA_DIRECTORY"] / path])
+            db.session.execute(delete(DeletedDirectory).filter_by(id=row_id))
 
 
 def _remove_directories(directories: list[Path]) -> None:

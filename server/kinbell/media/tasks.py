@@ -10,8 +10,14 @@ from kinbell.groups.queries import lock_group
 from kinbell.media.library import delete_media
 from kinbell.media.models import Media, MediaState
 from kinbell.media.signals import video_processed
-from kinbell.media.storage import SOURCE_FILE, FileProperties, get_media_directory
+from kinbell.media.storage import (
+    SOURCE_FILE,
+    FileProperties,
+    complete_removals,
+    get_media_directory,
+)
 from kinbell.media.video import transcode_video
+from kinbell.retention import cleanup_task
 
 logger = logging.getLogger(__name__)
 
@@ -20,10 +26,11 @@ MAX_ATTEMPT_COUNT = 5
 TRANSCODING_LOCK_NAME = "kinbell.media.transcoding"
 
 
-@periodic_task(timedelta(hours=1).total_seconds())
+@cleanup_task
 def delete_expired_media() -> None:
     delete_media(Media.expires_at <= get_current_time())
     db.session.commit()
+    complete_removals()
 
 
 @periodic_task(RETRY_INTERVAL.total_seconds())

@@ -1,17 +1,11 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
-
-from kinbell.background import periodic_task
-from kinbell.clock import get_current_time
-from kinbell.extensions import db
 from kinbell.notices.models import Notice
+from kinbell.retention import cleanup_task, delete_expired_rows
 
 RESOLVED_NOTICE_LIFETIME = timedelta(hours=24)
 
 
-@periodic_task(3600)
+@cleanup_task
 def delete_expired_notices() -> None:
-    cutoff = get_current_time() - RESOLVED_NOTICE_LIFETIME
-    db.session.execute(delete(Notice).where(Notice.resolved_at < cutoff))
-    db.session.commit()
+    delete_expired_rows(Notice.resolved_at, RESOLVED_NOTICE_LIFETIME)
