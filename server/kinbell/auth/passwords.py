@@ -22,13 +22,15 @@ def hash_password(password: str) -> str:
 
 
 def is_password_correct(account: Account, password: str) -> bool:
+    """Commits, so that logins which queue for a thread cannot exhaust the connection pool."""
+    db.session.commit()
     normalized_password = unicodedata.normalize("NFKC", password)
     return run_in_thread(check_password_hash, account.password_hash, normalized_password)
 
 
-def set_password(account: Account, password: str) -> None:
+def set_password_hash(account: Account, password_hash: str) -> None:
     """Replace the password and invalidate any reset code. Does not commit."""
-    account.password_hash = hash_password(password)
+    account.password_hash = password_hash
     account.reset_code_digest = None
     account.reset_code_expires_at = None
 

@@ -1,29 +1,20 @@
 import pytest
 
 from kinbell.groups.models import Group
-from tests.support.accounts import log_in
+from tests.support.accounts import (
+    NEW_PASSWORD,
+    change_password,
+    log_in,
+    request_reset_code,
+    reset_password,
+)
 from tests.support.clients import get_error
-from tests.support.groups import DEVICE, PASSWORD
-from tests.support.mail import extract_code
-
-NEW_PASSWORD = "a new password"
+from tests.support.groups import PASSWORD
 
 
 @pytest.fixture
 def reset_code(anonymous, staff, mail_gateway):
-    anonymous.post("/auth/reset-codes", json={"email": staff.email})
-    [message] = mail_gateway.receive_messages()
-    return extract_code(message)
-
-
-def reset_password(anonymous, email, code):
-    body = {"email": email, "code": code, "password": NEW_PASSWORD, "device": DEVICE}
-    return anonymous.post("/auth/password-reset", json=body)
-
-
-def change_password(client, current_password=PASSWORD):
-    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
-    return client.put("/auth/password", body)
+    return request_reset_code(anonymous, staff.email, mail_gateway)
 
 
 def test_reset_sets_the_new_password(anonymous, staff, reset_code):

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import make_url, select, text
+from sqlalchemy import event, make_url, select, text
 
 from kinbell.extensions import db
 
@@ -38,6 +38,22 @@ class Database:
         with self.app.app_context():
             yield db.session
             db.session.commit()
+
+    @contextmanager
+    def record_statements(self):
+        """Yield the list of SQL statements that the application executes in the block."""
+        statements = []
+
+        def record_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        with self.app.app_context():
+            engine = db.engine
+        event.listen(engine, "before_cursor_execute", record_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", record_statement)
 
     def insert_row(self, row):
         with self.begin_transaction() as session:
