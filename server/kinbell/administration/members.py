@@ -14,6 +14,7 @@ from kinbell.groups.members import emit_member_change
 from kinbell.groups.models import Group, Invite, Member, Role
 from kinbell.groups.queries import get_member, list_members, lock_group
 from kinbell.groups.signals import group_deleted, member_removed
+from kinbell.mail.service import cancel_mail
 
 
 def set_admin(group_id: UUID, member_id: UUID, is_admin: bool) -> Member:
@@ -42,6 +43,8 @@ def end_membership(member: Member) -> None:
         _require_another_admin(member)
     revoke_sessions(DeviceSession.member_id == member.id)
     _delete_invites(member)
+    if member.account:
+        cancel_mail(member.account.email)
     # History keeps the name; the other personal data is erased.
     member.removed_at = get_current_time()
     member.is_admin = False

@@ -15,7 +15,7 @@ from kinbell.auth.sessions import parse_session_token, renew_session
 from kinbell.errors import ForbiddenError, NotFoundError, UnauthorizedError
 from kinbell.extensions import db
 from kinbell.groups.models import Member, Role
-from kinbell.groups.queries import get_member
+from kinbell.groups.queries import get_member, lock_group
 
 View = Callable[..., Any]
 
@@ -57,6 +57,16 @@ def authorize_session(session_id: UUID, access: Access) -> Actor:
     if not is_allowed:
         raise ForbiddenError(f"This operation requires {access} access.")
     return Actor(session, member, session.id, member.id, member.group_id)
+
+
+def lock_group_as(actor: Actor, access: Access) -> None:
+    """Take the group lock, then authorize `actor` again.
+
+    Use it before granting anything that outlasts the request: a revocation that committed during
+    the wait for the lock could not withdraw it.
+    """
+    lock_group(actor.group_id)
+    authorize_session(actor.session_id, access)
 
 
 def require_access(access: Access) -> Callable[[View], View]:

@@ -11,7 +11,7 @@ from kinbell.auth.codes import compute_code_digest, generate_code
 from kinbell.clock import get_current_time
 from kinbell.errors import ApiError
 from kinbell.extensions import db
-from kinbell.groups.access import Actor, get_session_account
+from kinbell.groups.access import Access, Actor, get_session_account, lock_group_as
 from kinbell.groups.mail_texts import PATIENT_INVITE_MAIL, STAFF_INVITE_MAIL
 from kinbell.groups.members import add_member
 from kinbell.groups.models import Invite, Member, Role
@@ -39,7 +39,7 @@ def create_invite(
     email: str | None = None,
 ) -> IssuedInvite:
     """Invite staff, a new patient (`display_name`) or a patient's next device (`patient_id`)."""
-    lock_group(actor.group_id)
+    lock_group_as(actor, Access.ADMIN)
     patient: Member | None = None
     if patient_id:
         patient = get_member(actor.group_id, patient_id, Role.PATIENT)

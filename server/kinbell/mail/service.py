@@ -2,6 +2,8 @@ from collections.abc import Mapping
 from enum import StrEnum
 from typing import NamedTuple
 
+from sqlalchemy import delete, select
+
 from kinbell.background import enqueue_after_commit
 from kinbell.extensions import db
 from kinbell.mail.models import OutgoingMail
@@ -34,3 +36,11 @@ def queue_mail(
     if not queued_recipients:
         enqueue_after_commit(deliver_pending_mail)
     queued_recipients.append(recipient)
+
+
+def cancel_mail(recipient: str) -> None:
+    """Delete the queued mail to `recipient`, except one that is being sent. Does not commit."""
+    waiting_ids = (
+        select(OutgoingMail.id).filter_by(recipient=recipient).with_for_update(skip_locked=True)
+    )
+    db.session.execute(delete(OutgoingMail).where(OutgoingMail.id.in_(waiting_ids)))

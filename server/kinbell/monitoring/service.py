@@ -5,9 +5,9 @@ from uuid import UUID
 
 from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
-from kinbell.groups.access import Access, Actor, authorize_session
+from kinbell.groups.access import Access, Actor, lock_group_as
 from kinbell.groups.models import MemberStatus
-from kinbell.groups.queries import get_group_record, lock_group
+from kinbell.groups.queries import get_group_record
 from kinbell.monitoring.access_log import log_access
 from kinbell.monitoring.cameras import Availability, Camera, CameraDisabledError, get_camera
 from kinbell.monitoring.models import AccessAction, EndReason, Stream, StreamKind
@@ -29,7 +29,7 @@ CALL_STATUSES = {MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL}
 
 
 def start_live_view(actor: Actor, stream_id: UUID, camera_id: UUID) -> None:
-    _lock_group_as_staff(actor)
+    lock_group_as(actor, Access.STAFF)
     if _is_already_started(actor, stream_id):
         return
     end_streams(
@@ -47,7 +47,7 @@ def start_live_view(actor: Actor, stream_id: UUID, camera_id: UUID) -> None:
 
 def start_recording(actor: Actor, stream_id: UUID, camera_id: UUID, segment_minutes: int) -> None:
     lock_recorder_capacity()
-    _lock_group_as_staff(actor)
+    lock_group_as(actor, Access.STAFF)
     if _is_already_started(actor, stream_id):
         return
     camera = _get_available_camera(actor, camera_id)
@@ -83,12 +83,6 @@ def relay_signal(actor: Actor, stream_id: UUID, data: dict[str, Any]) -> None:
         peer_ids = set(stream.session_ids) - {actor.session_id}
         emit_on_commit("monitor:signal", payload, map(get_session_room, peer_ids))
     db.session.commit()
-
-
-def _lock_group_as_staff(actor: Actor) -> None:
-    lock_group(actor.group_id)
-    # A revocation that committed during the wait for the lock could not end the new stream.
-    authorize_session(actor.session_id, Access.STAFF)
 
 
 def _is_already_started(actor: Actor, stream_id: UUID) -> bool:

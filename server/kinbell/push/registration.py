@@ -4,10 +4,8 @@ import secrets
 from typing import TypedDict
 
 from kinbell.auth.models import DeviceSession, Platform
-from kinbell.errors import UnauthorizedError
 from kinbell.extensions import db
-from kinbell.groups.access import Actor
-from kinbell.groups.queries import lock_group
+from kinbell.groups.access import Access, Actor, lock_group_as
 from kinbell.push.models import PushRegistration
 from kinbell.push.reachability import emit_reachability_change
 
@@ -23,10 +21,8 @@ def register_device(actor: Actor, settings: WakeSettings) -> DeviceSession:
 
     An iPhone gets none: it cannot hold the stream while the app is closed.
     """
-    lock_group(actor.group_id)
+    lock_group_as(actor, Access.MEMBER)
     session = actor.session
-    if session.revoked_at:
-        raise UnauthorizedError
     if session.platform == Platform.ANDROID and session.push_token is None:
         session.push_token = secrets.token_urlsafe(32)
     registration = db.session.merge(PushRegistration(session_id=session.id, **settings))

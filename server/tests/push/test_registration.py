@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from kinbell.push.service import filter_pushable_members
+from kinbell.presence.queries import list_member_devices
 from tests.support.clients import get_error
 from tests.support.push import list_pushes, register_push
 
 
 def is_pushable(database, client):
     with database.begin_transaction():
-        return bool(filter_pushable_members([UUID(client.member_id)]))
+        return bool(list_member_devices([UUID(client.member_id)]))
 
 
 def test_member_is_pushable_only_after_registering(database, staff):
