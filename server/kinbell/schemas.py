@@ -1,5 +1,6 @@
 """The base schema and the field types that every feature shares."""
 
+import json
 import re
 import unicodedata
 from datetime import UTC, datetime
@@ -10,6 +11,19 @@ from marshmallow import Schema, ValidationError, fields, validate
 
 # Control characters other than tab and newline, and lone surrogates.
 _UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
+
+
+def normalize_hyphens(text: str) -> str:
+    """Japanese keyboards type dashes and long-vowel marks for the hyphen."""
+    return re.sub("[\u2010-\u2015\u2212\u30fc]", "-", text)
+
+
+def validate_json_value(value: object) -> None:
+    """Refuse binary attachments and NaN, which would break the recipient's JSON parser."""
+    try:
+        json.dumps(value, allow_nan=False)
+    except (TypeError, ValueError) as error:
+        raise ValidationError("Must contain only JSON values.") from error
 
 
 class CamelCaseSchema(Schema):
@@ -63,9 +77,8 @@ class PhoneNumberField(HalfWidthTextField):
         super().__init__(32, min_length=0, validate=validator, **kwargs)
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
-        # Japanese keyboards type dashes and long-vowel marks for the hyphen, and numbers copied
-        # from a contacts app are wrapped in directional formatting characters.
-        text = re.sub("[\u2010-\u2015\u2212\u30fc]", "-", super()._deserialize(*args, **kwargs))
+        text = normalize_hyphens(super()._deserialize(*args, **kwargs))
+        # A number copied from a contacts app is wrapped in directional formatting characters.
         return re.sub("[\u200e\u200f\u202a-\u202e]", "", text)
 
 

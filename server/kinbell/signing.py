@@ -11,8 +11,6 @@ from kinbell.clock import get_current_time
 
 _ALGORITHM = "HS256"
 
-MEDIA_AUDIENCE = "media"
-
 
 def sign_token(audience: str, subject_id: UUID, expires_at: datetime | None = None) -> str:
     claims: dict[str, str | datetime] = {"aud": audience, "sub": str(subject_id)}
@@ -42,8 +40,13 @@ def build_media_url(media_id: UUID, variant: str = "original") -> str:
     The URL is constant within a clock hour, so that a refetched list does not reload its images.
     """
     hour_start = get_current_time().replace(minute=0, second=0, microsecond=0)
-    token = sign_token(MEDIA_AUDIENCE, media_id, hour_start + timedelta(hours=2))
+    token = sign_token(get_media_audience(variant), media_id, hour_start + timedelta(hours=2))
     return f"/media/{media_id}/{variant}?token={token}"
+
+
+def get_media_audience(variant: str) -> str:
+    """A thumbnail's token must not open the original, whose access may have to be logged."""
+    return f"media:{variant}"
 
 
 def _load_key() -> jwt.Key:

@@ -1,6 +1,4 @@
-import json
-
-from marshmallow import ValidationError, fields
+from marshmallow import fields
 
 from kinbell.calls.models import (
     Call,
@@ -13,18 +11,10 @@ from kinbell.calls.models import (
 from kinbell.clock import get_current_time
 from kinbell.groups.models import Role
 from kinbell.groups.schemas import MemberProfileSchema
-from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField
+from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField, validate_json_value
 
 # Every recipient is sent the payload, so a full list would make a ring's cost quadratic.
 MAX_LISTED_RECIPIENT_COUNT = 3
-
-
-def validate_json_value(value: object) -> None:
-    """Refuse binary attachments and NaN, which would break the recipient's JSON parser."""
-    try:
-        json.dumps(value, allow_nan=False)
-    except (TypeError, ValueError) as error:
-        raise ValidationError("Must contain only JSON values.") from error
 
 
 class LiveParticipantSchema(CamelCaseSchema):

@@ -10,6 +10,7 @@ from kinbell.schemas import (
     HalfWidthTextField,
     TextField,
     TimestampField,
+    normalize_hyphens,
 )
 
 MAX_LABEL_LENGTH = 60
@@ -29,9 +30,7 @@ class ExternalIdField(HalfWidthTextField):
         super().__init__(MAX_EXTERNAL_ID_LENGTH, **kwargs)
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
-        text = "".join(super()._deserialize(*args, **kwargs).upper().split())
-        # Japanese keyboards type dashes and long-vowel marks for the hyphen.
-        text = re.sub("[\u2010-\u2015\u2212\u30fc]", "-", text)
+        text = normalize_hyphens("".join(super()._deserialize(*args, **kwargs).upper().split()))
         return re.sub("0X|[:-]", "", text) if _HEXADECIMAL_ID.fullmatch(text) else text
 
 

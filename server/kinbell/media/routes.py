@@ -16,7 +16,7 @@ from kinbell.media.limits import BYTES_PER_MEGABYTE, MAX_UPLOAD_MEGABYTES
 from kinbell.media.models import Media, MediaKind, MediaState
 from kinbell.media.schemas import AvatarUpdateSchema, MediaSchema, UploadQuerySchema
 from kinbell.media.storage import THUMBNAIL_FILE, get_media_directory, has_free_space
-from kinbell.signing import MEDIA_AUDIENCE, verify_token
+from kinbell.signing import get_media_audience, verify_token
 
 blueprint = Blueprint("media", __name__)
 
@@ -52,7 +52,7 @@ def upload_media(actor: Actor, kind: str, client_id: UUID) -> Media:
 @blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
 def download_media(media_id: UUID, variant: str) -> Response:
     """Download a file or a byte range of it, with a signed `token` or a session token."""
-    is_signed = verify_token(MEDIA_AUDIENCE, request.args.get("token", "")) == media_id
+    is_signed = verify_token(get_media_audience(variant), request.args.get("token", "")) == media_id
     media = db.session.get(Media, media_id) if is_signed else _authorize_download(media_id)
     is_thumbnail = variant == THUMBNAIL_FILE
     if media is None or not (is_thumbnail or media.state == MediaState.READY):

@@ -11,7 +11,7 @@ from kinbell.monitoring.cameras import Availability
 from kinbell.monitoring.models import AccessAction, EndReason, Recording
 from kinbell.monitoring.recordings import build_file_url
 from kinbell.paging import PageQuerySchema, PageSchema
-from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField
+from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField, validate_json_value
 
 SEGMENT_MINUTES = (10, 15, 30)
 RETENTION_DAYS = (7, 30, 90, 365)
@@ -123,7 +123,7 @@ def validate_video_only(signal: dict[str, Any]) -> None:
 
 
 class StreamSignalSchema(StreamCommandSchema):
-    data = fields.Dict(required=True, validate=validate_video_only)
+    data = fields.Dict(required=True, validate=[validate_json_value, validate_video_only])
 
 
 class CameraModeSchema(CamelCaseSchema):

@@ -148,3 +148,10 @@ def test_offer_with_audio_is_refused(viewer, camera):
     signal = {"streamId": start_live_view(viewer, camera), "data": offer}
 
     assert get_error_code(viewer, "monitor:signal", signal) == "invalid_input"
+
+
+@pytest.mark.parametrize("value", [float("nan"), b"binary"])
+def test_signal_that_is_not_json_is_refused(viewer, camera, value):
+    signal = {"streamId": start_live_view(viewer, camera), "data": {"candidate": value}}
+
+    assert get_error_code(viewer, "monitor:signal", signal) == "invalid_input"

@@ -45,3 +45,9 @@ def test_only_an_admin_reads_the_log(staff):
 
 def test_log_is_scoped_to_the_group(other_group, camera):
     assert list_entries(other_group.admin) == []
+
+
+def test_thumbnail_token_cannot_open_the_video_unlogged(anonymous, recording):
+    url = recording["thumbnailUrl"].replace("/thumbnail?", "/original?")
+
+    assert anonymous.get(url).status_code == 401
