@@ -40,7 +40,7 @@ export const buildAdmin = overrides =>
 export const buildPatient = overrides =>
   buildStaff({ role: 'patient', displayName: 'Haru Sato', ...overrides });
 
-export const buildAccount = overrides => ({
+const buildAccount = overrides => ({
   id: buildId('account'),
   email: 'maria@example.com',
   displayName: 'Maria Lopez',

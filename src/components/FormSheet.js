@@ -1,20 +1,19 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { createSubmitHandler } from '@utils/forms';
-import { BottomSheet, Button, FormError, FormField } from './ui';
+import FormSheetFrame from './FormSheetFrame';
+import { FormField } from './ui';
 
 /**
  * Edits the text properties of `record` that `fields` (FormField props) name. `onSave` receives
  * only the changed ones, so that another member's concurrent edit of the rest is kept.
  */
 const FormSheet = ({ record, fields, onSave, onClose, ...sheetProps }) => {
-  const { t } = useTranslation();
   const form = useForm({
     defaultValues: Object.fromEntries(
       fields.map(({ name }) => [name, record[name]]),
     ),
   });
-  const { dirtyFields, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields } = form.formState;
 
   const submit = createSubmitHandler(form, async values => {
     const changes = Object.entries(values).filter(
@@ -30,17 +29,10 @@ const FormSheet = ({ record, fields, onSave, onClose, ...sheetProps }) => {
   };
 
   return (
-    <BottomSheet
-      isVisible
-      isDirty={isDirty}
+    <FormSheetFrame
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
       {...sheetProps}
     >
       {fields.map(field => (
@@ -51,8 +43,7 @@ const FormSheet = ({ record, fields, onSave, onClose, ...sheetProps }) => {
           {...field}
         />
       ))}
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheetFrame>
   );
 };
 

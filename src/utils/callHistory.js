@@ -15,7 +15,7 @@ export const getParticipantName = (call, memberId) =>
     .displayName;
 
 /** Returns `live`, `answered`, `failed`, `missed` or `rejected`. */
-export const getCallOutcome = ({ state, endedAt, endReason }) => {
+const getCallOutcome = ({ state, endedAt, endReason }) => {
   if (!endedAt) {
     return 'live';
   }

@@ -35,6 +35,9 @@ export const DEVICE_TYPES = {
   tv: { icon: 'television', tone: 'neutral' },
 };
 
+/** The icon of a signed-in device, by its session's `deviceKind`. */
+export const DEVICE_KIND_ICONS = { phone: 'cellphone', tv: 'television' };
+
 export const isGatewayDeviceType = type =>
   Boolean(DEVICE_TYPES[type].isButton || DEVICE_TYPES[type].isSensor);
 

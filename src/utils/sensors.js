@@ -1,6 +1,6 @@
 import { i18n } from '@i18n';
 
-export const STALE_AFTER_MS = 15 * 60_000;
+const STALE_AFTER_MS = 15 * 60_000;
 
 /** `minimumSpan` is the smallest range that a chart shows, so that noise does not look like a trend. */
 export const SENSOR_KINDS = {

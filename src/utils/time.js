@@ -58,14 +58,16 @@ export const formatDateTime = (time, now) =>
     time: formatTime(time),
   });
 
+/** Returns `{unit, amount}`: the age in its largest whole unit. Under a minute, `unit` is `now`. */
+export const getAge = (time, now) =>
+  ['days', 'hours', 'minutes']
+    .map(unit => ({ unit, amount: moment(now).diff(time, unit) }))
+    .find(({ amount }) => amount >= 1) ?? { unit: 'now' };
+
 /** "just now", "6 min ago", "2 h ago" or "3 days ago". */
 export const formatTimeAgo = (time, now = Date.now()) => {
-  const unit = ['days', 'hours', 'minutes'].find(
-    name => moment(now).diff(time, name) >= 1,
-  );
-  return unit
-    ? i18n.t(`format.ago.${unit}`, { count: moment(now).diff(time, unit) })
-    : i18n.t('format.ago.now');
+  const { unit, amount } = getAge(time, now);
+  return i18n.t(`format.ago.${unit}`, { count: amount });
 };
 
 /** "8 s", "12 min" or "1 h 5 min". */

@@ -2,6 +2,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { apiClient } from '../client';
 import { queryClient } from '../queryClient';
+import { useResourceMutation } from '../useResourceMutation';
 
 const INVITE_LIST_KEY = ['invites'];
 
@@ -22,8 +23,6 @@ export const useCreateInvite = () =>
   });
 
 export const useRevokeInvite = () =>
-  useMutation({
-    mutationFn: inviteId => apiClient.delete(`/invites/${inviteId}`),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: INVITE_LIST_KEY }),
-  });
+  useResourceMutation('invites', inviteId =>
+    apiClient.delete(`/invites/${inviteId}`),
+  );

@@ -28,7 +28,7 @@ export const useMember = memberId =>
   });
 
 /** @param {Partial<Member>[]} changes Each has the `id` of the member that it changes. */
-export const mergeCachedMembers = changes => {
+const mergeCachedMembers = changes => {
   const changeById = new Map(changes.map(change => [change.id, change]));
   queryClient.setQueryData(MEMBER_LIST_KEY, members =>
     members?.map(member =>

@@ -3,6 +3,7 @@ import { useRevokeSession, useSessionList } from '@api/services/sessions';
 import { requestConfirmation } from '@store/dialogStore';
 import { useSessionStore } from '@store/sessionStore';
 import { showErrorToast } from '@store/toastStore';
+import { DEVICE_KIND_ICONS } from '@utils/devices';
 import { formatShortDate } from '@utils/time';
 import {
   IconButton,
@@ -12,8 +13,6 @@ import {
   QueryState,
   SkeletonList,
 } from '../ui';
-
-const ICON_BY_DEVICE_KIND = { phone: 'cellphone', tv: 'television' };
 
 const SessionRow = ({ session }) => {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ const SessionRow = ({ session }) => {
 
   return (
     <ListRow
-      icon={ICON_BY_DEVICE_KIND[session.deviceKind]}
+      icon={DEVICE_KIND_ICONS[session.deviceKind]}
       tone={isCurrent ? 'success' : 'primary'}
       title={deviceName}
       subtitle={`${t(`account.sessions.platform.${session.platform}`)} · ${detail}`}

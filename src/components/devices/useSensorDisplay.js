@@ -1,10 +1,10 @@
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useServerNow } from '@hooks/useServerNow';
 import { useUnresolvedNotice } from '@hooks/useUnresolvedNotice';
 import { colors } from '@theme';
 import { formatSensorValue, getSensorStatus } from '@utils/sensors';
+import { getAge } from '@utils/time';
 
 const STATUS_STYLES = {
   normal: { icon: 'check-circle', tone: 'success', lineColor: colors.primary },
@@ -17,12 +17,6 @@ const STATUS_STYLES = {
     lineColor: colors.inputBorder,
   },
 };
-
-/** Returns the age in its largest whole unit; under a minute, `unit` is `now`. */
-const getAge = (time, now) =>
-  ['days', 'hours', 'minutes']
-    .map(unit => ({ unit, amount: moment(now).diff(time, unit) }))
-    .find(({ amount }) => amount >= 1) ?? { unit: 'now' };
 
 const describeLastMotion = (lastMotionAt, now, t) => {
   const { unit, amount } = lastMotionAt

@@ -1,11 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, FormError, FormField } from '@components/ui';
+import { FormField } from '@components/ui';
 import {
   createSubmitHandler,
   getRequiredRules,
   MAX_NAME_LENGTH,
 } from '@utils/forms';
+import FormSheetFrame from '../FormSheetFrame';
 
 /** Asks for an album's title while mounted, and closes once `onSubmit(title)` resolves. */
 const AlbumTitleSheet = ({
@@ -23,17 +24,11 @@ const AlbumTitleSheet = ({
   });
 
   return (
-    <BottomSheet
-      isVisible
-      isDirty={form.formState.isDirty}
+    <FormSheetFrame
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={submitLabel}
+      onSubmit={submitForm}
       {...sheetProps}
     >
       <FormField
@@ -49,8 +44,7 @@ const AlbumTitleSheet = ({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheetFrame>
   );
 };
 

@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { useMemberList } from '@api/services/members';
 import MemberPickerSheet from '@components/MemberPickerSheet';
+import { usePatientList } from '@hooks/usePatientList';
+import { isPatient } from '@utils/roles';
 import PatientFilter from './PatientFilter';
-
-const isPatient = member => member.role === 'patient';
 
 /**
  * Scopes a list to `fixedPatientId`, or else to the user's choice in `controls`, which the screen
  * renders. `choosePatient` calls `onChoose(patientId)`, asking first if the scope is ambiguous.
  */
 export const usePatientScope = ({ fixedPatientId, pickerTitle, onChoose }) => {
-  const patients = useMemberList().data?.filter(isPatient) ?? [];
+  const patients = usePatientList().data ?? [];
   const [filterId, setFilterId] = useState();
   const [isPicking, setIsPicking] = useState(false);
   const patientId = fixedPatientId ?? filterId;

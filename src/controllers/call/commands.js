@@ -8,14 +8,14 @@ import { showErrorToast } from '@store/toastStore';
 import { buildProvisionalCall } from './deviceCall';
 
 /** The call changed before the command arrived; the server's event has updated the screen. */
-const RACE_ERROR_CODES = [
+export const RACE_ERROR_CODES = [
   'already_answered',
   'call_over',
   'not_found',
   'not_in_call',
 ];
 
-export const isRaceError = error => RACE_ERROR_CODES.includes(error.code);
+const isRaceError = error => RACE_ERROR_CODES.includes(error.code);
 
 const getCurrentCallId = () => selectCurrentCall(useCallStore.getState())?.id;
 

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { isConnectionError } from '@api/client';
-import { reconnectNow, sendCommand, subscribeToEvent } from '@api/socket';
+import { createBestEffortSender } from '@api/bestEffortSender';
+import { reconnectNow, subscribeToEvent } from '@api/socket';
 import { useCallMediaStore } from '@store/callMediaStore';
 import { findCall, resetCallStore, useCallStore } from '@store/callStore';
 import { useConnectionStore } from '@store/connectionStore';
@@ -9,7 +9,7 @@ import { createCallMedia } from './callMedia';
 import { createCallRegistry } from './callRegistry';
 import { createAutoAnswerTimer, createOfflineTimer } from './callTimers';
 import { createCameraFlips, FLIP_FAILURE_SIGNAL } from './cameraFlips';
-import { createCommands, isRaceError } from './commands';
+import { createCommands, RACE_ERROR_CODES } from './commands';
 import { toDeviceCall } from './deviceCall';
 import { createMesh } from './mesh';
 import { createStatusReporter } from './statusReporter';
@@ -34,17 +34,11 @@ export function createCallController({ adapters }) {
   const { recordError } = adapters.crashReporter;
 
   /** For signals and reports, which are repeated from the current state if one is lost. */
-  function sendBestEffort(event, payload) {
-    sendCommand(event, payload).catch(error => {
-      if (
-        !isConnectionError(error) &&
-        !isRaceError(error) &&
-        error.code !== 'peer_unavailable'
-      ) {
-        recordError(error);
-      }
-    });
-  }
+  const sendBestEffort = createBestEffortSender(adapters.crashReporter, [
+    ...RACE_ERROR_CODES,
+    'peer_unavailable',
+  ]);
+
   const sendSignal = (callId, toSessionId, data) =>
     sendBestEffort('call:signal', { callId, toSessionId, data });
 

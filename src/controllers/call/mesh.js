@@ -5,7 +5,7 @@ import {
   useCallMediaStore,
 } from '@store/callMediaStore';
 
-export const STATISTICS_INTERVAL_MS = 3000;
+const STATISTICS_INTERVAL_MS = 3000;
 
 function updatePeerStatus(key, changes) {
   useCallMediaStore.setState(({ peers }) => ({

@@ -1,16 +1,9 @@
-import { isConnectionError } from '@api/client';
-import { sendCommand } from '@api/socket';
+import { createBestEffortSender } from '@api/bestEffortSender';
 
 /** Commands that need no retry: the server ends a device's streams when it loses its socket. */
 export function createSignaling(crashReporter) {
-  function sendBestEffort(event, payload) {
-    sendCommand(event, payload).catch(error => {
-      // A view can be stopped while its start command is being refused.
-      if (!isConnectionError(error) && error.code !== 'not_found') {
-        crashReporter.recordError(error);
-      }
-    });
-  }
+  // A view can be stopped while its start command is being refused.
+  const sendBestEffort = createBestEffortSender(crashReporter, ['not_found']);
 
   return {
     sendSignal: (streamId, data) =>

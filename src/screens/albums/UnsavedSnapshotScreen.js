@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AnnotationCanvas from '@components/media/annotation/AnnotationCanvas';
@@ -7,7 +6,7 @@ import { getDiscardSnapshotProps } from '@components/media/annotation/discardDia
 import SaveSnapshotSheet from '@components/media/annotation/SaveSnapshotSheet';
 import ViewerFrame from '@components/media/ViewerFrame';
 import { Typography } from '@components/ui';
-import { requestConfirmation } from '@store/dialogStore';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { spacing } from '@theme';
 
 /** Lets staff save a snapshot that was still open when its call ended. */
@@ -15,21 +14,13 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { snapshot } = route.params;
   const canvasRef = useRef(null);
-  const isSaved = useRef(false);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  usePreventRemove(true, async ({ data }) => {
-    if (
-      isSaved.current ||
-      (await requestConfirmation(getDiscardSnapshotProps()))
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  const allowLeave = useDiscardGuard(true, getDiscardSnapshotProps);
 
   const closeAfterSave = () => {
-    isSaved.current = true;
+    allowLeave();
     setIsSaving(false);
     navigation.goBack();
   };

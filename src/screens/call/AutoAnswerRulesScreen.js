@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refreshQueries } from '@api/queryClient';
 import { useAutoAnswerRuleList } from '@api/services/autoAnswerRules';
 import { useMemberList } from '@api/services/members';
 import AutoAnswerRuleRow from '@components/calls/AutoAnswerRuleRow';
@@ -15,8 +16,7 @@ import {
   SectionLabel,
 } from '@components/ui';
 import { getShortName } from '@utils/names';
-
-const isPatient = member => member.role === 'patient';
+import { isPatient } from '@utils/roles';
 
 const CallerRules = ({ rules, members }) => (
   <ListGroup>
@@ -47,15 +47,16 @@ const AutoAnswerRulesScreen = ({ navigation, route }) => {
     patients.find(({ id }) => id === selectedPatientId) ?? patients[0];
   const rulesQuery = useAutoAnswerRuleList(patient?.id);
 
-  const refreshQueries = () =>
-    Promise.all([membersQuery.refetch(), patient && rulesQuery.refetch()]);
   const selectPatient = ({ id }) => {
     setSelectedPatientId(id);
     setIsPickingPatient(false);
   };
 
   return (
-    <Screen title={t('calls.autoAnswer.title')} onRefresh={refreshQueries}>
+    <Screen
+      title={t('calls.autoAnswer.title')}
+      onRefresh={() => refreshQueries()}
+    >
       <QueryState
         isCompact
         query={membersQuery}

@@ -11,7 +11,7 @@ import {
 } from '@components/ui';
 import { useCameras } from '@hooks/useCameras';
 import { combineQueries } from '@utils/combineQueries';
-import { DEVICE_ICONS } from './components/cameraAppearance';
+import { DEVICE_KIND_ICONS } from '@utils/devices';
 import RetentionRow from './components/RetentionRow';
 import { useCameraSwitch } from './useCameraSwitch';
 
@@ -36,7 +36,7 @@ const DeviceSwitches = ({ role, cameras }) => {
         {roleCameras.map(camera => (
           <SwitchRow
             key={camera.id}
-            icon={DEVICE_ICONS[camera.deviceKind]}
+            icon={DEVICE_KIND_ICONS[camera.deviceKind]}
             tone={camera.isEnabled ? 'success' : 'neutral'}
             title={camera.deviceName}
             subtitle={describeDevice(camera)}

@@ -1,3 +1,4 @@
+import { isPatient } from '@utils/roles';
 import { hasNeverConnected } from './memberList';
 
 export const SETUP_STEPS = ['patient', 'screen', 'button', 'test'];
@@ -8,7 +9,7 @@ export const getNextSetupStep = (members, devices) => {
   if (devices.some(device => device.testedAt || device.type === 'btButton')) {
     return null;
   }
-  const patients = members.filter(member => member.role === 'patient');
+  const patients = members.filter(isPatient);
   const connectedPatient = patients.find(
     patient => !hasNeverConnected(patient),
   );

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Icon, PulseRings, Typography } from '@components/ui';
+import SignalBadge from '@components/devices/SignalBadge';
+import { Button, Card, Typography } from '@components/ui';
 import { requestConfirmation } from '@store/dialogStore';
-import { radii, spacing, tones } from '@theme';
+import { spacing } from '@theme';
 import { useButtonSetup } from '../useButtonSetup';
 
-const BADGE_SIZE = 72;
+const BADGE_SIZE = 64;
 
 const STEPS = {
   unpaired: { icon: 'bluetooth', tone: 'primary', actions: ['learn'] },
@@ -44,7 +45,6 @@ const ButtonSetupCard = () => {
   const { t } = useTranslation();
   const setup = useButtonSetup();
   const { icon, tone, actions, isWaiting } = STEPS[setup.step];
-  const { foreground } = tones[tone];
   const textValues = { label: setup.buttonLabel };
 
   const confirmUnpairing = async () => {
@@ -81,22 +81,15 @@ const ButtonSetupCard = () => {
     finish: { label: t('common.done'), onPress: setup.cancelStep },
   };
 
-  const badge = (
-    <View style={[styles.badge, { backgroundColor: foreground }]}>
-      <Icon name={icon} size={38} color="onDark" />
-    </View>
-  );
-
   return (
     <Card>
       <View style={styles.badgeArea}>
-        {isWaiting ? (
-          <PulseRings size={BADGE_SIZE} color={foreground}>
-            {badge}
-          </PulseRings>
-        ) : (
-          badge
-        )}
+        <SignalBadge
+          icon={icon}
+          tone={tone}
+          size={BADGE_SIZE}
+          isPulsing={isWaiting}
+        />
       </View>
       <View aria-live="polite" style={styles.texts}>
         <Typography role="heading" variant="titleSmall" align="center">
@@ -118,14 +111,7 @@ const ButtonSetupCard = () => {
 };
 
 const styles = StyleSheet.create({
-  badgeArea: { alignItems: 'center', height: 96, justifyContent: 'center' },
-  badge: {
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    height: BADGE_SIZE,
-    justifyContent: 'center',
-    width: BADGE_SIZE,
-  },
+  badgeArea: { alignItems: 'center' },
   texts: { gap: spacing.xs, marginBottom: spacing.xs },
 });
 

@@ -9,6 +9,7 @@ import { useCallMediaStore } from '@store/callMediaStore';
 import { useIsConnected } from '@store/connectionStore';
 import { useSnapshotStore } from '@store/snapshotStore';
 import { spacing } from '@theme';
+import { isPatient } from '@utils/roles';
 import AddPartySheet from './AddPartySheet';
 import HangUpButton from './HangUpButton';
 import MediaToggles from './MediaToggles';
@@ -86,7 +87,7 @@ const CallControls = ({ call }) => {
         icon="camera"
         label={t('calls.controls.snapshot')}
         question={t('calls.controls.snapshotQuestion')}
-        parties={visibleParties.filter(({ role }) => role === 'patient')}
+        parties={visibleParties.filter(isPatient)}
         disabled={!canSendCommands || isCapturing}
         onSelect={patientId =>
           controllers.snapshot.takeSnapshot({ callId: call.id, patientId })

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, IconTile } from '@components/ui';
 import CareDetails from '@screens/alerts/components/CareDetails';
+import { isPatient } from '@utils/roles';
 import CallBar from './CallBar';
 
 /** Gives the responder the patient's address without leaving the call, for example for an ambulance. */
 const EmergencyBar = ({ call }) => {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const patient = call.participants.find(({ role }) => role === 'patient');
+  const patient = call.participants.find(isPatient);
 
   return (
     <>

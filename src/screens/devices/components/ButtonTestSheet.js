@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import SignalBadge from '@components/devices/SignalBadge';
 import { BottomSheet, Button, ProgressBar, Typography } from '@components/ui';
 import { useServerNow } from '@hooks/useServerNow';
 import { spacing } from '@theme';
-
-import SignalBadge from './SignalBadge';
 
 const TEST_DURATION_SECONDS = 60;
 const BADGES = {

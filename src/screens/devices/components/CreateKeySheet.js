@@ -2,7 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateGatewayKey } from '@api/services/gatewayKeys';
-import { BottomSheet, Button, FormError, FormField } from '@components/ui';
+import FormSheetFrame from '@components/FormSheetFrame';
+import { FormField } from '@components/ui';
 import {
   createSubmitHandler,
   getRequiredRules,
@@ -19,18 +20,12 @@ const CreateKeySheet = ({ onCreated, onClose }) => {
   });
 
   return (
-    <BottomSheet
-      isVisible
-      isDirty={form.formState.isDirty}
+    <FormSheetFrame
+      form={form}
       onClose={onClose}
       title={t('devices.keys.create')}
-      footer={
-        <Button
-          label={t('devices.keys.submit')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      submitLabel={t('devices.keys.submit')}
+      onSubmit={submit}
     >
       <FormField
         control={form.control}
@@ -42,8 +37,7 @@ const CreateKeySheet = ({ onCreated, onClose }) => {
         maxLength={MAX_NAME_LENGTH}
         onSubmitEditing={submit}
       />
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheetFrame>
   );
 };
 

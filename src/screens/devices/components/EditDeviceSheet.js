@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateDevice } from '@api/services/devices';
-import { BottomSheet, Button, FormError } from '@components/ui';
+import FormSheetFrame from '@components/FormSheetFrame';
 import { isGatewayDeviceType } from '@utils/devices';
 import { createSubmitHandler, getRequiredRules } from '@utils/forms';
 
@@ -32,25 +32,17 @@ const EditDeviceSheet = ({ device, onClose }) => {
   };
 
   return (
-    <BottomSheet
-      isVisible
-      isDirty={form.formState.isDirty}
+    <FormSheetFrame
+      form={form}
       onClose={onClose}
       title={t('devices.detail.edit')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
     >
       <LabelField {...fieldProps} />
       {hasExternalId && (
         <ExternalIdField hint={t('devices.form.replaceHint')} {...fieldProps} />
       )}
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheetFrame>
   );
 };
 

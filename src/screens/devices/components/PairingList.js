@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnknownDeviceList } from '@api/services/devices';
+import SignalBadge from '@components/devices/SignalBadge';
 import {
   CheckRow,
   ListGroup,
@@ -11,8 +12,6 @@ import {
 } from '@components/ui';
 import { useServerNow } from '@hooks/useServerNow';
 import { formatTimeAgo } from '@utils/time';
-
-import SignalBadge from './SignalBadge';
 
 /** Offers the unknown devices that the gateways heard recently. */
 const PairingList = ({ isButton, selectedId, onSelect }) => {

@@ -6,6 +6,7 @@ import { useMember } from '@api/services/members';
 import MemberPickerSheet from '@components/MemberPickerSheet';
 import { Avatar, ListRow } from '@components/ui';
 
+import { isPatient } from '@utils/roles';
 import RowError from './RowError';
 
 const PatientField = ({ control }) => {
@@ -38,7 +39,7 @@ const PatientField = ({ control }) => {
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('devices.form.patient')}
-        filter={({ role }) => role === 'patient'}
+        filter={isPatient}
         selectedIds={[field.value]}
         onSelect={selectPatient}
       />

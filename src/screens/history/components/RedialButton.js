@@ -3,7 +3,7 @@ import { useMemberList } from '@api/services/members';
 import { Button } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useIsConnected } from '@store/connectionStore';
-import { formatNameList, getShortName } from '@utils/names';
+import { formatShortNames } from '@utils/callText';
 
 const MAX_CALLEE_COUNT = 2;
 
@@ -16,13 +16,12 @@ const RedialButton = ({ memberIds }) => {
   const callees = members
     .filter(({ id }) => memberIds.includes(id))
     .slice(0, MAX_CALLEE_COUNT);
-  const names = callees.map(({ displayName }) => getShortName(displayName));
 
   return (
     callees.length > 0 && (
       <Button
         icon="video"
-        label={t('history.detail.redial', { names: formatNameList(names) })}
+        label={t('history.detail.redial', { names: formatShortNames(callees) })}
         disabled={!isConnected}
         onPress={() => call.startCall(callees.map(({ id }) => id))}
       />

@@ -13,8 +13,9 @@ import {
 import { useLayout } from '@hooks/useLayout';
 import { useIsConnected } from '@store/connectionStore';
 import { colors, radii, spacing } from '@theme';
+import { DEVICE_KIND_ICONS } from '@utils/devices';
 import { formatNameList, getShortName } from '@utils/names';
-import { AVAILABILITY_CHIPS, DEVICE_ICONS } from './cameraAppearance';
+import { AVAILABILITY_CHIPS } from './cameraAppearance';
 import RecordingStatus from './RecordingStatus';
 
 /** An available camera. It shows no picture: a frame is sent only to a logged live view. */
@@ -69,7 +70,10 @@ const CameraCard = ({ camera, onWatch }) => {
           title={deviceName}
           subtitle={member.displayName}
           trailing={
-            <Icon name={DEVICE_ICONS[camera.deviceKind]} color="textMuted" />
+            <Icon
+              name={DEVICE_KIND_ICONS[camera.deviceKind]}
+              color="textMuted"
+            />
           }
           style={styles.row}
         />

@@ -1,5 +1,3 @@
-export const DEVICE_ICONS = { phone: 'cellphone', tv: 'television' };
-
 export const AVAILABILITY_CHIPS = {
   available: { icon: 'check-circle', tone: 'success' },
   inCall: { icon: 'video', tone: 'primary' },

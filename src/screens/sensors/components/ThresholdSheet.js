@@ -2,7 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSetThresholds } from '@api/services/sensors';
-import { BottomSheet, Button, FormError, FormField } from '@components/ui';
+import FormSheetFrame from '@components/FormSheetFrame';
+import { FormField } from '@components/ui';
 import { showToast } from '@store/toastStore';
 import { createSubmitHandler } from '@utils/forms';
 import { parseThreshold } from '@utils/sensors';
@@ -48,24 +49,16 @@ const ThresholdSheet = ({ sensor, onClose }) => {
   );
 
   return (
-    <BottomSheet
-      isVisible
-      isDirty={form.formState.isDirty}
+    <FormSheetFrame
+      form={form}
       onClose={onClose}
       title={t('sensors.thresholds.title')}
       subtitle={t('sensors.thresholds.hint')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
     >
       {renderField('highThreshold', { validateNumber, validateOrder })}
       {renderField('lowThreshold', validateNumber)}
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheetFrame>
   );
 };
 
