@@ -1,11 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Card, IconTile, Typography } from './ui';
+import { Card, IconTile, LIMITED_FONT_SCALE, Typography } from './ui';
 import { spacing } from '@theme';
 
 const ShortcutTile = ({ icon, tone, label, ...cardProps }) => (
   <Card style={styles.tile} {...cardProps}>
     <IconTile icon={icon} tone={tone} size={44} />
-    <Typography variant="label" align="center">
+    <Typography
+      variant="label"
+      align="center"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+    >
       {label}
     </Typography>
   </Card>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RoundButton from '@components/RoundButton';
-import { IconButton, Typography } from '@components/ui';
+import { FontScaleLimit, IconButton, Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { colors, spacing } from '@theme';
 
@@ -36,19 +36,25 @@ const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
             onPress={onClose}
           />
           <View style={styles.fill}>
-            <Typography
-              role="heading"
-              variant="subheading"
-              color="onDark"
-              numberOfLines={1}
-            >
-              {title}
-            </Typography>
-            {subtitle ? (
-              <Typography variant="small" color="onDarkMuted" numberOfLines={2}>
-                {subtitle}
+            <FontScaleLimit>
+              <Typography
+                role="heading"
+                variant="subheading"
+                color="onDark"
+                numberOfLines={1}
+              >
+                {title}
               </Typography>
-            ) : null}
+              {subtitle ? (
+                <Typography
+                  variant="small"
+                  color="onDarkMuted"
+                  numberOfLines={2}
+                >
+                  {subtitle}
+                </Typography>
+              ) : null}
+            </FontScaleLimit>
           </View>
         </View>
         {children}

@@ -33,21 +33,21 @@ const ConfirmDialog = ({
           {message ? (
             <Typography color="textMuted">{message}</Typography>
           ) : null}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="text"
-              hasPreferredFocus
-              onPress={onCancel}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="text"
+            hasPreferredFocus
+            onPress={onCancel}
+          />
+        </View>
       </SlideIn>
     </ModalFrame>
   );
@@ -64,7 +64,12 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  actions: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.sm,
+  },
 });
 
 export default ConfirmDialog;

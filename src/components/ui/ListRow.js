@@ -58,7 +58,7 @@ const ListRow = ({
         <Typography
           variant="subheading"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={hasLargeText ? 5 : 3}
+          numberOfLines={hasLargeText ? undefined : 3}
         >
           {title}
         </Typography>

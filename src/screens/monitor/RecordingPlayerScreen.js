@@ -27,6 +27,7 @@ const RecordingPlayerScreen = ({ navigation, route }) => {
 
   const deleteRecording = async () => {
     const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
       title: t('monitor.player.deleteTitle'),
       message: t('monitor.player.deleteMessage'),
       confirmLabel: t('common.delete'),

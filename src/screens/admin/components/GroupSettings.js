@@ -69,6 +69,8 @@ const GroupSettings = ({ group }) => {
             validate: text =>
               isConferenceUrlValid(text) || t('admin.group.invalidUrl'),
           },
+          icon: 'link-variant',
+          placeholder: 'https://',
           inputMode: 'url',
           autoCapitalize: 'none',
           autoCorrect: false,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, FullScreenOverlay } from '@components/ui';
+import { Button, FontScaleLimit, FullScreenOverlay } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
 import { maxWidths, spacing } from '@theme';
@@ -60,14 +60,16 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
           key={alert.id}
           style={[styles.actions, isLandscape && styles.row]}
         >
-          <ResponseButtons alert={alert} isOnDark style={columnStyle} />
-          <Button
-            label={dismissLabel}
-            variant="textOnDark"
-            size="small"
-            onPress={onDismiss}
-            style={columnStyle}
-          />
+          <FontScaleLimit>
+            <ResponseButtons alert={alert} isOnDark style={columnStyle} />
+            <Button
+              label={dismissLabel}
+              variant="textOnDark"
+              size="small"
+              onPress={onDismiss}
+              style={columnStyle}
+            />
+          </FontScaleLimit>
         </View>
       </SafeAreaView>
     </FullScreenOverlay>

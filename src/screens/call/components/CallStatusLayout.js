@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FullScreenOverlay } from '@components/ui';
+import { FontScaleLimit, FullScreenOverlay } from '@components/ui';
 import { usePatientLayout } from '@hooks/usePatientLayout';
 import { maxWidths, spacing } from '@theme';
 
@@ -34,7 +34,7 @@ const CallStatusLayout = ({
           <View
             style={[styles.actions, !isLandscape && styles.portraitActions]}
           >
-            {actions}
+            <FontScaleLimit>{actions}</FontScaleLimit>
           </View>
         )}
       </View>

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import OverlayLabel from '@components/OverlayLabel';
-import { Avatar, PulseRings, Typography } from '@components/ui';
+import {
+  Avatar,
+  LIMITED_FONT_SCALE,
+  PulseRings,
+  Typography,
+} from '@components/ui';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
 import { colors, spacing } from '@theme';
@@ -60,6 +65,7 @@ const RemoteTile = ({
           variant={isLarge ? 'patientSmall' : 'body'}
           color="onDarkDimmed"
           align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.reason}
         >
           {t(`calls.tile.${reason}`)}

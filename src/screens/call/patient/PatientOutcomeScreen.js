@@ -39,6 +39,9 @@ const PatientOutcomeScreen = ({ outcome }) => {
   const { type, members } = outcome;
   const { badge, timeoutMs, canCall } = OUTCOMES[type];
   const hasButton = canCall && isConnected;
+  const messageKey = isConnected
+    ? `calls.patient.outcome.${type}.message`
+    : 'patient.home.offline';
   useOutcomeTimeout(outcome, timeoutMs);
 
   return (
@@ -57,7 +60,7 @@ const PatientOutcomeScreen = ({ outcome }) => {
         title={t(`calls.patient.outcome.${type}.title`, {
           name: formatShortNames(members),
         })}
-        message={hasButton && t(`calls.patient.outcome.${type}.message`)}
+        message={canCall && t(messageKey)}
       />
     </CallStatusLayout>
   );

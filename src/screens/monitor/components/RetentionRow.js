@@ -13,6 +13,7 @@ const RetentionRow = ({ retentionDays }) => {
 
   const confirmDeletion = days =>
     requestConfirmation({
+      icon: 'trash-can-outline',
       title: t('monitor.retention.confirmTitle', { days }),
       message: t('monitor.retention.confirmMessage'),
       confirmLabel: t('monitor.retention.confirm', { days }),
