@@ -1,4 +1,8 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
+import { shallow } from 'zustand/shallow';
 
 export const TAB_NAMES = ['People', 'Alerts', 'Services', 'Settings'];
 
@@ -6,14 +10,20 @@ export const navigationRef = createNavigationContainerRef();
 
 let pendingRoute = null;
 
+const isCurrentRoute = (name, params) => {
+  const route = navigationRef.getCurrentRoute();
+  return route.name === name && shallow(route.params, params);
+};
+
 /** Opens a route or a tab from anywhere. Before the navigator mounts, the last request waits. */
 export const navigateTo = (name, params) => {
   if (!navigationRef.isReady()) {
     pendingRoute = { name, params };
   } else if (TAB_NAMES.includes(name)) {
     navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
-  } else {
-    navigationRef.navigate(name, params);
+  } else if (!isCurrentRoute(name, params)) {
+    // `navigate` would give `params` to an open screen of that name, with its unsaved state.
+    navigationRef.dispatch(StackActions.push(name, params));
   }
 };
 

@@ -1,15 +1,15 @@
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
-import { useIsCovered } from '@hooks/useIsCovered';
+import { useIsHidden } from '@hooks/useIsHidden';
 import { colors } from '@theme';
 import StackableModal from './StackableModal';
 
 /**
  * The backdrop of sheets and dialogs. A native modal draws above every view, so it
- * withdraws while a call or an alert covers the screen that opened it.
+ * withdraws while a call, an alert or another screen covers the one that opened it.
  */
 const ModalFrame = ({ isVisible, onClose, style, children }) => {
-  const isCovered = useIsCovered();
-  if (!isVisible || isCovered) {
+  const isHidden = useIsHidden();
+  if (!isVisible || isHidden) {
     return null;
   }
   return (
