@@ -17,6 +17,7 @@ import App from '../App';
 import { name as appName } from '../app.json';
 import { waitUntilOpened } from './preview/closedApp';
 import { isTokenValid, logInAsDemoMember } from './preview/demoLogin';
+import { emulateFontScale } from './preview/fontScale';
 import { createStandInAdapters } from './standIns';
 
 const query = new URLSearchParams(location.search);
@@ -47,6 +48,9 @@ async function signInFromUrl() {
     setSession(await logInAsDemoMember(query.get('login'), device));
   }
 }
+
+// Called by the screenshot captures.
+window.setFontScale = emulateFontScale();
 
 await signInFromUrl();
 registerBackgroundHandlers({ adapters, config });

@@ -1,7 +1,9 @@
 import { openTab } from '../support/alerts';
+import { enableAutoAnswer } from '../support/calls';
 import { expect, test } from '../support/capture';
 import { getRow, openAdmin } from '../support/history';
 import { getButton } from '../support/locators';
+import { failRequests, stallRequests } from '../support/states';
 
 const SMALL = { sizes: ['small'] };
 
@@ -20,9 +22,6 @@ test('admin', async ({ capture, createGroup, openDevice, t }) => {
 
   await openAdmin(page, t);
   await capture(page, 'admin');
-  await getRow(page, t('calls.autoAnswer.title')).click();
-  await capture(page, 'auto-answer', SMALL);
-  await goBack();
   await getRow(page, t('admin.timeZone.title')).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await capture(page, 'time-zone', SMALL);
@@ -39,6 +38,35 @@ test('admin', async ({ capture, createGroup, openDevice, t }) => {
   await capture(page, 'patient', SMALL);
   await getRow(page, t('admin.removal.remove.row')).click();
   await capture(page, 'removal', SMALL);
+});
+
+test('auto-answer rules', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin, patients } = await createGroup({ staffCount: 3 });
+  await enableAutoAnswer(admin, patients[0]);
+  const page = await openDevice(admin);
+  await openAdmin(page, t);
+
+  const stopFailing = await failRequests(page, /auto-answer-rules/);
+  await getRow(page, t('calls.autoAnswer.title')).click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'auto-answer-error', SMALL);
+  await stopFailing();
+
+  const resumeRequests = await stallRequests(page, /auto-answer-rules/);
+  await getButton(page, t('common.retry')).click();
+  await capture(page, 'auto-answer-loading', SMALL);
+  await resumeRequests();
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await capture(page, 'auto-answer');
+});
+
+test('no patients', async ({ capture, createGroup, openDevice, t }) => {
+  const { admin } = await createGroup({ patientCount: 0 });
+  const page = await openDevice(admin);
+  await openAdmin(page, t);
+
+  await getRow(page, t('calls.autoAnswer.title')).click();
+  await capture(page, 'auto-answer-empty', SMALL);
 });
 
 test('account', async ({ addSession, capture, createGroup, openDevice, t }) => {

@@ -12,7 +12,7 @@ import { expect, test } from '../support/capture';
 import { addButton } from '../support/gateway';
 import { getButton } from '../support/locators';
 import { expectMediaBetween } from '../support/media';
-import { goOffline } from '../support/states';
+import { goOffline, overrideStatistics } from '../support/states';
 
 const STAFF_SIZES = { sizes: ['small', 'phone', 'landscape'] };
 
@@ -47,6 +47,53 @@ test('direct call', async ({ createGroup, openDevice, capture, t }) => {
   await expect(getRemoteTiles(tv)).toBeVisible();
   await Promise.all([goOffline(phone), goOffline(tv)]);
   await captureBoth('reconnecting');
+});
+
+test('failing connection', async ({ createGroup, openDevice, capture, t }) => {
+  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+
+  const restoreLatency = await overrideStatistics(phone, 'candidate-pair', {
+    currentRoundTripTime: 1,
+  });
+  await expect(phone.getByText(t('calls.active.quality.poor'))).toBeVisible();
+  await capture(phone, 'staff-weak-connection', STAFF_SIZES);
+  await restoreLatency();
+
+  for (const page of [phone, tv]) {
+    await overrideStatistics(page, 'inbound-rtp', { framesDecoded: 0 });
+  }
+  await expect(phone.getByText(t('calls.tile.stalled'))).toBeVisible();
+  await capture(phone, 'staff-stalled-video', STAFF_SIZES);
+  await expect(tv.getByText(t('calls.tile.stalled'))).toBeVisible();
+  await capture(tv, 'patient-stalled-video');
+
+  await goOffline(tv);
+  await Promise.all(
+    [
+      [phone, 'staff-connection-lost', STAFF_SIZES],
+      [tv, 'patient-connection-lost'],
+    ].map(async ([page, state, options]) => {
+      await expect(page.getByTestId('disconnected-icon')).toBeVisible({
+        timeout: 60_000,
+      });
+      await capture(page, state, options);
+    }),
+  );
+});
+
+test('held by other staff', async ({ createGroup, openDevice, capture, t }) => {
+  const { staff } = await createGroup({ staffCount: 2 });
+  const [caller, callee] = await Promise.all(
+    staff.map(user => openDevice(user)),
+  );
+  await startCall(caller, staff[1], t);
+  await expect(getButton(callee, t('calls.controls.answer'))).toBeVisible();
+  await capture(callee, 'staff-incoming', STAFF_SIZES);
+
+  await answerAsStaff(callee, t);
+  await getButton(caller, t('calls.controls.hold')).click();
+  await expect(callee.getByTestId('held-icon')).toBeVisible();
+  await capture(callee, 'staff-held-by-other', STAFF_SIZES);
 });
 
 test('emergency call', async ({ createGroup, openDevice, capture, t }) => {

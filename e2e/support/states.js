@@ -30,6 +30,31 @@ export function failRequests(page, path) {
   );
 }
 
+/** Overrides fields of every WebRTC statistics entry of `type`. Loopback has no loss or delay of its own. */
+export async function overrideStatistics(page, type, fields) {
+  await page.evaluate(
+    override => {
+      for (const connection of window.peerConnections) {
+        connection.getStats = async () => {
+          const report =
+            await RTCPeerConnection.prototype.getStats.call(connection);
+          return new Map(
+            [...report].map(([id, entry]) => [
+              id,
+              entry.type === override.type ? { ...entry, ...override } : entry,
+            ]),
+          );
+        };
+      }
+    },
+    { type, ...fields },
+  );
+  return () =>
+    page.evaluate(() =>
+      window.peerConnections.forEach(connection => delete connection.getStats),
+    );
+}
+
 /** Cuts the device's HTTP and socket connections. Established media keeps flowing. */
 export async function goOffline(page) {
   await page.context().setOffline(true);

@@ -2,7 +2,7 @@ import { useSessionStore } from '@store/sessionStore';
 
 import { drawScene, SCENE_HEIGHT, SCENE_WIDTH, selectPalette } from './scenes';
 
-const FRAME_RATE = 20;
+const FRAME_RATE = matchMedia('(prefers-reduced-motion)').matches ? 3 : 20;
 const TONE_FREQUENCY_HZ = 220;
 const TONE_GAIN = 0.01;
 
