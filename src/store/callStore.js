@@ -33,6 +33,8 @@ export const selectIncomingCalls = ({ calls, answeringCallId }) =>
     .filter(call => call.isIncoming && call.id !== answeringCallId)
     .sort((first, second) => second.isEmergency - first.isEmergency);
 
+export const selectIncomingCallId = state => selectIncomingCalls(state)[0]?.id;
+
 export const selectIsCallRinging = state =>
   selectIncomingCalls(state).length > 0;
 

@@ -144,3 +144,19 @@ test('an expanded banner collapses when another call rings', async () => {
 
   expect(queryFullScreenAlert()).toBeNull();
 });
+
+test('during a call, an alert that replaces another on reconnection sounds', async () => {
+  useCallStore.setState({ calls: [JOINED_CALL] });
+  await renderOverlay(buildAlert());
+  const firstAlarm = screen.getByTestId('sound-alarm');
+
+  act(() =>
+    replaceAlerts({
+      nurseCalls: [buildAlert()],
+      serverTime: new Date().toISOString(),
+    }),
+  );
+
+  expect(firstAlarm).not.toBeOnTheScreen();
+  expect(screen.getByTestId('sound-alarm')).toBeOnTheScreen();
+});

@@ -13,12 +13,15 @@ import {
   buildHeldCall,
   buildRingingCall,
   haru,
+  ken,
   maria,
 } from '../../support/callFactories';
 import {
   advanceTime,
+  disconnectSocket,
   listSentPayloads,
   receiveCall,
+  reconnectSocket,
 } from '../../support/callHarness';
 
 jest.mock('@api/socket', () => require('../../support/stubSocket'));
@@ -53,6 +56,17 @@ describe('auto-answer', () => {
     await advanceTime(AUTO_ANSWER_DELAY_MS);
 
     expect(listSentPayloads('call:answer')).toHaveLength(expectedCount);
+  });
+
+  it('does not answer on reconnection a call that ended while offline', async () => {
+    renderCallOverlay(haru);
+    await receiveCall(buildAutoAnswerCall(maria, haru));
+    await disconnectSocket();
+    await advanceTime(AUTO_ANSWER_DELAY_MS);
+
+    await reconnectSocket([]);
+
+    expect(listSentPayloads('call:answer')).toEqual([]);
   });
 
   it('does not answer a call that was cancelled during the chime', async () => {
@@ -133,4 +147,14 @@ it('shows a lost connection when the caller whom the patient holds goes offline'
   await receiveCall(buildEndedCall([haru, maria], 'disconnected'));
 
   expect(screen.getByTestId('disconnected-icon')).toBeOnTheScreen();
+});
+
+it('disables the badge of a second call while offline', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildActiveCall([maria, haru]));
+  await receiveCall(buildRingingCall(ken, haru, { id: 'call-2' }));
+
+  await disconnectSocket();
+
+  expect(screen.getByTestId('waiting-call')).toBeDisabled();
 });

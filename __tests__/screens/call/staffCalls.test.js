@@ -24,6 +24,7 @@ import {
   getToastMessage,
   listSentPayloads,
   receiveCall,
+  reconnectSocket,
   refuseCommand,
   runAction,
 } from '../../support/callHarness';
@@ -70,6 +71,19 @@ describe('sounds', () => {
     },
   );
 
+  it('chimes again when another caller takes over the badge', async () => {
+    renderCallOverlay(maria);
+    await receiveCall(buildActiveCall([maria, haru]));
+    await receiveCall(buildRingingCall(ken, maria, { id: 'call-2' }));
+    const firstChime = screen.getByTestId('sound-chime');
+    await receiveCall(buildBroadcast(edith, { id: 'call-3' }));
+
+    await receiveCall(buildEndedCall([ken, maria], 'away', { id: 'call-2' }));
+
+    expect(firstChime).not.toBeOnTheScreen();
+    expect(screen.getByTestId('sound-chime')).toBeOnTheScreen();
+  });
+
   it('stops ringing as soon as Answer is pressed', async () => {
     renderCallOverlay(maria);
     await receiveCall(buildRingingCall(ken, maria));
@@ -78,6 +92,22 @@ describe('sounds', () => {
 
     expect(screen.queryByTestId(/^sound-/)).toBeNull();
   });
+});
+
+it('does not replay an answer that was pressed on the badge while offline', async () => {
+  renderCallOverlay(maria);
+  const calls = [
+    buildActiveCall([maria, haru]),
+    buildBroadcast(edith, { id: 'call-2', nurseCallId: 'alert-1' }),
+  ];
+  await receiveCall(calls[0]);
+  await receiveCall(calls[1]);
+  await disconnectSocket();
+  await pressButton(/answer/i);
+
+  await reconnectSocket(calls);
+
+  expect(listSentPayloads('call:answer')).toEqual([]);
 });
 
 it('names the member who answered a broadcast', async () => {

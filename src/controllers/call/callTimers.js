@@ -34,7 +34,8 @@ function createCallTimer({ isDue, delayMs, onTimeout }) {
 
 export const createAutoAnswerTimer = answerCall =>
   createCallTimer({
-    isDue: call => call.isAutoAnswering,
+    isDue: call =>
+      call.isAutoAnswering && useConnectionStore.getState().isConnected,
     delayMs: AUTO_ANSWER_DELAY_MS,
     onTimeout: answerCall,
   });

@@ -10,7 +10,7 @@ import {
   useAlertStore,
 } from '@store/alertStore';
 import {
-  selectIncomingCalls,
+  selectIncomingCallId,
   selectIsCallShowing,
   useCallStore,
 } from '@store/callStore';
@@ -42,9 +42,7 @@ const StaffAlerts = ({ memberId }) => {
   const { t } = useTranslation();
   const isAppActive = useIsAppActive();
   const isCallShowing = useCallStore(selectIsCallShowing);
-  const incomingCallId = useCallStore(
-    state => selectIncomingCalls(state)[0]?.id,
-  );
+  const incomingCallId = useCallStore(selectIncomingCallId);
   const alerts = useAlertStore(
     useShallow(state => selectSoundingAlerts(state, memberId)),
   );
@@ -53,7 +51,7 @@ const StaffAlerts = ({ memberId }) => {
   }
 
   // A new key restarts the alarm: for each round of alerts, and when the call ends.
-  const alarmKey = `${isCallShowing}:${alerts.map(alert => alert.alertCount)}`;
+  const alarmKey = `${isCallShowing}:${alerts.map(alert => [alert.id, alert.alertCount])}`;
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useAdapters } from '@hooks/useAdapters';
 import { useRingtoneUri } from '@hooks/useRingtoneUri';
 import {
   selectCurrentCall,
+  selectIncomingCallId,
   selectIncomingCalls,
   useCallStore,
 } from '@store/callStore';
@@ -27,6 +28,7 @@ const CallSounds = () => {
   const hasCurrentCall = useCallStore(state =>
     Boolean(selectCurrentCall(state)),
   );
+  const incomingCallId = useCallStore(selectIncomingCallId);
   const isForeground = useCallStore(state => state.isForeground);
   const isConnected = useConnectionStore(state => state.isConnected);
   const ringtoneUri = useRingtoneUri();
@@ -46,7 +48,7 @@ const CallSounds = () => {
 
   return (
     <soundPlayer.SoundPlayer
-      key={source}
+      key={`${source}:${incomingCallId}`}
       source={source}
       isLooping={soundName !== 'chime'}
       overlapsCall={hasCurrentCall}

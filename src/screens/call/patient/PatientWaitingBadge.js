@@ -4,6 +4,7 @@ import { Icon, Touchable, Typography } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
+import { useIsConnected } from '@store/connectionStore';
 import { colors, radii, sizes, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
@@ -11,6 +12,7 @@ import { getShortName } from '@utils/names';
 const PatientWaitingBadge = ({ call }) => {
   const { t } = useTranslation();
   const { answerCall } = useControllers().call;
+  const isConnected = useIsConnected();
   const { width, isLandscape } = useLayout();
   const label = t('calls.patient.incomingTitle', {
     name: getShortName(call.inviter.displayName),
@@ -23,6 +25,7 @@ const PatientWaitingBadge = ({ call }) => {
       testID="waiting-call"
       accessibilityLabel={label}
       aria-live="assertive"
+      disabled={!isConnected}
       onPress={() => answerCall(call.id)}
       style={[styles.badge, { maxWidth: width * (isLandscape ? 0.36 : 0.62) }]}
     >

@@ -12,6 +12,7 @@ import {
 } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
+import { useIsConnected } from '@store/connectionStore';
 import { colors, radii, shadows, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
@@ -19,6 +20,7 @@ import { getShortName } from '@utils/names';
 const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
   const { t } = useTranslation();
   const { answerCall, declineCall } = useControllers().call;
+  const isConnected = useIsConnected();
   const [isOpened, setIsOpened] = useState(false);
   const { isEmergency, inviter } = call;
   const isExpanded = isEmergency || isOpened;
@@ -73,6 +75,7 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
                   : 'calls.controls.answer',
               )}
               variant={isEmergency ? 'light' : 'success'}
+              disabled={!isConnected}
               onPress={() => answerCall(call.id)}
               style={styles.action}
             />
