@@ -1,16 +1,17 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { AdapterContext } from '@hooks/useAdapters';
 import {
   SETUP_IDLE_TIMEOUT_MS,
   useReturnHome,
 } from '@screens/patient/useReturnHome';
+import { useButtonFeedbackStore } from '@store/buttonStore';
 import { recordTouch } from '@store/touchStore';
 import { createFakeAdapters } from '../../support/fakes';
 
 const adapters = createFakeAdapters();
 
 const openSetup = () => {
-  const navigation = { popToTop: jest.fn() };
+  const navigation = { isFocused: () => false, popToTop: jest.fn() };
   renderHook(() => useReturnHome(navigation, false), {
     wrapper: ({ children }) => (
       <AdapterContext value={adapters}>{children}</AdapterContext>
@@ -43,5 +44,13 @@ test.each([
   expect(navigation.popToTop).not.toHaveBeenCalled();
 
   jest.advanceTimersByTime(1);
+  expect(navigation.popToTop).toHaveBeenCalledTimes(1);
+});
+
+test('a press that cannot be sent closes set-up, which hides the notice', () => {
+  const navigation = openSetup();
+
+  act(() => useButtonFeedbackStore.setState({ hasSendFailed: true }));
+
   expect(navigation.popToTop).toHaveBeenCalledTimes(1);
 });

@@ -76,7 +76,7 @@ const PatientHomeScreen = ({ navigation }) => {
         style={styles.notices}
         contentContainerStyle={styles.noticeContent}
       >
-        <EmergencyNotice isDimmed={isDimmed} />
+        <EmergencyNotice />
         <DeviceNotice isDimmed={isDimmed} />
         <FamilyMessageBanner isDimmed={isDimmed} />
       </ScrollView>
