@@ -1,7 +1,11 @@
 import { apiClient } from '@api/client';
 import { getRuntime, prepareRuntime } from '@controllers/runtime';
 import { useButtonStore } from '@store/buttonStore';
-import { setSession } from '@store/sessionStore';
+import {
+  setPendingInviteCode,
+  usePendingInviteStore,
+} from '@store/pendingInviteStore';
+import { clearSession, setSession } from '@store/sessionStore';
 import { buildPatient, buildSession } from '../support/factories';
 import { createFakeAdapters } from '../support/fakes';
 import { refuseWith, stubApi } from '../support/stubApi';
@@ -14,14 +18,16 @@ jest.mock('@api/socket', () => ({
 
 jest.useFakeTimers();
 
+const createDependencies = () => ({
+  adapters: createFakeAdapters(),
+  config: { serverUrl: 'http://127.0.0.1' },
+});
+
 const sendRefusedRequest = () =>
   expect(apiClient.get('/auth/me')).rejects.toMatchObject({ status: 401 });
 
 test('a session first refused in a background task leaves nothing for the next member', async () => {
-  const dependencies = {
-    adapters: createFakeAdapters(),
-    config: { serverUrl: 'http://127.0.0.1' },
-  };
+  const dependencies = createDependencies();
   stubApi({ 'GET /auth/me': refuseWith(401, 'unauthorized') });
   await prepareRuntime(dependencies);
   setSession(buildSession(buildPatient()));
@@ -32,4 +38,14 @@ test('a session first refused in a background task leaves nothing for the next m
   await sendRefusedRequest();
 
   expect(useButtonStore.getState().pairedButton).toBeNull();
+});
+
+test('an unredeemed invite code is not offered to the next user', async () => {
+  await getRuntime(createDependencies()).ready;
+  setPendingInviteCode('ABC-DEF-GHJ');
+  setSession({ token: 'token', member: null });
+
+  clearSession();
+
+  expect(usePendingInviteStore.getState().code).toBe('');
 });

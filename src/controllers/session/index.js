@@ -2,6 +2,7 @@ import { queryClient } from '@api/queryClient';
 import { connectSocket, disconnectSocket } from '@api/socket';
 import { i18n } from '@i18n';
 import { resolveConfirmation } from '@store/dialogStore';
+import { setPendingInviteCode } from '@store/pendingInviteStore';
 import { clearSession, useSessionStore } from '@store/sessionStore';
 import { showToast } from '@store/toastStore';
 import { createRevoker } from './revoker';
@@ -40,7 +41,10 @@ export const createSessionController = ({
     }
   };
 
-  const handleSessionChange = ({ member }, previous) => {
+  const handleSessionChange = ({ token, member }, previous) => {
+    if (previous.token && !token) {
+      setPendingInviteCode('');
+    }
     if (member?.id === previous.member?.id) {
       return;
     }
