@@ -155,6 +155,12 @@ module.exports = {
             selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
             message: 'Take colors from @theme.',
           },
+          {
+            selector:
+              'CallExpression:matches([callee.name="mutate"], [callee.property.name="mutate"]) > ObjectExpression > Property[key.name="onError"]',
+            message:
+              'This callback is dropped on unmount; use `mutateAsync(...).catch(...)`.',
+          },
         ],
       },
     },
