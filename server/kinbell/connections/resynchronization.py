@@ -1,17 +1,18 @@
 """Resending what this process's sockets missed while its bus listener was disconnected."""
 
 import logging
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask import Flask
-from sqlalchemy import select, union
+from sqlalchemy import Select, select, union
 from sqlalchemy.exc import SQLAlchemyError
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
-from kinbell.calls.models import Call
-from kinbell.calls.queries import list_live_calls
+from kinbell.calls.models import Call, CallKind
 from kinbell.calls.schemas import live_call_schema
 from kinbell.calls.transitions import CallEvent
+from kinbell.clock import get_current_time
 from kinbell.connections.service import local_sockets, synchronize_socket
 from kinbell.extensions import db
 from kinbell.groups.queries import lock_group
@@ -19,11 +20,15 @@ from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.models import NurseCall
 from kinbell.nurse_calls.queries import select_open_nurse_calls
 from kinbell.realtime.emitter import emit_on_commit, emit_resource_change
-from kinbell.realtime.rooms import get_staff_room
+from kinbell.realtime.rooms import get_member_room, get_staff_room
 
 logger = logging.getLogger(__name__)
 
 RETRY_TIMEOUT_SECONDS = 120
+# Rings that expired during a database outage end as it returns, just before the listener does.
+RECENT_END_PERIOD = timedelta(seconds=5)
+# Lets the query use the index on `created_at`.
+MAX_CALL_AGE = timedelta(hours=1)
 
 
 @retry(
@@ -34,12 +39,13 @@ RETRY_TIMEOUT_SECONDS = 120
     reraise=True,
 )
 def resynchronize_sockets(app: Flask) -> None:
-    """Repeat each group's rings and alerts in one step, then send each socket its whole state."""
+    """Repeat each group's calls and alerts in one step, then send each socket its whole state."""
+    ended_after = get_current_time() - RECENT_END_PERIOD
     with app.app_context():
-        urgent_group_ids = _list_urgent_group_ids()
-    for group_id in urgent_group_ids & {socket.group_id for socket in local_sockets.values()}:
+        urgent_group_ids = _list_urgent_group_ids(ended_after)
+    for group_id in urgent_group_ids:
         with app.app_context():
-            _repeat_emergency_events(group_id)
+            _repeat_urgent_events(group_id, ended_after)
     sockets = sorted(
         local_sockets.values(),
         key=lambda socket: (socket.group_id not in urgent_group_ids, not socket.is_staff),
@@ -50,21 +56,35 @@ def resynchronize_sockets(app: Flask) -> None:
             synchronize_socket(socket.id, socket.group_id)
 
 
-def _list_urgent_group_ids() -> set[UUID]:
+def _select_recent_calls(ended_after: datetime) -> Select[Call]:
+    """Select the live calls, and those whose end may have been missed."""
+    is_recent = (Call.ended_at > ended_after) & (Call.created_at > ended_after - MAX_CALL_AGE)
+    return select(Call).where(Call.ended_at.is_(None) | is_recent)
+
+
+def _list_urgent_group_ids(ended_after: datetime) -> set[UUID]:
+    group_ids = {socket.group_id for socket in local_sockets.values()}
+    calls = _select_recent_calls(ended_after).where(Call.group_id.in_(group_ids))
     statement = union(
-        select(Call.group_id).where(Call.ended_at.is_(None)),
+        calls.with_only_columns(Call.group_id),
         select(NurseCall.group_id).where(NurseCall.next_alert_at.is_not(None)),
     )
-    return set(db.session.scalars(statement))
+    return group_ids.intersection(db.session.scalars(statement))
 
 
-def _repeat_emergency_events(group_id: UUID) -> None:
+def _repeat_urgent_events(group_id: UUID, ended_after: datetime) -> None:
     lock_group(group_id)
-    for call in list_live_calls(group_id):
-        if call.is_broadcasting:
-            emit_on_commit(
-                CallEvent.UPDATE, live_call_schema.dump(call), [get_staff_room(group_id)]
-            )
+    calls = db.session.scalars(_select_recent_calls(ended_after).filter_by(group_id=group_id))
+    for call in calls.unique():
+        emit_on_commit(
+            CallEvent.UPDATE, live_call_schema.dump(call), _list_rooms(call, ended_after)
+        )
     for nurse_call in db.session.scalars(select_open_nurse_calls(group_id)).all():
         emit_nurse_call_change(nurse_call)
     db.session.commit()
+
+
+def _list_rooms(call: Call, left_after: datetime) -> list[str]:
+    legs = [leg for leg in call.participants if leg.left_at is None or leg.left_at > left_after]
+    rooms = [get_member_room(leg.member_id) for leg in legs]
+    return [*rooms, get_staff_room(call.group_id)] if call.kind == CallKind.BROADCAST else rooms

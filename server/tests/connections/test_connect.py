@@ -117,6 +117,20 @@ def test_resynchronization_rings_staff_before_it_visits_sockets(app, admin, pati
     assert (call["state"], call["nurseCallId"]) == ("ringing", emergency["id"])
 
 
+def test_resynchronization_stops_a_ring_before_it_visits_sockets(
+    app, admin, patient, monkeypatch, advance_time
+):
+    callee = connect_device(patient)
+    call = connect_device(admin).invite(callee)
+    advance_time(seconds=30)
+    callee.receive_calls()
+    monkeypatch.setattr(resynchronization, "synchronize_socket", Mock())
+
+    resynchronization.resynchronize_sockets(app)
+
+    assert callee.receive_latest(call)["state"] == "missed"
+
+
 def test_staff_registration_does_not_wait_for_patients(staff):
     with events._patient_registration_semaphore:
         assert len(staff.connect_socket().receive_events("nurse:state")) == 1

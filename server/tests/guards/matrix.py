@@ -100,7 +100,7 @@ ROUTES = [
     ),
     Operation("PATCH /devices/{device_id}", ADMIN, {"label": "Hall"}),
     Operation("DELETE /devices/{device_id}", ADMIN),
-    Operation("POST /devices/{device_id}/reassignment/{camera_member_id}", ADMIN),
+    Operation("POST /devices/{device_id}/reassignment/{patient_id}", ADMIN),
     Operation("PUT /devices/{device_id}/test-mode", ADMIN),
     Operation("DELETE /devices/{device_id}/test-mode", ADMIN),
     Operation("GET /unknown-devices", ADMIN),
