@@ -15,6 +15,7 @@ const {
   createServerEnvironment,
   migrateDatabase,
   seedDatabase,
+  startDemoSensors,
   startWebServer,
   startWorkers,
 } = require('./lib/server');
@@ -71,6 +72,7 @@ runScript(async () => {
     });
     Object.assign(env, turnEnv);
   }
+  startDemoSensors({ env, writeLog });
   startWorkers({ env, writeLog });
   const [previewUrl] = await Promise.all([
     startLivePreview({ port: settings.DEV_PREVIEW_PORT, serverUrl, writeLog }),

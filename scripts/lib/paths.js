@@ -7,6 +7,7 @@ const resolveProjectPath = (...segments) =>
 
 const resolveNodeTool = name => resolveProjectPath('node_modules/.bin', name);
 
+/** Outside server/, run a tool with `python -m`: `poetry -C server` writes relative shebangs. */
 const resolvePythonTool = name => resolveProjectPath('server/.venv/bin', name);
 
 module.exports = {

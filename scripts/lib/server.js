@@ -24,6 +24,7 @@ function createServerEnvironment(dataDirectory, overrides) {
       .map(directory => resolveProjectPath(directory))
       .join(path.delimiter),
     PYTHONUNBUFFERED: '1',
+    FLASK_SKIP_DOTENV: '1',
     SECRET_KEY: 'development-only-secret-key-not-for-deployment',
     PUBLIC_URL: `http://${LOOPBACK_HOST}`,
     DEV_DATA_DIRECTORY: dataDirectory,
@@ -61,8 +62,10 @@ async function startWebServer({
 }) {
   const service = startService({
     name: 'server',
-    command: resolvePythonTool('gunicorn'),
+    command: resolvePythonTool('python'),
     args: [
+      '-m',
+      'gunicorn',
       '--config=server/gunicorn.conf.py',
       `--bind=${host}:${port}`,
       '--log-level=warning',
@@ -85,8 +88,10 @@ function startWorkers({ env, writeLog }) {
   return {
     celery: startService({
       name: 'celery',
-      command: resolvePythonTool('celery'),
+      command: resolvePythonTool('python'),
       args: [
+        '-m',
+        'celery',
         '--app=dev_app:celery',
         '--quiet',
         'worker',
@@ -109,6 +114,16 @@ function startWorkers({ env, writeLog }) {
   };
 }
 
+function startDemoSensors({ env, writeLog }) {
+  return startService({
+    name: 'sensors',
+    command: resolvePythonTool('python'),
+    args: ['-m', 'demo_sensors'],
+    env,
+    writeLog,
+  });
+}
+
 module.exports = {
   checkDatastores,
   createDatastores,
@@ -117,6 +132,7 @@ module.exports = {
   migrateDatabase,
   runPythonModule,
   seedDatabase,
+  startDemoSensors,
   startWebServer,
   startWorkers,
 };

@@ -4,6 +4,7 @@ import json
 from datetime import timedelta
 from pathlib import Path
 
+from demo_sensors import VALUE_FUNCTIONS
 from kinbell.clock import get_current_time
 from kinbell.devices.gateway_keys import build_gateway_key
 from kinbell.devices.models import Device, DeviceType
@@ -31,7 +32,7 @@ def seed(demo: DemoGroup) -> None:
                 enocean_profile=device.get("enoceanProfile"),
                 silence_timeout_hours=DEFAULT_SILENCE_TIMEOUT_HOURS,
                 last_seen_at=last_seen_at,
-                reports_regularly="batteryPercent" in device,
+                reports_regularly=device["externalId"] in VALUE_FUNCTIONS,
                 battery_percent=device.get("batteryPercent"),
                 is_battery_low=device.get("batteryPercent", 100) <= LOW_BATTERY_PERCENT,
             )
