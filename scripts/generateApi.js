@@ -39,8 +39,16 @@ runScript(async () => {
   const typesPath = path.join(directory, 'schema.d.ts');
 
   await runCommand(
-    resolvePythonTool('flask'),
-    ['--app=kinbell.app', 'openapi', 'write', '--format=json', openapiPath],
+    resolvePythonTool('python'),
+    [
+      '-m',
+      'flask',
+      '--app=kinbell.app',
+      'openapi',
+      'write',
+      '--format=json',
+      openapiPath,
+    ],
     { env: createServerEnvironment(directory) },
   );
   handleOutput(openapiPath, OPENAPI_FILE);
