@@ -59,7 +59,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "TURN_URLS": environment.get("TURN_URLS", "").replace(",", " ").split(),
         "TURN_SECRET": environment.get("TURN_SECRET", ""),
         "RECORDER_MAX_STREAMS": int(environment.get("RECORDER_MAX_STREAMS", "4")),
-        "MAIL_SERVER": environment.get("MAIL_SERVER", "localhost"),
+        "MAIL_SERVER": environment.get("MAIL_SERVER", ""),
         "MAIL_PORT": int(environment.get("MAIL_PORT", "587")),
         "MAIL_USE_TLS": environment.get("MAIL_USE_TLS", "true").lower() != "false",
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),

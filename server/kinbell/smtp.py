@@ -1,4 +1,4 @@
-"""Flask-Mail with certificate verification, which its own STARTTLS omits."""
+"""Flask-Mail with a socket timeout and certificate verification, both of which it omits."""
 
 import smtplib
 import ssl
@@ -6,10 +6,12 @@ import ssl
 from flask import current_app
 from flask_mail import Connection, Mail
 
+SOCKET_TIMEOUT_SECONDS = 15
+
 
 class VerifyingConnection(Connection):
     def configure_host(self) -> smtplib.SMTP:
-        host = smtplib.SMTP(self.mail.server, self.mail.port)
+        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SOCKET_TIMEOUT_SECONDS)
         if self.mail.use_tls:
             host.starttls(context=ssl.create_default_context())
         if self.mail.username and self.mail.password:

@@ -28,6 +28,7 @@ def environment(tmp_path_factory):
             "REDIS_KEY_PREFIX": f"kinbell-test-{uuid4().hex}",
             "SECRET_KEY": uuid4().hex,
             "PUBLIC_URL": "http://localhost",
+            "MAIL_SERVER": "",
             "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
         }
 

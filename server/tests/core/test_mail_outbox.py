@@ -69,3 +69,14 @@ def test_unsendable_mail_does_not_block_later_mail(queue_greeting, mail_gateway)
     mail_gateway.send = fail_once(mail_gateway.send)
 
     assert [message.subject for message in mail_gateway.receive_messages()] == ["Hello Dana"]
+
+
+@pytest.mark.parametrize(("seconds", "message_count"), [(9, 0), (10, 1)])
+def test_web_process_sends_mail_that_celery_leaves_for_10_seconds(
+    advance_time, queue_greeting, mail_gateway, seconds, message_count
+):
+    queue_greeting()
+
+    advance_time(seconds=seconds)
+
+    assert len(mail_gateway.messages) == message_count

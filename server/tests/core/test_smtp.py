@@ -1,11 +1,13 @@
 import socket
 import ssl
 from contextlib import suppress
+from smtplib import SMTPServerDisconnected
 from threading import Thread
 
 import pytest
 from werkzeug.serving import load_ssl_context, make_ssl_devcert
 
+from kinbell import smtp
 from kinbell.extensions import mail
 
 
@@ -28,6 +30,7 @@ def relay_certificate_path(app, tmp_path, monkeypatch):
     certificate_path, key_path = make_ssl_devcert(str(tmp_path / "relay"), host="localhost")
     ssl_context = load_ssl_context(certificate_path, key_path)
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        monkeypatch.setattr(app.extensions["mail"], "server", "localhost")
         monkeypatch.setattr(app.extensions["mail"], "port", listener.getsockname()[1])
         Thread(target=serve_starttls, args=(listener, ssl_context), daemon=True).start()
         yield certificate_path
@@ -43,3 +46,13 @@ def test_trusted_relay_is_reached_over_tls(app, relay_certificate_path, monkeypa
 
     with app.app_context(), mail.connect().configure_host() as host:
         assert isinstance(host.sock, ssl.SSLSocket)
+
+
+def test_silent_relay_times_out(app, monkeypatch):
+    monkeypatch.setattr(smtp, "SOCKET_TIMEOUT_SECONDS", 0.1)
+    with socket.create_server(("127.0.0.1", 0)) as listener, app.app_context():
+        monkeypatch.setattr(app.extensions["mail"], "server", "127.0.0.1")
+        monkeypatch.setattr(app.extensions["mail"], "port", listener.getsockname()[1])
+
+        with pytest.raises(SMTPServerDisconnected, match="timed out"):
+            mail.connect().configure_host()
