@@ -70,7 +70,7 @@ def _load_calls_once(group_id: UUID) -> list[Call]:
     if group_id not in loaded_group_ids:
         lock_group(group_id)
         live_calls = db.session.scalars(_SELECT_LIVE_CALLS, {"group_id": group_id})
-        # Sorted here: ORDER BY would tempt the planner to scan the history index.
+        # Sorted here: ORDER BY can make the planner scan the history index.
         calls.extend(sorted(live_calls, key=lambda call: call.created_at))
         loaded_group_ids.append(group_id)
     return calls

@@ -3,8 +3,6 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy.exc import DBAPIError
-
 from kinbell.calls.answers import join_call
 from kinbell.calls.broadcasts import link_nurse_call, start_broadcast
 from kinbell.calls.models import Call
@@ -16,7 +14,7 @@ from kinbell.nurse_calls.models import NoCallReason, NurseCall
 from kinbell.presence.queries import list_online_session_ids
 from kinbell.push.messages import build_wake_push
 from kinbell.push.service import send_push
-from kinbell.transactions import begin_savepoint
+from kinbell.transactions import begin_savepoint, is_connection_lost
 
 logger = logging.getLogger(__name__)
 
@@ -28,7 +26,7 @@ def dispatch_emergency(emergency: NurseCall, preferred_session_id: UUID | None) 
             _notify_staff(emergency, _start_call(emergency, preferred_session_id))
     except Exception as error:
         # A lost connection takes the whole transaction with it, so the caller must retry the press.
-        if isinstance(error, DBAPIError) and error.connection_invalidated:
+        if is_connection_lost(error):
             raise
         logger.exception("Could not start the call of emergency %s.", emergency.id)
         _notify_staff(emergency, NoCallReason.CALL_FAILED)
@@ -74,7 +72,7 @@ def _choose_session(patient_id: UUID, preferred_session_id: UUID | None) -> UUID
 
 
 def _exclude_callers(emergency: NurseCall, call: Call) -> None:
-    """Spare the staff in `call` the first alert, unless there is no one else to alert."""
+    """Exclude the staff in `call` from the first alert, unless no other recipient remains."""
     caller_ids = call.joined_member_ids
     other_ids = [staff_id for staff_id in emergency.recipient_ids if staff_id not in caller_ids]
     if other_ids and emergency.is_open and emergency.alert_count == 0:

@@ -14,7 +14,7 @@ from kinbell.monitoring.streams import emit_camera_change, end_streams
 from kinbell.presence.signals import call_ringing, session_offline, socket_connected
 from kinbell.realtime.emitter import emit_on_commit
 
-# One statement, because it runs for every socket of a reconnect storm.
+# One statement, because it runs for every socket of a mass reconnection.
 _SELECT_DEVICE_STATE = select(
     func.array_agg(Stream.id), exists().where(EnabledCamera.session_id == bindparam("session_id"))
 ).where(

@@ -36,7 +36,7 @@ def end_streams(group_id: UUID, predicate: Callable[[Stream], bool], reason: End
     for stream in filter(predicate, list_active_streams(group_id)):
         stream.ended_at = get_current_time()
         stream.end_reason = reason
-        # Any staff member may be looking at a recording, so all of them are told.
+        # Any staff member may be looking at a recording, so all of them are notified.
         rooms = [get_session_room(stream.camera_id), get_staff_room(group_id)]
         emit_stream_event("monitor:end", stream, rooms, reason=reason)
 

@@ -1,1 +1,1 @@
-"""Notices to staff about sensors and devices, each told once."""
+"""Notices to staff about sensors and devices, each sent once."""

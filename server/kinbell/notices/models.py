@@ -21,7 +21,7 @@ class NoticeKind(StrEnum):
 
 
 class Notice(GroupRecord):
-    """A condition that staff were told about. It cannot be told again until it is resolved."""
+    """A condition that was reported to staff. It is not reported again until it is resolved."""
 
     __tablename__ = "notices"
     __table_args__ = (

@@ -5,14 +5,14 @@ from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import defer
 
 from kinbell.clock import get_current_time
 from kinbell.extensions import db
 from kinbell.groups.models import Member
 from kinbell.groups.queries import lock_group
-from kinbell.push.messages import MAX_TIME_TO_LIVE, PushMessage
+from kinbell.push.messages import PushMessage
 from kinbell.push.models import OutboxMessage
 from kinbell.realtime.bus import publish_on_commit
 
@@ -67,13 +67,6 @@ def list_pending_messages(member: Member, after_id: int, since: datetime) -> lis
         for row in rows
         if row is latest_rows[row.collapse_key] and row.expires_at > now
     ]
-
-
-def delete_old_messages() -> None:
-    # Deleting by `expires_at` could remove a replacement before the message that it replaced.
-    cutoff = get_current_time() - MAX_TIME_TO_LIVE
-    db.session.execute(delete(OutboxMessage).where(OutboxMessage.created_at < cutoff))
-    db.session.commit()
 
 
 def _serialize_message(row: OutboxMessage) -> StreamMessage:

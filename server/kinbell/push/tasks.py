@@ -1,22 +1,22 @@
-from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
 
-from kinbell.background import enqueue_after_commit, periodic_task
+from kinbell.background import enqueue_after_commit
 from kinbell.extensions import db
-from kinbell.push.messages import build_test_push
-from kinbell.push.outbox import delete_old_messages
+from kinbell.push.messages import MAX_TIME_TO_LIVE, build_test_push
+from kinbell.push.models import OutboxMessage
 from kinbell.push.service import send_push
+from kinbell.retention import cleanup_task, delete_expired_rows
 
-PURGE_INTERVAL = timedelta(hours=1)
 # Gives the user time to lock the phone.
 TEST_PUSH_DELAY_SECONDS = 5
 
 
-@periodic_task(PURGE_INTERVAL.total_seconds())
-def purge_outbox() -> None:
-    delete_old_messages()
+@cleanup_task
+def delete_expired_pushes() -> None:
+    # Deleting by `expires_at` could remove a replacement before the message that it replaced.
+    delete_expired_rows(OutboxMessage.created_at, MAX_TIME_TO_LIVE)
 
 
 @shared_task

@@ -7,7 +7,7 @@ from kinbell.groups.models import GroupRecord
 
 
 class InactivityRule(GroupRecord):
-    """Staff are told when none of the patient's sensors detects motion for `hours`."""
+    """Staff are notified when none of the patient's sensors detects motion for `hours`."""
 
     __tablename__ = "inactivity_rules"
 

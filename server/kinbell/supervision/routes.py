@@ -13,7 +13,7 @@ blueprint = Blueprint("supervision", __name__)
 @require_access(Access.STAFF)
 @blueprint.response(200, InactivityRuleSchema)
 def get_inactivity_rule(actor: Actor, patient_id: UUID) -> dict[str, int | None]:
-    """Return the hours without motion after which staff are told."""
+    """Return the hours without motion after which staff are notified."""
     return {"hours": inactivity_rules.get_inactivity_hours(actor.group_id, patient_id)}
 
 
@@ -22,5 +22,5 @@ def get_inactivity_rule(actor: Actor, patient_id: UUID) -> dict[str, int | None]
 @blueprint.arguments(InactivityRuleSchema, as_kwargs=True)
 @blueprint.response(204)
 def set_inactivity_rule(actor: Actor, patient_id: UUID, hours: int | None) -> None:
-    """Set the hours without motion after which staff are told."""
+    """Set the hours without motion after which staff are notified."""
     inactivity_rules.set_inactivity_hours(actor.group_id, patient_id, hours)

@@ -1,6 +1,6 @@
 from kinbell.media.tasks import delete_expired_media
 from tests.support.calls import connect_device, establish_call
-from tests.support.media import list_stored_media_ids, run_task
+from tests.support.media import list_stored_media_ids
 from tests.support.snapshots import (
     fetch_snapshot,
     receive_snapshots,
@@ -79,10 +79,10 @@ def test_closing_reaches_the_patient(phone, tv, call):
     assert fetch_snapshot(tv, call) is None
 
 
-def test_shared_frame_is_deleted_after_a_day(app, phone, tv, call, advance_time):
+def test_shared_frame_is_deleted_after_a_day(phone, tv, call, advance_time):
     share_snapshot(phone, call, tv)
 
     advance_time(days=1)
-    run_task(app, delete_expired_media)
+    delete_expired_media()
 
     assert list_stored_media_ids(phone.client) == set()

@@ -1,9 +1,6 @@
 import json
 
-from sqlalchemy import event
-
 from kinbell.calls.models import Call
-from kinbell.extensions import db
 from tests.support.calls import connect_device, establish_call, get_outcome, get_participant
 from tests.support.push import register_push
 
@@ -152,27 +149,19 @@ def test_broadcast_ends_the_patients_held_call(haru, maria):
     assert maria.receive_latest(held_call)["state"] == "ended"
 
 
-def measure_broadcast(app, patient):
+def measure_broadcast(database, patient):
     """Return the SQL statement count and the payload length of one ring."""
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    with app.app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    call = patient.invite()
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with database.record_statements() as statements:
+        call = patient.invite()
     patient.end(call)
     return len(statements), len(json.dumps(call))
 
 
-def test_statement_count_and_payload_do_not_grow_with_the_staff(app, group, haru):
+def test_statement_count_and_payload_do_not_grow_with_the_staff(database, group, haru):
     costs = []
     for _ in range(2):
         for _ in range(10):
             connect_device(group.add_staff())
-        costs.append(measure_broadcast(app, haru))
+        costs.append(measure_broadcast(database, haru))
 
     assert costs[0] == costs[1]

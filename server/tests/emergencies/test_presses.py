@@ -1,7 +1,7 @@
 """A press while the patient is in no other call."""
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from kinbell.calls.models import Call
 from kinbell.calls.signals import call_changed
@@ -196,18 +196,8 @@ def count_press_statements(group, staff_count):
     connect_device(patient)
     for _ in range(staff_count):
         register_push(connect_device(group.add_staff()).client)
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    with group.app.app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    try:
+    with group.database.record_statements() as statements:
         button.press()
-    finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 

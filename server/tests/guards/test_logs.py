@@ -10,6 +10,7 @@ from sqlalchemy.exc import DBAPIError
 from kinbell.logs import RedactingFormatter
 from tests.guards.populated_group import PATIENT_NAME, find_values
 from tests.support.accounts import EMAIL, log_in, sign_up
+from tests.support.failures import refuse_writes
 from tests.support.groups import DEVICE, PASSWORD
 from tests.support.live_server import TIMEOUT_SECONDS, run_live_server
 
@@ -41,11 +42,8 @@ def log_database_error(database, log):
 @pytest.fixture
 def unwritable_outbox(database):
     """Make PostgreSQL refuse each new mail, with an error that quotes the whole row."""
-    with database.begin_transaction() as session:
-        session.execute(text("ALTER TABLE outgoing_mail ADD CONSTRAINT unwritable CHECK (false)"))
-    yield
-    with database.begin_transaction() as session:
-        session.execute(text("ALTER TABLE outgoing_mail DROP CONSTRAINT unwritable"))
+    with refuse_writes(database, "outgoing_mail"):
+        yield
 
 
 def test_unique_violation_names_the_constraint_and_not_the_value(admin, staff, log_database_error):
@@ -101,7 +99,7 @@ def test_web_process_redacts_a_failed_request(environment, unwritable_outbox, ca
         requests.post(f"{server.url}/auth/signup", json=body, timeout=TIMEOUT_SECONDS)
 
     output = capfd.readouterr().err
-    assert "CheckViolation: unwritable" in output
+    assert "CheckViolation: refused" in output
     assert find_values([EMAIL, PASSWORD, PATIENT_NAME, "token="], output) == []
 
 

@@ -4,7 +4,7 @@ from unittest.mock import Mock
 from uuid import UUID
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError, OperationalError
 
 from kinbell.extensions import db
@@ -76,26 +76,13 @@ def test_lost_commit_reply_does_not_double_the_press(
     assert count_presses(database) == 1
 
 
-@pytest.fixture
-def statements(app):
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    statements = []
-    with app.app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(engine, "before_cursor_execute", record_statement)
-
-
-def test_statement_count_is_independent_of_the_reading_count(gateway, button, statements):
+def test_statement_count_is_independent_of_the_reading_count(gateway, button, database):
     def count_statements(ages):
-        statements.clear()
         readings = [
             {"kind": "pulse", "value": 70, "at": format_time_ago(minutes=age)} for age in ages
         ]
-        gateway.send_event(button, readings=readings)
+        with database.record_statements() as statements:
+            gateway.send_event(button, readings=readings)
         return len(statements)
 
     count_statements([200])

@@ -133,7 +133,7 @@ def test_faults_within_a_minute_are_mailed_once(network_server, button, group, m
     assert len(mail_gateway.receive_messages()) == 1
 
 
-def test_later_undecodable_uplink_is_told_again(
+def test_later_undecodable_uplink_is_reported_again(
     network_server, button, admin, database, advance_time
 ):
     network_server.post_uplink(None, counter=1)

@@ -13,7 +13,6 @@ from tests.support.groups import PASSWORD
 from tests.support.media import (
     encode_image,
     list_stored_media_ids,
-    run_task,
     send_upload,
     set_avatar,
     upload_file,
@@ -97,12 +96,12 @@ def test_conversion_runs_outside_the_event_loop_thread(admin, monkeypatch):
     assert thread_id != threading.get_native_id()
 
 
-def test_only_unattached_uploads_expire(app, admin, advance_time):
+def test_only_unattached_uploads_expire(admin, advance_time):
     upload_file(admin, "photo")
     avatar_id = set_avatar(admin, admin.member_id).json["avatarId"]
 
     advance_time(days=1)
-    run_task(app, delete_expired_media)
+    delete_expired_media()
 
     assert list_stored_media_ids(admin) == {avatar_id}
 

@@ -12,7 +12,6 @@ from tests.support.media import (
     encode_image,
     encode_video,
     is_red,
-    run_task,
     send_upload,
     upload_file,
 )
@@ -20,7 +19,7 @@ from tests.support.media import (
 
 def convert_video(client, content=None):
     url = upload_file(client, "video", content)["url"]
-    run_task(client.app, tasks.transcode_pending_videos)
+    tasks.transcode_pending_videos()
     return client.get(url).data
 
 
@@ -81,25 +80,25 @@ def test_file_without_video_is_refused(admin, content):
     assert get_error(send_upload(admin, "video", content)) == (415, "unsupported_file")
 
 
-def test_failed_transcoding_is_retried(app, admin, database, advance_time, monkeypatch):
+def test_failed_transcoding_is_retried(admin, database, advance_time, monkeypatch):
     upload_file(admin, "video")
     with monkeypatch.context() as patch:
         patch.setattr(tasks, "transcode_video", fail_transcoding)
-        run_task(app, tasks.transcode_pending_videos)
+        tasks.transcode_pending_videos()
     assert database.fetch_one(Media).state == MediaState.PROCESSING
 
     advance_time(minutes=1)
-    run_task(app, tasks.transcode_pending_videos)
+    tasks.transcode_pending_videos()
 
     assert database.fetch_one(Media).state == MediaState.READY
 
 
-def test_video_fails_after_five_attempts(app, admin, database, advance_time, monkeypatch):
+def test_video_fails_after_five_attempts(admin, database, advance_time, monkeypatch):
     monkeypatch.setattr(tasks, "transcode_video", fail_transcoding)
     upload_file(admin, "video")
 
     for _ in range(tasks.MAX_ATTEMPT_COUNT + 1):
-        run_task(app, tasks.transcode_pending_videos)
+        tasks.transcode_pending_videos()
         advance_time(minutes=5)
 
     assert database.fetch_one(Media).state == MediaState.FAILED

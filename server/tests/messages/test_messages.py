@@ -8,7 +8,7 @@ from kinbell.media.tasks import transcode_pending_videos
 from kinbell.messages import service
 from kinbell.messages.tasks import delete_ended_messages
 from tests.support.clients import get_error
-from tests.support.media import list_stored_media_ids, run_task, upload_file
+from tests.support.media import list_stored_media_ids, upload_file
 
 MESSAGES_CHANGED = [{"resource": "messages"}]
 
@@ -106,21 +106,21 @@ def test_expired_message_is_listed_only_for_staff(staff, patient, advance_time):
     assert len(list_messages(staff)) == 1
 
 
-def test_message_and_video_are_deleted_30_days_after_expiry(app, staff, patient, advance_time):
+def test_message_and_video_are_deleted_30_days_after_expiry(staff, patient, advance_time):
     post_video_message(staff, patient)
 
     advance_time(days=30, hours=1)
-    run_task(app, delete_ended_messages)
+    delete_ended_messages()
 
     assert list_messages(staff) == []
     assert list_stored_media_ids(staff) == set()
 
 
-def test_patient_is_notified_when_the_video_is_ready(app, staff, patient):
+def test_patient_is_notified_when_the_video_is_ready(staff, patient):
     post_video_message(staff, patient)
     socket = patient.connect_socket()
 
-    run_task(app, transcode_pending_videos)
+    transcode_pending_videos()
 
     assert socket.receive_events("resource:change") == MESSAGES_CHANGED
     assert patient.get(list_messages(patient)[0]["videoUrl"]).mimetype == "video/mp4"

@@ -1,7 +1,5 @@
 import pytest
-from sqlalchemy import event
 
-from kinbell.extensions import db
 from kinbell.groups.models import Group
 from kinbell.groups.queries import lock_group
 from kinbell.monitoring.receivers import end_streams_for_call
@@ -25,7 +23,7 @@ def stream_ids(view_id, recording_stream_id):
     return [view_id, recording_stream_id]
 
 
-def test_viewer_is_told_that_the_screen_was_touched(viewer, camera, view_id):
+def test_viewer_is_notified_that_the_screen_was_touched(viewer, camera, view_id):
     camera.socket.run_command("monitor:stop", {"streamId": view_id, "reason": "touched"})
 
     assert receive_end_reasons(viewer) == {view_id: "touched"}
@@ -98,15 +96,13 @@ def test_press_during_quiet_watch_rings_all_staff(admin, patient, viewer, camera
 
 def test_ring_costs_one_statement_while_nobody_is_watched(database, group):
     group_id = database.fetch_one(Group).id
-    statements = []
 
     with database.begin_transaction():
         lock_group(group_id)
-        event.listen(
-            db.session.connection(), "before_cursor_execute", lambda *args: statements.append(args)
-        )
-        end_streams_for_call(group_id, caller_id=None, callee_ids=[])
-        assert len(statements) == 1
+        with database.record_statements() as statements:
+            end_streams_for_call(group_id, caller_id=None, callee_ids=[])
+
+    assert len(statements) == 1
 
 
 def test_new_socket_receives_the_devices_active_streams(camera, stream_ids):

@@ -31,7 +31,7 @@ def test_notice_is_pushed_to_staff_only(notice, admin, staff, patient, database)
     assert counts == [1, 1, 0]
 
 
-def test_dismissed_condition_is_not_told_again(notice, send_co2, admin, staff):
+def test_dismissed_condition_is_not_reported_again(notice, send_co2, admin, staff):
     staff.post(f"/notices/{notice['id']}/dismissal")
 
     send_co2(1700)

@@ -17,7 +17,7 @@ from kinbell.push.messages import (
 from kinbell.push.models import OutboxMessage
 from kinbell.push.outbox import list_pending_messages
 from kinbell.push.service import send_push
-from kinbell.push.tasks import purge_outbox
+from kinbell.push.tasks import delete_expired_pushes
 from tests.support.live_server import wait_until
 from tests.support.push import commit_push, list_pushes
 
@@ -94,6 +94,6 @@ def test_purge_deletes_only_messages_older_than_a_day(database, staff, advance_t
     commit_push(database, staff, build_test_push())
     advance_time(hours=2)
 
-    purge_outbox()
+    delete_expired_pushes()
 
     assert list_pushes(database, staff) == [{"kind": "test"}]

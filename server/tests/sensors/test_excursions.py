@@ -18,7 +18,7 @@ def set_thresholds(staff, low, high):
         pytest.param([120, 40], ["high", "low"], id="change of direction"),
     ],
 )
-def test_each_excursion_is_told_once(send_reading, staff, pulses, expected_levels):
+def test_each_excursion_is_reported_once(send_reading, staff, pulses, expected_levels):
     socket = staff.connect_socket()
 
     for pulse in pulses:

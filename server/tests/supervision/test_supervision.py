@@ -28,7 +28,7 @@ def set_inactivity_hours(staff, patient, hours):
 
 
 @pytest.mark.parametrize("kind", ["phone", "tv"])
-def test_device_offline_for_5_minutes_is_told_once(group, supervise_after, kind):
+def test_device_offline_for_5_minutes_is_reported_once(group, supervise_after, kind):
     group.add_patient(kind=kind).connect_socket().disconnect()
 
     assert supervise_after(seconds=299) == []
@@ -48,7 +48,7 @@ def test_reconnection_resolves_the_offline_notice(group, admin, supervise_after,
     assert admin.get("/notices").json[0]["resolvedAt"]
 
 
-def test_offline_tv_is_told_while_the_phone_is_online(group, patient, supervise_after):
+def test_offline_tv_is_reported_while_the_phone_is_online(group, patient, supervise_after):
     patient.connect_socket()
     group.add_session(patient.member_id, kind="tv")
 
@@ -75,7 +75,7 @@ def test_removing_a_patient_deletes_their_notices(admin, patient, supervise_afte
 @pytest.mark.parametrize(
     ("percentages", "notice_count"), [([21], 0), ([20, 22, 19], 1), ([10, 100, 15], 2)]
 )
-def test_each_low_battery_is_told_once(
+def test_each_low_battery_is_reported_once(
     gateway, admin, patient, supervise_after, percentages, notice_count
 ):
     button = add_device(admin, patient)
@@ -88,7 +88,7 @@ def test_each_low_battery_is_told_once(
 
 
 @pytest.mark.parametrize(("device_type", "hours"), [("co2", 2), ("pushButton", 48)])
-def test_silent_regular_reporter_is_told_once(
+def test_silent_regular_reporter_is_reported_once(
     gateway, admin, patient, supervise_after, device_type, hours
 ):
     gateway.send_event(add_device(admin, patient, device_type), event="heartbeat")
@@ -112,7 +112,7 @@ def test_silence_notice_can_be_turned_off(gateway, admin, patient, supervise_aft
     assert supervise_after(days=10) == []
 
 
-def test_inactivity_is_told_once(gateway, admin, patient, supervise_after):
+def test_inactivity_is_reported_once(gateway, admin, patient, supervise_after):
     sensor = add_device(admin, patient, "motion")
     set_inactivity_hours(admin, patient, 12)
     gateway.send_reading(sensor, "motion", 1)
@@ -133,7 +133,7 @@ def test_motion_in_any_room_counts(gateway, admin, patient, supervise_after):
     assert supervise_after(hours=2) == []
 
 
-def test_inactivity_is_not_told_when_turned_off(gateway, admin, patient, supervise_after):
+def test_inactivity_is_not_reported_when_turned_off(gateway, admin, patient, supervise_after):
     gateway.send_reading(add_device(admin, patient, "motion"), "motion", 1)
     set_inactivity_hours(admin, patient, 12)
 

@@ -88,11 +88,6 @@ def list_stored_media_ids(client):
     return {path.name for path in group_directory.glob("*")}
 
 
-def run_task(app, task):
-    with app.app_context():
-        task.run()
-
-
 def create_album(staff, patient, title="Garden"):
     response = staff.post("/albums", {"patientId": patient.member_id, "title": title})
     assert response.status_code == 201, response.json
