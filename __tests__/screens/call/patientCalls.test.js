@@ -131,6 +131,16 @@ it('shows "away" and then dismisses it without a press', async () => {
   expect(screen.queryByText('Everyone is away right now')).toBeNull();
 });
 
+it('says how to get help when it cannot call again', async () => {
+  renderCallOverlay(haru);
+  await receiveCall(buildBroadcast(haru));
+  await receiveCall(buildEndedCall([haru], 'away'));
+
+  await disconnectSocket();
+
+  expect(screen.getByText(/use your telephone/)).toBeOnTheScreen();
+});
+
 it('leaves an unanswered emergency to the home screen', async () => {
   renderCallOverlay(haru);
   await receiveCall(buildBroadcast(haru, { nurseCallId: 'alert-1' }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { typography } from '@theme';
-import { FormField } from '../ui';
+import { FormField, LIMITED_FONT_SCALE } from '../ui';
 
 const CODE_LENGTH = 9;
 const MAX_INPUT_LENGTH = 40;
@@ -27,6 +27,7 @@ const CodeField = fieldProps => {
       autoComplete="one-time-code"
       autoCorrect={false}
       maxLength={MAX_INPUT_LENGTH}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       inputStyle={styles.input}
       {...fieldProps}
     />

@@ -25,7 +25,7 @@ const EmptyState = ({
 
   return (
     <Container style={[styles.container, !isCompact && styles.fullScreen]}>
-      {isCompact || isShortWindow ? (
+      {isCompact || isShortWindow || layout.hasLargeText ? (
         <IconTile icon={icon} tone={tone} />
       ) : (
         <View

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@theme';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
@@ -25,6 +26,7 @@ const FilterChip = ({
         variant="label"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.label}
       >
         {label}

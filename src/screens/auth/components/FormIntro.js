@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { IconTile, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { spacing } from '@theme';
 
-const FormIntro = ({ icon, message }) => (
-  <View style={styles.intro}>
-    <IconTile icon={icon} size={52} isFilled />
-    <Typography color="textMuted" style={styles.message}>
-      {message}
-    </Typography>
-  </View>
-);
+const FormIntro = ({ icon, message }) => {
+  const { hasLargeText } = useLayout();
+  return (
+    <View style={styles.intro}>
+      {!hasLargeText && <IconTile icon={icon} size={52} isFilled />}
+      <Typography color="textMuted" style={styles.message}>
+        {message}
+      </Typography>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   intro: {
