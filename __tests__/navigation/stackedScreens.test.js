@@ -55,7 +55,7 @@ describe('navigateTo the current route', () => {
   };
 
   beforeEach(() => {
-    renderScreen(DraftScreen, { params: { name: 'Edith' } });
+    renderScreen(DraftScreen, { params: { name: 'Edith', isUrgent: false } });
   });
 
   test('with other parameters does not hand them the open screen’s state', () => {
@@ -64,7 +64,7 @@ describe('navigateTo the current route', () => {
     expect(screen.getByText('To Haru: Dear Haru')).toBeOnTheScreen();
   });
 
-  test('with the same parameters opens no second copy', () => {
+  test('with matching parameters opens no second copy', () => {
     const { routes } = navigationRef.getRootState();
 
     act(() => navigateTo('Subject', { name: 'Edith' }));

@@ -2,7 +2,6 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
-import { shallow } from 'zustand/shallow';
 
 export const TAB_NAMES = ['People', 'Alerts', 'Services', 'Settings'];
 
@@ -10,9 +9,14 @@ export const navigationRef = createNavigationContainerRef();
 
 let pendingRoute = null;
 
-const isCurrentRoute = (name, params) => {
+const isCurrentRoute = (name, params = {}) => {
   const route = navigationRef.getCurrentRoute();
-  return route.name === name && shallow(route.params, params);
+  return (
+    route.name === name &&
+    Object.entries(params).every(
+      ([key, value]) => route.params?.[key] === value,
+    )
+  );
 };
 
 /** Opens a route or a tab from anywhere. Before the navigator mounts, the last request waits. */
