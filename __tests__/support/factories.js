@@ -56,3 +56,5 @@ export const buildSession = (member, overrides) => ({
   account: member?.role === 'patient' ? null : buildAccount(),
   ...overrides,
 });
+
+export const buildPage = (items, nextCursor = null) => ({ items, nextCursor });

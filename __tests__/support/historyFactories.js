@@ -1,7 +1,5 @@
 import { buildId } from './factories';
 
-export const buildPage = (items, nextCursor = null) => ({ items, nextCursor });
-
 /** A call that the first callee answered in 6 s and that lasted 12 min, unless `state` differs. */
 export const buildCallRecord = (
   caller,

@@ -20,8 +20,6 @@ beforeEach(() =>
 export const buildMediaUrl = (variant = 'original') =>
   `/media/${buildId('media')}/${variant}?token=signature`;
 
-export const buildPage = items => ({ items, nextCursor: null });
-
 export const buildAlbum = overrides => ({
   id: buildId('album'),
   patientName: 'Haru Sato',

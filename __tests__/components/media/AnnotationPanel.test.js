@@ -7,9 +7,9 @@ import {
 } from '@components/media/annotation/geometry';
 import AnnotationPanel from '@components/media/AnnotationPanel';
 import { haru, maria } from '../../support/callFactories';
+import { buildPage } from '../../support/factories';
 import {
   buildAlbum,
-  buildPage,
   buildSnapshot,
   buildUploadController,
 } from '../../support/mediaFactories';

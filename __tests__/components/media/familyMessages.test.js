@@ -9,13 +9,9 @@ import { clearAlerts, replaceAlerts, storeAlert } from '@store/alertStore';
 import { useButtonFeedbackStore } from '@store/buttonStore';
 import { registerOverlay } from '@store/overlayStore';
 import { buildAlert } from '../../support/alerts';
-import { buildPatient } from '../../support/factories';
+import { buildPage, buildPatient } from '../../support/factories';
 import { createFakeAdapters } from '../../support/fakes';
-import {
-  buildMessage,
-  buildPage,
-  buildVideoMessage,
-} from '../../support/mediaFactories';
+import { buildMessage, buildVideoMessage } from '../../support/mediaFactories';
 import { renderElement } from '../../support/render';
 
 beforeEach(() => {

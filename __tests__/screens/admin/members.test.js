@@ -7,6 +7,8 @@ import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
 
+jest.useFakeTimers();
+
 const admin = buildAdmin();
 const patient = buildPatient();
 const session = buildDeviceSession();

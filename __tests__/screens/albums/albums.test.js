@@ -3,14 +3,16 @@ import AlbumScreen from '@screens/albums/AlbumScreen';
 import AlbumsScreen from '@screens/albums/AlbumsScreen';
 import { useUploadStore } from '@store/uploadStore';
 import { edith, haru } from '../../support/callFactories';
+import { buildPage } from '../../support/factories';
 import {
   buildAlbum,
-  buildPage,
   buildUploadController,
 } from '../../support/mediaFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
+
+jest.useFakeTimers();
 
 const album = buildAlbum();
 const ALBUM_PATH = `/albums/${album.id}`;

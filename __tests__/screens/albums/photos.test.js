@@ -2,15 +2,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import PhotoViewerScreen from '@screens/albums/PhotoViewerScreen';
 import TakePhotoScreen from '@screens/albums/TakePhotoScreen';
 import { registerOverlay } from '@store/overlayStore';
+import { buildPage } from '../../support/factories';
 import { createFakeAdapters } from '../../support/fakes';
 import {
   buildAlbum,
-  buildPage,
   buildPhoto,
   buildUploadController,
 } from '../../support/mediaFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
+
+jest.useFakeTimers();
 
 describe('the photo viewer', () => {
   const album = buildAlbum({ photoCount: 2 });

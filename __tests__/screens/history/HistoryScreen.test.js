@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import HistoryScreen from '@screens/history/HistoryScreen';
 import { buildAlert } from '../../support/alerts';
-import { buildAdmin, buildPatient } from '../../support/factories';
-import { buildCallRecord, buildPage } from '../../support/historyFactories';
+import { buildAdmin, buildPage, buildPatient } from '../../support/factories';
+import { buildCallRecord } from '../../support/historyFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
+
+jest.useFakeTimers();
 
 const member = buildAdmin();
 const patient = buildPatient();
@@ -123,7 +125,10 @@ test('a nurse call opens its alert', async () => {
   fireEvent.press(await screen.findByText('Emergency · waiting'));
 
   expect(navigations).toEqual([
-    { name: 'AlertDetail', params: { nurseCallId: alert.id } },
+    {
+      name: 'AlertDetail',
+      params: { nurseCallId: alert.id, utcOffsetMinutes: 0 },
+    },
   ]);
 });
 

@@ -3,14 +3,16 @@ import moment from 'moment';
 import ComposeMessageScreen from '@screens/messages/ComposeMessageScreen';
 import MessagesScreen from '@screens/messages/MessagesScreen';
 import { haru } from '../../support/callFactories';
+import { buildPage } from '../../support/factories';
 import {
   buildMessage,
-  buildPage,
   buildUploadController,
   buildVideoMessage,
 } from '../../support/mediaFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
+
+jest.useFakeTimers();
 
 describe('the composer', () => {
   async function renderComposer(text, options) {

@@ -5,6 +5,8 @@ import MonitorScreen from '@screens/monitor/MonitorScreen';
 import { buildPatient, buildStaff } from '../../support/factories';
 import { renderScreen } from '../../support/render';
 
+jest.useFakeTimers();
+
 const patient = buildPatient();
 
 const buildCamera = fields => ({

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import PatientDetailScreen from '@screens/patientDetail/PatientDetailScreen';
-import { buildPatient, buildStaff } from '../../support/factories';
-import { buildCallRecord, buildPage } from '../../support/historyFactories';
+import { buildPage, buildPatient, buildStaff } from '../../support/factories';
+import { buildCallRecord } from '../../support/historyFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 

@@ -4,6 +4,8 @@ import { buildAdmin, buildPatient, buildStaff } from '../../support/factories';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
 
+jest.useFakeTimers();
+
 const admin = buildAdmin();
 const haru = buildPatient();
 const edith = buildPatient({ displayName: 'Edith Moore' });

@@ -12,6 +12,8 @@ import {
 import { buildPatient, buildStaff } from '../../support/factories';
 import { renderScreen } from '../../support/render';
 
+jest.useFakeTimers();
+
 const patient = buildPatient();
 const MOTION = {
   kind: 'motion',

@@ -4,7 +4,6 @@ export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as CheckRow } from './CheckRow';
 export { default as ConfirmDialog } from './ConfirmDialog';
-export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as FilterChip } from './FilterChip';
 export {
@@ -37,6 +36,5 @@ export { default as SkeletonList } from './SkeletonList';
 export { default as SlideIn } from './SlideIn';
 export { default as StatusChip } from './StatusChip';
 export { default as SwitchRow } from './SwitchRow';
-export { default as TextField } from './TextField';
 export { default as Touchable } from './Touchable';
 export { default as Typography } from './Typography';
