@@ -63,6 +63,8 @@ function startService({ name, command, args, writeLog, ...options }) {
       }
     });
   }
+  // After a failed spawn, `close` follows and stops the other processes.
+  child.once('error', error => console.error(error.message));
   child.once('close', (exitCode, signal) => {
     if (!child.killed) {
       console.error(`The ${name} process exited with ${exitCode ?? signal}.`);
