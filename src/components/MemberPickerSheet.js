@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberList } from '@api/services/members';
-import { createNameComparator, filterByName } from '@utils/names';
+import {
+  createNameComparator,
+  filterByName,
+  MIN_SEARCHABLE_COUNT,
+} from '@utils/names';
 import MemberStatusChip from './MemberStatusChip';
 import {
   Avatar,
@@ -14,7 +18,6 @@ import {
   SearchField,
 } from './ui';
 
-const MIN_SEARCHABLE_COUNT = 8;
 // The rows are not virtualized; the search field reaches the remaining members.
 const MAX_ROW_COUNT = 60;
 

@@ -6,6 +6,9 @@ const TITLE_PATTERN =
 const KATAKANA_PATTERN = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
+/** A list of this many people gets a search field. */
+export const MIN_SEARCHABLE_COUNT = 8;
+
 const splitWords = name => name.trim().split(/\s+/);
 
 /** Returns the first name. A name that starts with a title or a Japanese family name stays whole. */
@@ -55,11 +58,15 @@ const normalizeForSearch = text =>
     .toLowerCase();
 
 /** Filters by name, ignoring case, spaces, accents, character width and kana type. */
-export const filterByName = (members, searchText) => {
+export const filterByName = (
+  items,
+  searchText,
+  getName = item => item.displayName,
+) => {
   const searchKey = normalizeForSearch(searchText);
   return searchKey
-    ? members.filter(({ displayName }) =>
-        normalizeForSearch(displayName).includes(searchKey),
+    ? items.filter(item =>
+        normalizeForSearch(getName(item)).includes(searchKey),
       )
-    : members;
+    : items;
 };

@@ -20,6 +20,7 @@ const renderRouting = nurseRoutes =>
       'GET /nurse-routes': nurseRoutes,
       'GET /members': [staff],
       [SAVE_ROUTE]: NURSE_ROUTE,
+      'PUT /nurse-routes': '',
     },
   });
 
@@ -51,4 +52,36 @@ test('with no devices it offers to add a nurse-call button', async () => {
   expect(navigations).toEqual([
     { name: 'AddDevice', params: { type: 'nurseCall' } },
   ]);
+});
+
+test('a long list is searched by patient name', async () => {
+  const otherRoutes = Array.from({ length: 8 }, (_, index) => ({
+    ...NURSE_ROUTE,
+    deviceId: `other-${index}`,
+    patientName: `Patient ${index}`,
+  }));
+  renderRouting([...otherRoutes, NURSE_ROUTE]);
+
+  fireEvent.changeText(await screen.findByPlaceholderText(/Search/), 'haru');
+
+  expect(screen.getByText('Haru Sato')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Patient/)).toBeNull();
+});
+
+test('saves the same recipients for every button', async () => {
+  const { requests } = renderRouting([
+    NURSE_ROUTE,
+    { ...NURSE_ROUTE, deviceId: 'device-2', patientName: 'Edith Moore' },
+  ]);
+  fireEvent.press(await screen.findByText('Haru Sato'));
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Ken Sato/ }));
+
+  fireEvent.press(screen.getByRole('switch', { name: /all 2 buttons/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('Recipients saved');
+  expect(requests).toContainEqual({
+    route: 'PUT /nurse-routes',
+    body: { staffIds: [staff.id] },
+  });
 });

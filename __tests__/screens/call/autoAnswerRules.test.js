@@ -62,3 +62,20 @@ it('moves the switch back and says so when the save fails', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
+
+it('enables every caller with one switch', async () => {
+  const saveRule = jest.fn(({ body }) => body);
+  renderScreen(AutoAnswerRulesScreen, {
+    api: {
+      'GET /members': [maria, ken, haru],
+      [`GET ${RULES_PATH}`]: rules,
+      [`PUT ${RULES_PATH}/${maria.id}`]: saveRule,
+      [`PUT ${RULES_PATH}/${ken.id}`]: saveRule,
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('switch', { name: /Everyone/ }));
+
+  await waitFor(() => expect(saveRule).toHaveBeenCalledTimes(2));
+  expect(saveRule).toHaveLastReturnedWith({ enabled: true });
+});

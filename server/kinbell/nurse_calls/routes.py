@@ -59,6 +59,15 @@ def list_nurse_routes(actor: Actor) -> list[routing.RoutedDevice]:
     return routing.list_routed_devices(actor.group_id)
 
 
+@blueprint.put("/nurse-routes")
+@require_access(Access.ADMIN)
+@blueprint.arguments(NurseRouteUpdateSchema, as_kwargs=True)
+@blueprint.response(204)
+def set_all_nurse_routes(actor: Actor, staff_ids: list[UUID]) -> None:
+    """Replace the recipients of every nurse-call device. An empty list means all staff."""
+    routing.set_all_routes(actor.group_id, staff_ids)
+
+
 @blueprint.put("/nurse-routes/<uuid:device_id>")
 @require_access(Access.ADMIN)
 @blueprint.arguments(NurseRouteUpdateSchema, as_kwargs=True)

@@ -41,15 +41,14 @@ def set_route(group_id: UUID, device_id: UUID, staff_ids: list[UUID]) -> RoutedD
     device = get_group_record(Device, group_id, device_id)
     if device.type != DeviceType.NURSE_CALL:
         raise NotFoundError("Nurse-call device")
-    if not set(staff_ids) <= set(list_staff_ids(group_id)):
-        raise NotFoundError("Member")
-    unique_staff_ids = list(dict.fromkeys(staff_ids))
-    route = db.session.merge(
-        NurseRoute(device_id=device_id, staff_ids=unique_staff_ids, needs_review=False)
-    )
-    _emit_route_change(group_id)
-    db.session.commit()
+    [route] = _save_routes(group_id, [device_id], staff_ids)
     return RoutedDevice(device, route)
+
+
+def set_all_routes(group_id: UUID, staff_ids: list[UUID]) -> None:
+    lock_group(group_id)
+    routed_devices = list_routed_devices(group_id)
+    _save_routes(group_id, [row.device.id for row in routed_devices], staff_ids)
 
 
 def remove_from_routes(staff: Member) -> None:
@@ -64,6 +63,21 @@ def remove_from_routes(staff: Member) -> None:
             route.staff_ids = [staff_id for staff_id in route.staff_ids if staff_id != staff.id]
             route.needs_review = not route.staff_ids
     _emit_route_change(staff.group_id)
+
+
+def _save_routes(group_id: UUID, device_ids: list[UUID], staff_ids: list[UUID]) -> list[NurseRoute]:
+    if not set(staff_ids) <= set(list_staff_ids(group_id)):
+        raise NotFoundError("Member")
+    unique_staff_ids = list(dict.fromkeys(staff_ids))
+    routes = [
+        db.session.merge(
+            NurseRoute(device_id=device_id, staff_ids=unique_staff_ids, needs_review=False)
+        )
+        for device_id in device_ids
+    ]
+    _emit_route_change(group_id)
+    db.session.commit()
+    return routes
 
 
 def _emit_route_change(group_id: UUID) -> None:

@@ -16,13 +16,25 @@ export const useAutoAnswerRuleList = patientId =>
       (await apiClient.get(`/patients/${patientId}/auto-answer-rules`)).data,
   });
 
+/** @param {AutoAnswerRule} rule */
+const saveRule = ({ patientId, staffId, enabled }) =>
+  apiClient.put(`/patients/${patientId}/auto-answer-rules/${staffId}`, {
+    enabled,
+  });
+
+const invalidateRuleList = ({ patientId }) =>
+  queryClient.invalidateQueries({ queryKey: getRuleListKey(patientId) });
+
 export const useUpdateAutoAnswerRule = () =>
   useMutation({
-    /** @param {AutoAnswerRule} rule */
-    mutationFn: ({ patientId, staffId, enabled }) =>
-      apiClient.put(`/patients/${patientId}/auto-answer-rules/${staffId}`, {
-        enabled,
-      }),
-    onSuccess: (_response, { patientId }) =>
-      queryClient.invalidateQueries({ queryKey: getRuleListKey(patientId) }),
+    mutationFn: saveRule,
+    onSuccess: (_response, rule) => invalidateRuleList(rule),
+  });
+
+/** Sets `enabled` on each of one patient's `rules`. After a failure, some may have been saved. */
+export const useUpdateAutoAnswerRules = rules =>
+  useMutation({
+    mutationFn: enabled =>
+      Promise.all(rules.map(rule => saveRule({ ...rule, enabled }))),
+    onSettled: () => invalidateRuleList(rules[0]),
   });

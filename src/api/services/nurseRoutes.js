@@ -15,8 +15,12 @@ export const useNurseRouteList = () =>
 
 export const useSetNurseRoute = deviceId =>
   useMutation({
-    /** @param {NurseRouteUpdate} route */
-    mutationFn: route => apiClient.put(`/nurse-routes/${deviceId}`, route),
+    /** @param {NurseRouteUpdate & {appliesToAll: boolean}} values */
+    mutationFn: ({ appliesToAll, ...route }) =>
+      apiClient.put(
+        appliesToAll ? '/nurse-routes' : `/nurse-routes/${deviceId}`,
+        route,
+      ),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: ROUTE_LIST_KEY }),
   });

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNurseRouteList } from '@api/services/nurseRoutes';
+import NameSearchList from '@components/NameSearchList';
 import {
   EmptyState,
   IconButton,
   Notice,
   QueryState,
   Screen,
-  ScreenList,
 } from '@components/ui';
 import RouteCard from './components/RouteCard';
 import RouteSheet from './components/RouteSheet';
@@ -45,8 +45,9 @@ const RoutingScreen = ({ navigation }) => {
         }
       >
         {nurseRoutes => (
-          <ScreenList
+          <NameSearchList
             data={nurseRoutes}
+            getName={nurseRoute => nurseRoute.patientName}
             keyExtractor={nurseRoute => nurseRoute.deviceId}
             onRefresh={routesQuery.refetch}
             ListHeaderComponent={
@@ -64,6 +65,7 @@ const RoutingScreen = ({ navigation }) => {
       {editedRoute && (
         <RouteSheet
           nurseRoute={editedRoute}
+          routeCount={routesQuery.data.length}
           onClose={() => setEditedRoute(null)}
         />
       )}

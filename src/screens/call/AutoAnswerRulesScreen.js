@@ -16,6 +16,7 @@ import {
   SectionLabel,
 } from '@components/ui';
 import { getShortName } from '@utils/names';
+import AllCallersSwitch from './components/AllCallersSwitch';
 import { isPatient } from '@utils/roles';
 
 const CallerRules = ({ rules, members }) => (
@@ -95,7 +96,14 @@ const AutoAnswerRulesScreen = ({ navigation, route }) => {
             </ListGroup>
             <SectionLabel>{t('calls.autoAnswer.callers')}</SectionLabel>
             <QueryState isCompact query={rulesQuery}>
-              {rules => <CallerRules rules={rules} members={members} />}
+              {rules => (
+                <>
+                  {rules.length > 1 && (
+                    <AllCallersSwitch key={patient.id} rules={rules} />
+                  )}
+                  <CallerRules rules={rules} members={members} />
+                </>
+              )}
             </QueryState>
             <Notice
               icon="shield-account-outline"

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDeviceList } from '@api/services/devices';
 import PatientHeading from '@components/devices/PatientHeading';
+import NameSearchList from '@components/NameSearchList';
 import {
   EmptyState,
   IconButton,
   ListGroup,
   QueryState,
   Screen,
-  ScreenList,
 } from '@components/ui';
 import { usePatientList } from '@hooks/usePatientList';
 import { useCurrentMember } from '@store/sessionStore';
@@ -89,8 +89,9 @@ const DevicesScreen = ({ navigation }) => {
         }
       >
         {([patients, devices]) => (
-          <ScreenList
+          <NameSearchList
             data={groupByPatient(patients, devices)}
+            getName={({ patient }) => patient.displayName}
             keyExtractor={({ patient }) => patient.id}
             renderItem={renderSection}
             onRefresh={query.refetch}

@@ -6,7 +6,8 @@ import NoPatientsState from '@components/devices/NoPatientsState';
 import PatientHeading from '@components/devices/PatientHeading';
 import PatientSensors from '@components/devices/PatientSensors';
 import SensorSkeleton from '@components/devices/SensorSkeleton';
-import { QueryState, Screen, ScreenList } from '@components/ui';
+import NameSearchList from '@components/NameSearchList';
+import { QueryState, Screen } from '@components/ui';
 import { usePatientList } from '@hooks/usePatientList';
 import { spacing } from '@theme';
 import { combineQueries } from '@utils/combineQueries';
@@ -34,7 +35,7 @@ const SensorsScreen = ({ route }) => {
         empty={<NoPatientsState />}
       >
         {([patients, sensors]) => (
-          <ScreenList
+          <NameSearchList
             data={
               patientId
                 ? patients.filter(({ id }) => id === patientId)

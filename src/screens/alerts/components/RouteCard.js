@@ -13,8 +13,8 @@ const RouteCard = ({ nurseRoute, onPress }) => {
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
-        title={nurseRoute.deviceLabel}
-        subtitle={nurseRoute.patientName}
+        title={nurseRoute.patientName}
+        subtitle={nurseRoute.deviceLabel}
         icon={needsReview ? 'alert' : ALERT_ICONS.nurseCall}
         tone={needsReview ? 'warning' : 'primary'}
         hasChevron

@@ -1,15 +1,23 @@
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSetNurseRoute } from '@api/services/nurseRoutes';
 import MemberPickerSheet from '@components/MemberPickerSheet';
-import { Button, CheckRow, FormError, ListGroup } from '@components/ui';
+import {
+  Button,
+  CheckRow,
+  FormError,
+  ListGroup,
+  SwitchRow,
+} from '@components/ui';
 import { showToast } from '@store/toastStore';
 import { createSubmitHandler } from '@utils/forms';
 
-const RouteSheet = ({ nurseRoute, onClose }) => {
+const RouteSheet = ({ nurseRoute, routeCount, onClose }) => {
   const { t } = useTranslation();
   const setNurseRoute = useSetNurseRoute(nurseRoute.deviceId);
-  const form = useForm({ defaultValues: { staffIds: nurseRoute.staffIds } });
+  const form = useForm({
+    defaultValues: { staffIds: nurseRoute.staffIds, appliesToAll: false },
+  });
   const { field } = useController({ control: form.control, name: 'staffIds' });
   const { value: staffIds, onChange: setStaffIds } = field;
 
@@ -38,6 +46,24 @@ const RouteSheet = ({ nurseRoute, onClose }) => {
       onClose={onClose}
       footer={
         <>
+          {routeCount > 1 && (
+            <Controller
+              control={form.control}
+              name="appliesToAll"
+              render={({ field: { value, onChange } }) => (
+                <ListGroup>
+                  <SwitchRow
+                    title={t('alerts.routing.applyToAll', {
+                      total: routeCount,
+                    })}
+                    subtitle={t('alerts.routing.applyToAllHint')}
+                    isOn={value}
+                    onChange={onChange}
+                  />
+                </ListGroup>
+              )}
+            />
+          )}
           <FormError control={form.control} />
           <Button
             label={t('common.save')}
