@@ -129,3 +129,22 @@ test('a nurse call alarms only the staff whom the admin chose', async ({
   await expect(adminPhone.getByText('Nurse call from Haru')).toBeAttached();
   await expect(getFullScreenAlert(adminPhone)).toBeHidden();
 });
+
+test('after an answered emergency call the responder can close the alert at once', async ({
+  createGroup,
+  openDevice,
+}) => {
+  const { phone, tv, admin, patients } = await openPhoneAndTv({
+    createGroup,
+    openDevice,
+  });
+  const button = await addButton(admin, patients[0]);
+  await button.press();
+  await getButton(phone, 'Answer').click();
+  await expectMediaBetween(phone, tv);
+
+  await getButton(phone, 'Hang up').click();
+  await getButton(phone, 'Close alert').click();
+
+  await expect(phone.getByText('Alert closed')).toBeVisible();
+});

@@ -13,10 +13,10 @@ const alert = buildAcknowledgedAlert(buildAlert());
 const CLOSE_ROUTE = `POST /nurse-calls/${alert.id}/close`;
 const NOTE = 'Helped her up.';
 
-const renderDetail = api =>
+const renderDetail = (api, params) =>
   renderScreen(AlertDetailScreen, {
     controllers: { alert: {} },
-    params: { nurseCallId: alert.id },
+    params: { nurseCallId: alert.id, ...params },
     api: {
       [`GET /nurse-calls/${alert.id}`]: alert,
       'GET /members': [],
@@ -70,4 +70,15 @@ test('a typed note stays when a colleague closes the alert', async () => {
 
   expect(screen.getByText('Closed by Ken Sato')).toBeOnTheScreen();
   expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
+});
+
+test('shows times at the UTC offset that History passes', async () => {
+  const pressedAt = '2027-01-05T01:00:00Z';
+
+  renderDetail(
+    { [`GET /nurse-calls/${alert.id}`]: { ...alert, pressedAt } },
+    { utcOffsetMinutes: 345 },
+  );
+
+  expect(await screen.findByText(/, 6:45( AM)?$/)).toBeOnTheScreen();
 });

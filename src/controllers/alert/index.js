@@ -10,6 +10,7 @@ import {
   storeAlert,
   useAlertStore,
 } from '@store/alertStore';
+import { selectCurrentCall, useCallStore } from '@store/callStore';
 import { useSessionStore } from '@store/sessionStore';
 import { showErrorToast, showToast } from '@store/toastStore';
 import { navigateTo } from '@utils/navigation';
@@ -32,8 +33,21 @@ const announceResponder = alert => {
   }
 };
 
+/** Answering acknowledges an emergency. Its page, with the closing note, then waits under the call. */
+const openAnsweredAlert = alert => {
+  const memberId = useSessionStore.getState().member.id;
+  const wasOpen =
+    useAlertStore.getState().alertsById[alert.id]?.state === 'open';
+  const call = selectCurrentCall(useCallStore.getState());
+
+  if (wasOpen && alert.ackBy === memberId && call?.nurseCallId === alert.id) {
+    navigateTo('AlertDetail', { nurseCallId: alert.id });
+  }
+};
+
 const applyAlertChange = alert => {
   announceResponder(alert);
+  openAnsweredAlert(alert);
   storeAlert(alert);
   // Refetching during an open emergency would send a request from every staff phone at once.
   if (alert.state !== 'open') {

@@ -13,7 +13,7 @@ import AlertTimeline from './components/AlertTimeline';
 import CareDetails from './components/CareDetails';
 import CloseAlertForm from './components/CloseAlertForm';
 
-const AlertDetails = ({ alert, onClosed }) => {
+const AlertDetails = ({ alert, utcOffsetMinutes, onClosed }) => {
   const { t } = useTranslation();
   const noteDraft = useAlertStore(
     state => state.noteDraftsById[alert.id] ?? '',
@@ -33,7 +33,7 @@ const AlertDetails = ({ alert, onClosed }) => {
         />
       )}
       <SectionLabel>{t('alerts.detail.timeline')}</SectionLabel>
-      <AlertTimeline alert={alert} />
+      <AlertTimeline alert={alert} utcOffsetMinutes={utcOffsetMinutes} />
       {alert.note ? (
         <>
           <SectionLabel>{t('alerts.detail.note')}</SectionLabel>
@@ -48,7 +48,7 @@ const AlertDetails = ({ alert, onClosed }) => {
 
 const AlertDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { nurseCallId } = route.params;
+  const { nurseCallId, utcOffsetMinutes } = route.params;
   const query = useNurseCall(nurseCallId);
   const liveAlert = useAlertStore(state => state.alertsById[nurseCallId]);
   const alert = query.data ? pickNewerAlert(liveAlert, query.data) : liveAlert;
@@ -64,6 +64,7 @@ const AlertDetailScreen = ({ navigation, route }) => {
           <AlertDetails
             key={alert.id}
             alert={alert}
+            utcOffsetMinutes={utcOffsetMinutes}
             onClosed={() => navigation.goBack()}
           />
         )}

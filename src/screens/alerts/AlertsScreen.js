@@ -86,7 +86,9 @@ const AlertsScreen = ({ navigation }) => {
         <IconButton
           icon="history"
           label={t('alerts.list.history')}
-          onPress={() => navigation.navigate('History')}
+          onPress={() =>
+            navigation.navigate('History', { resource: 'nurseCalls' })
+          }
         />
       }
     >

@@ -58,7 +58,7 @@ const CallDetailScreen = ({ route }) => {
             )}
             <SectionLabel>{t('alerts.detail.timeline')}</SectionLabel>
             <CallTimeline call={call} />
-            {call.nurseCallId && <LinkedAlert nurseCallId={call.nurseCallId} />}
+            {call.nurseCallId && <LinkedAlert call={call} />}
           </>
         )}
       </QueryState>

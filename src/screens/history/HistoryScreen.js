@@ -15,7 +15,7 @@ const RESOURCES = ['calls', 'nurseCalls'];
 const HistoryScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const [resource, setResource] = useState('calls');
+  const [resource, setResource] = useState(route.params?.resource ?? 'calls');
   const [dateRange, setDateRange] = useState(DEFAULT_DATE_RANGE);
   const [isPickingMember, setIsPickingMember] = useState(false);
   const memberId = route.params?.memberId;

@@ -1,20 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import moment from 'moment';
 import { useHistoryList } from '@api/services/history';
 import DayGroupedList from '@components/DayGroupedList';
 import CallRow from '@components/history/CallRow';
-import {
-  EmptyState,
-  Notice,
-  QueryState,
-  SkeletonList,
-  Typography,
-} from '@components/ui';
+import TimeZoneHint from '@components/history/TimeZoneHint';
+import { EmptyState, Notice, QueryState, SkeletonList } from '@components/ui';
 import { useIsOffline } from '@store/connectionStore';
 import { getGroupTime } from '@utils/callHistory';
 import { getErrorMessage } from '@utils/errors';
 import { navigateTo } from '@utils/navigation';
-import { formatUtcOffset } from '@utils/timeZones';
 import NurseCallRow from './NurseCallRow';
 
 const LISTS = {
@@ -46,19 +39,6 @@ const NextPageState = ({ query }) => {
     );
   }
   return query.isFetchingNextPage && <SkeletonList rowCount={2} />;
-};
-
-const TimeZoneHint = ({ groupTime }) => {
-  const { t } = useTranslation();
-  const offsetMinutes = groupTime.utcOffset();
-
-  return (
-    offsetMinutes !== moment(groupTime).local().utcOffset() && (
-      <Typography variant="small" color="textMuted">
-        {t('history.list.timeZone', { offset: formatUtcOffset(offsetMinutes) })}
-      </Typography>
-    )
-  );
 };
 
 /** `onClearFilter` is undefined when `filter` already matches every record. */

@@ -11,7 +11,7 @@ import {
 import { ALERT_ICONS, formatAlertSource } from '@utils/alertText';
 
 /** The emergency that started a call, with its closing note. */
-const LinkedAlert = ({ nurseCallId }) => {
+const LinkedAlert = ({ call: { nurseCallId, utcOffsetMinutes } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useNurseCall(nurseCallId);
@@ -32,7 +32,10 @@ const LinkedAlert = ({ nurseCallId }) => {
               title={formatAlertSource(alert)}
               subtitle={alert.note || t('history.detail.noNote')}
               onPress={() =>
-                navigation.navigate('AlertDetail', { nurseCallId })
+                navigation.navigate('AlertDetail', {
+                  nurseCallId,
+                  utcOffsetMinutes,
+                })
               }
             />
           </ListGroup>

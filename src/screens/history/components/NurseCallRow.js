@@ -21,7 +21,10 @@ const NurseCallRow = ({ nurseCall }) => {
 
   const openDetail = () => {
     cacheHistoryRecord('nurseCalls', nurseCall);
-    navigation.navigate('AlertDetail', { nurseCallId: nurseCall.id });
+    navigation.navigate('AlertDetail', {
+      nurseCallId: nurseCall.id,
+      utcOffsetMinutes: nurseCall.utcOffsetMinutes,
+    });
   };
 
   return (
