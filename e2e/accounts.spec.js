@@ -1,22 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 import { getMemberRow } from './support/people';
+import { submitInviteCode, submitSignUpForm } from './support/signIn';
 
 const CODE_PATTERN = /\b[A-Z0-9]{3}-[A-Z0-9]{3}-[A-Z0-9]{3}\b/;
-
-async function submitSignUpForm(page, displayName) {
-  await getField(page, 'Your name').fill(displayName);
-  await getField(page, 'E-mail address').fill(`${randomUUID()}@example.org`);
-  await getField(page, 'Password').fill('a-long-password');
-  await getButton(page, 'Create account').click();
-}
-
-async function submitInviteCode(page, code) {
-  await page.getByRole('tab', { name: 'Invite code' }).click();
-  await getField(page, 'Invite code').fill(code);
-  await getButton(page, 'Sign in').click();
-}
 
 test(
   'a new admin creates a group and sees one idle patient',

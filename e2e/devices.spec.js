@@ -2,42 +2,30 @@ import { getFullScreenAlert } from './support/alerts';
 import { getVisibleText, openDevices } from './support/deviceScreens';
 import { expect, test } from './support/fixtures';
 import { addButton } from './support/gateway';
-import { getButton, getField } from './support/locators';
+import { getButton } from './support/locators';
 
-test('an admin connects a gateway and pairs a button by pressing it', async ({
+test('a moved button calls for help for its new patient', async ({
   createGroup,
   openDevice,
-  api,
   t,
 }) => {
-  const { admin } = await createGroup();
+  const { admin, patients } = await createGroup({ patientCount: 2 });
+  const { displayName } = patients[1];
+  const button = await addButton(admin, patients[0]);
   const phone = await openDevice(admin);
   await openDevices(phone, t);
-  await getButton(phone, t('devices.list.add')).click();
+  await getVisibleText(phone, button.label).click();
 
-  await getButton(phone, t('devices.noKey.action')).click();
-  await getButton(phone, t('devices.keys.create')).click();
-  await getField(phone, t('devices.keys.label')).fill('Hallway');
-  await getButton(phone, t('devices.keys.submit')).click();
-  const headers = {
-    Authorization: await phone.getByText(/^Bearer /).innerText(),
-  };
-  const pressButton = () =>
-    api.post(
-      '/ingest/events',
-      { deviceId: 'a-17', event: 'press' },
-      { headers },
-    );
-  await getButton(phone, t('common.done')).click();
-  await getButton(phone, t('common.back')).click();
-
-  await pressButton();
-  await phone.getByRole('radio', { name: 'A-17' }).click();
-  await getButton(phone, t('devices.form.submit')).click();
+  await getVisibleText(phone, t('devices.move.row')).click();
+  await phone.getByRole('dialog').getByText(displayName).click();
+  await getButton(phone, t('devices.move.confirm')).click();
+  await expect(
+    phone.getByText(t('devices.move.done', { name: displayName })),
+  ).toBeVisible();
   await expect(getButton(phone, t('devices.test.start'))).toBeVisible();
 
-  await pressButton();
-  await expect(getFullScreenAlert(phone)).toBeVisible();
+  await button.press();
+  await expect(getFullScreenAlert(phone)).toContainText(displayName);
 });
 
 test('a test press alarms nobody, and the next press does', async ({

@@ -38,7 +38,8 @@ test('first device', async ({
 
   await getButton(phone, t('devices.list.addFirst')).click();
   await capture(phone, 'add-without-key', PHONE_ONLY);
-  await getButton(phone, t('devices.noKey.action')).click();
+  await getButton(phone, t('common.back')).click();
+  await getButton(phone, t('devices.keys.title')).click();
   await capture(phone, 'keys-empty', PHONE_ONLY);
   await getButton(phone, t('devices.keys.create')).click();
   await getField(phone, t('devices.keys.label')).fill(LABELS[language].key);
@@ -53,6 +54,7 @@ test('first device', async ({
   await gateway.postEvent({ deviceId: '002E5C72', event: 'heartbeat' });
   await capture(phone, 'keys');
   await getButton(phone, t('common.back')).click();
+  await getButton(phone, t('devices.list.addFirst')).click();
   await phone.getByRole('radio').first().click();
   await capture(phone, 'add-pairing');
   await getButton(phone, t('devices.form.submit')).click();

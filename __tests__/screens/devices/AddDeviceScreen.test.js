@@ -84,5 +84,7 @@ test('an admin without a gateway key is led to create one', async () => {
 
   fireEvent.press(await screen.findByText('Set up a gateway'));
 
-  expect(navigations).toEqual([{ name: 'GatewayKeys' }]);
+  expect(navigations).toEqual([
+    { name: 'GatewayKeys', params: { isFirstKey: true } },
+  ]);
 });

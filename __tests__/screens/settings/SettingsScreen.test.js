@@ -55,3 +55,18 @@ test('the orientation lock is saved on the device', () => {
 
   expect(usePreferenceStore.getState().orientation).toBe('landscape');
 });
+
+test('a member who is not an admin can leave the group', async () => {
+  // The root navigator unmounts the screen when the session ends.
+  const SignedInSettings = props =>
+    useSessionStore(state => state.member) && <SettingsScreen {...props} />;
+  renderScreen(SignedInSettings, {
+    member,
+    api: { [`DELETE /members/${member.id}`]: '' },
+  });
+
+  fireEvent.press(screen.getByText('Leave group'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
+
+  expect(await screen.findByText('You’ve left the group')).toBeOnTheScreen();
+});

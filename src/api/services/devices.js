@@ -51,6 +51,12 @@ export const useUpdateDevice = deviceId =>
     changes => apiClient.patch(`/devices/${deviceId}`, changes),
   );
 
+/** Resolves with the device under its new id. */
+export const useReassignDevice = deviceId =>
+  useResourceMutation('devices', patientId =>
+    apiClient.post(`/devices/${deviceId}/reassignment/${patientId}`),
+  );
+
 /** A TV is removed by revoking its session. */
 export const useRemoveDevice = () =>
   useResourceMutation(

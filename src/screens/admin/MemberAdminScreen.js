@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { refreshQueries } from '@api/queryClient';
 import LastAdminNotice from '@components/account/LastAdminNotice';
+import RemoveMemberRow from '@components/account/RemoveMemberRow';
 import SessionList from '@components/account/SessionList';
 import IdentityCard from '@components/IdentityCard';
 import AvatarPicker from '@components/media/AvatarPicker';
@@ -16,7 +17,6 @@ import { useMembership } from '@hooks/useMembership';
 import { useCurrentMember } from '@store/sessionStore';
 import { formatRole } from '@utils/roles';
 import AdminSwitch from './components/AdminSwitch';
-import RemoveMemberRow from './components/RemoveMemberRow';
 
 const MemberAdminScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

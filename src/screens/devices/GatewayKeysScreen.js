@@ -15,13 +15,16 @@ import CreateKeySheet from './components/CreateKeySheet';
 import GatewayKeyRow from './components/GatewayKeyRow';
 import IssuedKey from './components/IssuedKey';
 
-const GatewayKeysScreen = () => {
+/** With `isFirstKey`, it opens at the form and returns to the previous screen afterwards. */
+const GatewayKeysScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const { isFirstKey = false } = route.params ?? {};
   const keysQuery = useGatewayKeyList();
-  const [isCreating, setIsCreating] = useState(false);
+  const [isCreating, setIsCreating] = useState(isFirstKey);
   const [issuedKey, setIssuedKey] = useState(null);
   const openSheet = () => setIsCreating(true);
-  const hideIssuedKey = () => setIssuedKey(null);
+  const hideIssuedKey = () =>
+    isFirstKey ? navigation.goBack() : setIssuedKey(null);
 
   if (issuedKey) {
     const currentKey = keysQuery.data?.find(

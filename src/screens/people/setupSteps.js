@@ -1,23 +1,17 @@
 import { isPatient } from '@utils/roles';
 import { hasNeverConnected } from './memberList';
 
-export const SETUP_STEPS = ['patient', 'screen', 'button', 'test'];
+export const SETUP_STEPS = ['patient', 'screen', 'button', 'test', 'address'];
 
-/** Returns the next step towards a tested emergency button and its route, or null once there is one. */
-export const getNextSetupStep = (members, devices) => {
-  // Pairing a Bluetooth button takes a press, which already proves that it works.
-  if (devices.some(device => device.testedAt || device.type === 'btButton')) {
-    return null;
-  }
-  const patients = members.filter(isPatient);
+// Pairing a Bluetooth button takes a press, which already proves that it works.
+const isTestedButton = device => device.testedAt || device.type === 'btButton';
+
+const getButtonStep = (patients, devices) => {
   const connectedPatient = patients.find(
     patient => !hasNeverConnected(patient),
   );
   const button = devices.find(device => device.type === 'pushButton');
 
-  if (patients.length === 0) {
-    return { name: 'patient', routeName: 'InviteMember' };
-  }
   if (!connectedPatient) {
     return {
       name: 'screen',
@@ -37,4 +31,25 @@ export const getNextSetupStep = (members, devices) => {
     routeName: 'DeviceDetail',
     params: { deviceId: button.id },
   };
+};
+
+/** Returns the next step and its route, or null once the group has a tested button and an address. */
+export const getNextSetupStep = (members, devices) => {
+  const patients = members.filter(isPatient);
+  const testedButton = devices.find(isTestedButton);
+
+  if (patients.length === 0) {
+    return { name: 'patient', routeName: 'InviteMember' };
+  }
+  if (!testedButton) {
+    return getButtonStep(patients, devices);
+  }
+  if (!patients.some(patient => patient.address)) {
+    return {
+      name: 'address',
+      routeName: 'Patient',
+      params: { patientId: testedButton.patientId },
+    };
+  }
+  return null;
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGroup } from '@api/services/groups';
+import RemoveMemberRow from '@components/account/RemoveMemberRow';
 import CallSettings from '@components/settings/CallSettings';
 import DisplaySettings from '@components/settings/DisplaySettings';
 import SignOutRow from '@components/settings/SignOutRow';
@@ -88,6 +89,7 @@ const SettingsScreen = ({ navigation }) => {
       </ListGroup>
       <ListGroup>
         <SignOutRow warning={t('settings.signOut.warning')} />
+        {!member.isAdmin && <RemoveMemberRow member={member} isSelf />}
         <ListRow
           icon="account-remove"
           title={t('settings.rows.deleteAccount')}

@@ -9,6 +9,7 @@ import {
   Card,
   FormError,
   ListGroup,
+  ListRow,
   Screen,
   SectionLabel,
 } from '@components/ui';
@@ -100,6 +101,16 @@ const AddDeviceForm = ({ defaultType, defaultPatientId }) => {
             form.setValue('externalId', id, { shouldValidate: true })
           }
         />
+      )}
+      {isKeyMissing && type === 'pushButton' && (
+        <ListGroup>
+          <ListRow
+            icon="bluetooth"
+            title={t('devices.noKey.bluetoothTitle')}
+            subtitle={t('devices.noKey.bluetoothHint')}
+            onPress={() => navigation.navigate('BluetoothButton')}
+          />
+        </ListGroup>
       )}
       <Card isForm>
         <ExternalIdField

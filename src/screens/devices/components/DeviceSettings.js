@@ -14,6 +14,7 @@ import {
 
 import EditDeviceSheet from './EditDeviceSheet';
 import ProfileRow from './ProfileRow';
+import ReassignDeviceRow from './ReassignDeviceRow';
 
 const SILENCE_PRESET_HOURS = [1, 2, 6, 24, 48];
 const ENOCEAN_ID_PATTERN = /^([0-9A-F]{4}){2,3}$/;
@@ -66,6 +67,9 @@ const DeviceSettings = ({ device }) => {
             value={device.enoceanProfile}
             onChange={enoceanProfile => saveChanges({ enoceanProfile })}
           />
+        )}
+        {isGatewayDeviceType(device.type) && (
+          <ReassignDeviceRow device={device} />
         )}
       </ListGroup>
       {isEditing && (

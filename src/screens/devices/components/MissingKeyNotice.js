@@ -17,7 +17,7 @@ const MissingKeyNotice = ({ style }) => {
       title={t('devices.noKey.title')}
       message={t('devices.noKey.message')}
       actionLabel={t('devices.noKey.action')}
-      onAction={() => navigation.navigate('GatewayKeys')}
+      onAction={() => navigation.navigate('GatewayKeys', { isFirstKey: true })}
       style={style}
     />
   ) : null;

@@ -13,7 +13,7 @@ import { setPreference, usePreferenceStore } from '@store/preferenceStore';
 import { colors, spacing } from '@theme';
 import { getNextSetupStep, SETUP_STEPS } from '../setupSteps';
 
-/** Leads a new admin, one step at a time, to a successful test press. */
+/** Leads a new admin, one step at a time, to a successful test press and a saved address. */
 const SetupGuide = ({ groupId, members }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
