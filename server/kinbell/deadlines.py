@@ -31,6 +31,7 @@ def get_deadline_handlers() -> list[Callable[[], None]]:
 def start_deadline_polls(app: Flask) -> None:
     """Give each handler its own loop, so that a slow one delays no ring deadline or heartbeat."""
     for handler in _handlers:
+        _completion_times[handler] = get_current_time()
         socketio.start_background_task(_poll_forever, app, handler)
 
 

@@ -18,3 +18,12 @@ def test_blocked_handler_does_not_delay_the_next(app, monkeypatch):
     greenlets.kill()
 
     next_handler.assert_called()
+
+
+def test_process_is_live_during_a_slow_first_poll(app, monkeypatch):
+    monkeypatch.setattr(deadlines, "_handlers", [Mock()])
+    monkeypatch.setattr(socketio, "start_background_task", Mock())
+
+    deadlines.start_deadline_polls(app)
+
+    assert deadlines.is_deadline_poll_running()
