@@ -130,6 +130,7 @@ ROUTES = [
     Operation("POST /nurse-calls/{nurse_call_id}/acknowledge", STAFF),
     Operation("POST /nurse-calls/{nurse_call_id}/close", STAFF, {"note": "Checked"}),
     Operation("GET /nurse-routes", ADMIN),
+    Operation("PUT /nurse-routes", ADMIN, {"staffIds": ["{admin_id}"]}),
     Operation("PUT /nurse-routes/{device_id}", ADMIN, {"staffIds": ["{admin_id}"]}),
     # Calls and history
     Operation("POST /calls/{call_id}/reject", PARTY),
