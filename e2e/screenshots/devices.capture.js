@@ -87,6 +87,7 @@ test('device list and test mode', async ({
   await getVisibleText(phone, button.label).click();
   await capture(phone, 'detail');
   await getButton(phone, t('devices.test.start')).click();
+  await expect(phone.getByText(t('devices.test.waiting.title'))).toBeVisible();
   await capture(phone, 'test-waiting');
   await admin.api.delete(`/devices/${button.id}/test-mode`);
   await capture(phone, 'test-expired', PHONE_ONLY);

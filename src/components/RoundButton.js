@@ -10,7 +10,7 @@ const VARIANTS = {
   danger: { background: colors.dangerBright, foreground: colors.onDark },
 };
 // Four captions share a row, so they cannot double in size.
-const MAX_CAPTION_SCALE = 1.25;
+const MAX_CAPTION_SCALE = 1.15;
 
 /** A captioned round button for dark screens. */
 const RoundButton = ({

@@ -36,11 +36,13 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
     >
       <SafeAreaView style={styles.frame}>
         {alerts.length > 1 && (
-          <AlertSwitcher
-            alerts={alerts}
-            selectedId={alert.id}
-            onSelect={setSelectedId}
-          />
+          <FontScaleLimit>
+            <AlertSwitcher
+              alerts={alerts}
+              selectedId={alert.id}
+              onSelect={setSelectedId}
+            />
+          </FontScaleLimit>
         )}
         <ScrollView
           contentContainerStyle={[styles.content, isLandscape && styles.row]}

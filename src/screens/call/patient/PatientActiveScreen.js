@@ -3,6 +3,7 @@ import { FullScreenOverlay } from '@components/ui';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenSnapshot } from '@hooks/useOpenSnapshot';
 import { usePatientLayout } from '@hooks/usePatientLayout';
+import { useIsConnected } from '@store/connectionStore';
 import { colors, spacing } from '@theme';
 import RemoteTiles from '../components/RemoteTiles';
 import SelfView from '../components/SelfView';
@@ -13,11 +14,14 @@ import PatientHangUpButton from './PatientHangUpButton';
 /** Hang up floats over one landscape tile, and has its own panel beside two tiles or below portrait ones. */
 const VideoStage = ({ call }) => {
   const { padding, isLandscape } = usePatientLayout();
+  const isConnected = useIsConnected();
   const [panelSize, onPanelLayout] = useMeasuredSize();
   const { paddingTop, paddingRight, paddingBottom, paddingLeft } = padding;
   const hasTwoTiles = call.joinedOthers.length + call.ringingOthers.length > 1;
   const hasSidePanel = isLandscape && hasTwoTiles;
   const isPanelFloating = isLandscape && !hasTwoTiles;
+  // In portrait, the "Reconnecting" notice needs the self view's width.
+  const hasCornerSelfView = isLandscape ? !hasSidePanel : isConnected;
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
@@ -37,7 +41,7 @@ const VideoStage = ({ call }) => {
             { left: paddingLeft, right: paddingRight, top: paddingTop },
           ]}
         >
-          {!hasSidePanel && <SelfView />}
+          {hasCornerSelfView && <SelfView />}
           <View style={styles.notices}>
             <PatientCallNotices />
           </View>
@@ -98,19 +102,8 @@ const PatientActiveScreen = ({ call, waitingBadge }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  topRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    position: 'absolute',
-  },
-  // On a portrait phone the notices wrap below the self view, where a long word fits.
-  notices: {
-    alignItems: 'flex-start',
-    flexBasis: 280,
-    flexGrow: 1,
-    flexShrink: 1,
-  },
+  topRow: { flexDirection: 'row', gap: spacing.md, position: 'absolute' },
+  notices: { alignItems: 'flex-start', flex: 1 },
   panel: {
     gap: spacing.xxl,
     justifyContent: 'flex-end',
