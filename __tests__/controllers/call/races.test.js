@@ -161,3 +161,14 @@ describe('a connection that only one side has replaced', () => {
     ]);
   });
 });
+
+it('does not store a version of a call twice', async () => {
+  startCallController(maria);
+  const call = buildActiveCall([maria, haru]);
+  await receiveCall(call);
+  const storedCalls = useCallStore.getState().calls;
+
+  await receiveCall(call);
+
+  expect(useCallStore.getState().calls).toBe(storedCalls);
+});

@@ -40,11 +40,13 @@ export function createCallRegistry() {
       return;
     }
     versionsByCallId.set(serverCall.id, serverCall.version);
-    if (suppressedCallIds.has(serverCall.id)) {
+    const previous = findCall(serverCall.id);
+    // A command's result arrives twice: as its acknowledgement and as an event.
+    const isDuplicate = previous?.version === serverCall.version;
+    if (isDuplicate || suppressedCallIds.has(serverCall.id)) {
       return;
     }
 
-    const previous = findCall(serverCall.id);
     const call = toDeviceCall(serverCall, session);
     if (call.isJoined || call.isIncoming) {
       storeCall(call);

@@ -107,6 +107,7 @@ export function createCallController({ adapters }) {
     statusReporter.reset();
     const leftCallIds = registry.takeSuppressedCallIds();
     calls.forEach(call => restoreCall(call, leftCallIds));
+    statusReporter.synchronize();
     if (deferredAnswerCallId) {
       commands.answerCall(deferredAnswerCallId);
       deferredAnswerCallId = null;

@@ -62,6 +62,7 @@ export function planPeers(state, session) {
         generation: getGeneration(call, [ownMemberId, device.memberId]),
         isPolite: isPoliteToward(call, ownMemberId, device.memberId),
         kinds: isAnswered ? ['video', 'audio'] : ['video'],
+        isAnswered,
         isSending,
         expectsVideo: isSending && device.video === 'on',
       };

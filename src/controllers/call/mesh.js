@@ -6,6 +6,8 @@ import {
 } from '@store/callMediaStore';
 
 const STATISTICS_INTERVAL_MS = 3000;
+/** Closing a connection occupies the WebRTC thread, which would delay the answered call's first frame. */
+export const UNANSWERED_CLOSE_DELAY_MS = 1000;
 
 function updatePeerStatus(key, changes) {
   useCallMediaStore.setState(({ peers }) => ({
@@ -28,6 +30,13 @@ export function createMesh({ webrtc, sendSignal, onError }) {
   let iceServers = [];
   let localTracks = { video: null, audio: null };
 
+  /** Ignores a late report from a link that has been removed. */
+  function updateLinkStatus(link, changes) {
+    if (linksByKey.get(link.plan.key) === link) {
+      updatePeerStatus(link.plan.key, changes);
+    }
+  }
+
   async function sampleStatistics(link) {
     const previous = link.statistics;
     const current = {
@@ -35,8 +44,8 @@ export function createMesh({ webrtc, sendSignal, onError }) {
       expectsVideo: link.plan.expectsVideo,
     };
     link.statistics = current;
-    if (previous && linksByKey.get(link.plan.key) === link) {
-      updatePeerStatus(link.plan.key, {
+    if (previous) {
+      updateLinkStatus(link, {
         quality: rateQuality(previous, current),
         // Android only logs a camera failure, so missing frames are its one symptom.
         isVideoStalled:
@@ -56,10 +65,10 @@ export function createMesh({ webrtc, sendSignal, onError }) {
       onError,
       sendSignal: signal =>
         sendSignal(callId, sessionId, { ...signal, generation }),
-      onStateChange: state => updatePeerStatus(key, { state }),
+      onStateChange: state => updateLinkStatus(link, { state }),
       onRemoteTrack: track => {
         if (track.kind === 'video') {
-          updatePeerStatus(key, { videoTrack: track });
+          updateLinkStatus(link, { videoTrack: track });
         }
       },
     });
@@ -72,11 +81,24 @@ export function createMesh({ webrtc, sendSignal, onError }) {
     return link;
   }
 
-  function closeLink({ plan, peer, statisticsTimer }) {
+  function removeLink({ plan, statisticsTimer }) {
     linksByKey.delete(plan.key);
     clearInterval(statisticsTimer);
     removePeerStatus(plan.key);
-    peer.close();
+  }
+
+  /** `plans` are those that remain. An unanswered link has no track, so it can close late. */
+  function closeLink(link, plans = []) {
+    const { callId, isAnswered } = link.plan;
+    removeLink(link);
+    if (
+      !isAnswered &&
+      plans.some(plan => plan.callId === callId && plan.isSending)
+    ) {
+      setTimeout(link.peer.close, UNANSWERED_CLOSE_DELAY_MS);
+    } else {
+      link.peer.close();
+    }
   }
 
   function applyPlan(plan) {
@@ -122,7 +144,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
             plan => plan.key === key && plan.generation === generation,
           )
         ) {
-          closeLink(link);
+          closeLink(link, plans);
         }
       }
       plans.forEach(applyPlan);

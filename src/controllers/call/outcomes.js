@@ -1,4 +1,5 @@
 import { i18n } from '@i18n';
+import { selectSoundingAlerts, useAlertStore } from '@store/alertStore';
 import { useCallStore } from '@store/callStore';
 import { useSessionStore } from '@store/sessionStore';
 import { showToast } from '@store/toastStore';
@@ -10,6 +11,12 @@ const FAILURE_REASONS = ['disconnected', 'mediaFailed'];
 
 const isPatientDevice = () =>
   useSessionStore.getState().member.role === 'patient';
+
+const isAlertCoveringScreen = () =>
+  selectSoundingAlerts(
+    useAlertStore.getState(),
+    useSessionStore.getState().member.id,
+  ).length > 0;
 
 function describeIncomingOutcome(previous, next) {
   if (next.self?.state === 'joined' || next.self?.endReason === 'declined') {
@@ -53,7 +60,9 @@ function describeJoinedOutcome(previous, next) {
 function showOutcome(outcome) {
   const isPatient = isPatientDevice();
   const hasCall = useCallStore.getState().calls.length > 0;
-  if (!hasCall && (isPatient || !TOAST_TYPES.includes(outcome.type))) {
+  const needsToast =
+    TOAST_TYPES.includes(outcome.type) || isAlertCoveringScreen();
+  if (!hasCall && (isPatient || !needsToast)) {
     useCallStore.setState({ outcome });
   } else if (!isPatient) {
     const { type, members } = outcome;
