@@ -24,12 +24,13 @@ CONTAINER_OPTIONS = {
     "frag_duration": "1000000",
     "flush_packets": "1",
 }
-SCALE_OPTIONS = "force_original_aspect_ratio=decrease:force_divisible_by=2:out_range=limited"
+SCALE_OPTIONS = "force_original_aspect_ratio=decrease:force_divisible_by=2"
 ENCODER_OPTIONS = {
     "preset": "ultrafast",
     # The encoder holds no frame back.
     "tune": "zerolatency",
-    "crf": "28",
+    # A constant quantizer skips the analysis of each frame that rate control needs.
+    "qp": "26",
     "g": str(2 * NOMINAL_FRAME_RATE),
     "threads": "1",
 }
@@ -38,31 +39,32 @@ ENCODER_OPTIONS = {
 class Letterbox:
     """Fits frames of any size into `width` by `height`, with black bars instead of distortion.
 
-    It also converts full-range color to the limited range that players assume.
+    It also converts a frame whose color range is not the one that `is_full_range` selects.
     """
 
-    def __init__(self, width: int, height: int) -> None:
-        self.size = (width, height)
+    def __init__(self, width: int, height: int, is_full_range: bool) -> None:
+        self.output_format = (width, height, is_full_range)
+        self.pixel_format = "yuvj420p" if is_full_range else "yuv420p"
         self.input_format: tuple[int, int, bool] | None = None
 
     def fit_frame(self, frame: av.VideoFrame) -> av.VideoFrame:
-        is_full_range = frame.color_range == ColorRange.JPEG
-        if (frame.width, frame.height) == self.size and not is_full_range:
+        frame_format = (frame.width, frame.height, has_full_range(frame))
+        if frame_format == self.output_format:
             return frame
-        frame_format = (frame.width, frame.height, is_full_range)
         if frame_format != self.input_format:
             self.input_format, self.graph = frame_format, self._build_graph(frame)
         self.graph.vpush(frame)
         return self.graph.vpull()
 
     def _build_graph(self, frame: av.VideoFrame) -> Graph:
-        size = "{}:{}".format(*self.size)
+        width, height, is_full_range = self.output_format
+        size, color_range = f"{width}:{height}", "full" if is_full_range else "limited"
         graph = Graph()
         graph.threads = 1
         graph.link_nodes(
             graph.add_buffer(frame),
-            graph.add("scale", f"{size}:{SCALE_OPTIONS}"),
-            graph.add("format", "yuv420p"),
+            graph.add("scale", f"{size}:{SCALE_OPTIONS}:out_range={color_range}"),
+            graph.add("format", self.pixel_format),
             graph.add("pad", f"{size}:(ow-iw)/2:(oh-ih)/2"),
             graph.add("setsar", "1"),
             graph.add("buffersink"),
@@ -71,7 +73,7 @@ class Letterbox:
 
 
 class Segment:
-    """One file. It keeps the aspect ratio of its first frame."""
+    """One file. It keeps the aspect ratio and the color range of its first frame."""
 
     def __init__(self, path: Path, first_frame: av.VideoFrame) -> None:
         scale = LONG_SIDE_PIXELS / max(first_frame.width, first_frame.height)
@@ -81,12 +83,13 @@ class Segment:
         self.path = path
         self.start_seconds = get_frame_seconds(first_frame)
         self.last_pts = -1
-        self.letterbox = Letterbox(width, height)
+        self.letterbox = Letterbox(width, height, has_full_range(first_frame))
         self.container = av.open(
             str(self.path), "w", format="mp4", container_options=CONTAINER_OPTIONS
         )
         self.stream = self.container.add_stream("libx264", NOMINAL_FRAME_RATE, ENCODER_OPTIONS)
         self.stream.cctx.width, self.stream.cctx.height = width, height
+        self.stream.cctx.pix_fmt = self.letterbox.pixel_format
         self.stream.cctx.time_base = TIME_BASE
         self.stream.cctx.colorspace = first_frame.colorspace
 
@@ -138,6 +141,10 @@ class SegmentWriter:
         segment, self.segment = self.segment, None
         if segment:
             segment.close()
+
+
+def has_full_range(frame: av.VideoFrame) -> bool:
+    return frame.color_range == ColorRange.JPEG
 
 
 def get_frame_seconds(frame: av.VideoFrame) -> Fraction:
