@@ -6,10 +6,25 @@ const REMOTE_KEY_EVENT = {
   deviceName: 'AB Shutter3',
 };
 
+/** Android clicks only the view that received the key; a browser clicks whichever has focus afterwards. */
+const preventClickAfterFocusChange = keyDown =>
+  window.addEventListener(
+    'keypress',
+    keyPress => {
+      if (
+        keyPress.timeStamp === keyDown.timeStamp &&
+        keyPress.target !== keyDown.target
+      ) {
+        keyPress.preventDefault();
+      }
+    },
+    { capture: true, once: true },
+  );
+
 const subscribeToKeys = (isMatch, listener) => {
   const handleKeyDown = event => {
     if (!event.repeat && isMatch(event)) {
-      event.preventDefault();
+      preventClickAfterFocusChange(event);
       listener();
     }
   };
