@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useNurseCall } from '@api/services/nurseCalls';
+import CareDetails from '@components/alerts/CareDetails';
 import {
   Card,
   QueryState,
@@ -10,7 +11,6 @@ import {
 import { pickNewerAlert, useAlertStore } from '@store/alertStore';
 import AlertSummary from './components/AlertSummary';
 import AlertTimeline from './components/AlertTimeline';
-import CareDetails from './components/CareDetails';
 import CloseAlertForm from './components/CloseAlertForm';
 
 const AlertDetails = ({ alert, utcOffsetMinutes, onClosed }) => {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import CareDetails from '@components/alerts/CareDetails';
 import { Button, FontScaleLimit, FullScreenOverlay } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
 import { maxWidths, spacing } from '@theme';
 import AlertHero from './AlertHero';
 import AlertSwitcher from './AlertSwitcher';
-import CareDetails from './CareDetails';
 import ResponseButtons from './ResponseButtons';
 
 // On a shorter screen the avatar would push the address out of view.

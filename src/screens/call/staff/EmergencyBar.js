@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import CareDetails from '@components/alerts/CareDetails';
 import { BottomSheet, IconTile } from '@components/ui';
-import CareDetails from '@screens/alerts/components/CareDetails';
 import { isPatient } from '@utils/roles';
 import CallBar from './CallBar';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMember } from '@api/services/members';
+import CareDetails from '@components/alerts/CareDetails';
 import FormSheet from '@components/FormSheet';
 import { Button, Notice, SectionLabel } from '@components/ui';
-import CareDetails from '@screens/alerts/components/CareDetails';
 import { buildNameField, buildPhoneNumberField } from '@utils/textFields';
 
 const CareSection = ({ patient }) => {
