@@ -13,6 +13,7 @@ import {
 import { useLayout } from '@hooks/useLayout';
 import {
   selectCurrentCall,
+  selectIncomingCalls,
   selectIsCallRinging,
   useCallStore,
 } from '@store/callStore';
@@ -31,7 +32,9 @@ const WAITING_CALL_BADGE_HEIGHT = 192;
 /** The height at the top of the call screen that the banner must leave uncovered. */
 const selectReservedHeight = state => {
   if (!selectCurrentCall(state)) {
-    return 0;
+    return selectIncomingCalls(state).length > 1
+      ? WAITING_CALL_BADGE_HEIGHT
+      : 0;
   }
   return selectIsCallRinging(state)
     ? WAITING_CALL_BADGE_HEIGHT

@@ -39,7 +39,7 @@ const NurseCallRow = ({ nurseCall }) => {
       testID="nurse-call-row"
     >
       {note ? (
-        <Typography variant="small" numberOfLines={1}>
+        <Typography variant="small" numberOfLines={3}>
           {note}
         </Typography>
       ) : null}
