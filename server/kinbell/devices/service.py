@@ -59,7 +59,8 @@ def create_device(group_id: UUID, attributes: dict[str, Any]) -> Device:
             CO2_SILENCE_TIMEOUT_HOURS if is_co2_sensor else DEFAULT_SILENCE_TIMEOUT_HOURS
         )
     db.session.add(device)
-    delete_unknown_device(group_id, device.external_id)
+    if last_seen_at := delete_unknown_device(group_id, device.external_id):
+        device.last_seen_at = last_seen_at
     emit_device_change(group_id)
     db.session.commit()
     return device

@@ -1,7 +1,7 @@
 """Devices that gateways heard recently, offered to an admin who pairs by pressing."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -48,10 +48,14 @@ def list_unknown_devices(group_id: UUID) -> Sequence[UnknownDevice]:
     ).all()
 
 
-def delete_unknown_device(group_id: UUID, external_id: str) -> None:
-    """Stop offering `external_id`. Does not commit."""
-    db.session.execute(delete(UnknownDevice).filter_by(group_id=group_id, external_id=external_id))
+def delete_unknown_device(group_id: UUID, external_id: str) -> datetime | None:
+    """Stop offering `external_id`, and return its `last_seen_at`, if any. Does not commit."""
     _emit_change(group_id)
+    return db.session.scalar(
+        delete(UnknownDevice)
+        .filter_by(group_id=group_id, external_id=external_id)
+        .returning(UnknownDevice.last_seen_at)
+    )
 
 
 def _emit_change(group_id: UUID) -> None:

@@ -38,3 +38,10 @@ def test_another_groups_device_is_not_offered(admin, other_group):
     Gateway(other_group.admin).press(NEW_BUTTON)
 
     assert list_offered_ids(admin) == []
+
+
+def test_pairing_press_counts_as_the_last_signal(admin, patient):
+    Gateway(admin).press(NEW_BUTTON)
+    [offer] = admin.get("/unknown-devices").json
+
+    assert add_device(admin, patient, **NEW_BUTTON)["lastSeenAt"] == offer["lastSeenAt"]
