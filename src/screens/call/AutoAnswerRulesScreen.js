@@ -36,11 +36,9 @@ const CallerRules = ({ rules, members }) => (
   </ListGroup>
 );
 
-const AutoAnswerRulesScreen = ({ navigation, route }) => {
+const AutoAnswerRulesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const [selectedPatientId, setSelectedPatientId] = useState(
-    route.params?.patientId,
-  );
+  const [selectedPatientId, setSelectedPatientId] = useState(null);
   const [isPickingPatient, setIsPickingPatient] = useState(false);
   const membersQuery = useMemberList();
   const patients = membersQuery.data?.filter(isPatient) ?? [];

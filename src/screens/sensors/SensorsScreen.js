@@ -21,9 +21,8 @@ const sortPatients = (patients, sensors) => {
   ];
 };
 
-const SensorsScreen = ({ route }) => {
+const SensorsScreen = () => {
   const { t } = useTranslation();
-  const patientId = route.params?.patientId;
   const query = combineQueries(usePatientList(), useSensorList());
 
   return (
@@ -36,11 +35,7 @@ const SensorsScreen = ({ route }) => {
       >
         {([patients, sensors]) => (
           <NameSearchList
-            data={
-              patientId
-                ? patients.filter(({ id }) => id === patientId)
-                : sortPatients(patients, sensors)
-            }
+            data={sortPatients(patients, sensors)}
             keyExtractor={({ id }) => id}
             onRefresh={query.refetch}
             renderItem={({ item: patient }) => (

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
   statusBarBackdrop: {
     height: 1,
     position: 'absolute',
-    top: 0,
+    // A shadow is not drawn under its own view, so the view stays off screen.
+    top: -1,
     width: '100%',
   },
   status: { left: spacing.md, position: 'absolute', top: spacing.md },
