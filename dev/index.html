@@ -10,7 +10,7 @@
   <body>
     <header>
       <h1>Kinbell</h1>
-      <p>Maple Home Care: three devices on one live server</p>
+      <p>Maple Home Care: four devices on one live server</p>
     </header>
     <main>
       <section class="home">
@@ -33,6 +33,16 @@
             </p>
           </div>
         </div>
+        <figure class="tablet">
+          <figcaption><strong>Edith Moore</strong> Patient’s tablet</figcaption>
+          <div class="screen">
+            <iframe
+              title="Edith’s tablet"
+              src="device.html?name=Living+room+tablet&login=edith"
+              allow="autoplay; camera; microphone"
+            ></iframe>
+          </div>
+        </figure>
       </section>
       <figure class="phone">
         <figcaption><strong>Maria Lopez</strong> Admin</figcaption>

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { defineConfig, transformWithOxc } from 'vite';
+import { createLogger, defineConfig, transformWithOxc } from 'vite';
 import aliases from '../aliases.js';
 
 // `.web.js` selects the browser files of libraries; src/ has none.
@@ -14,12 +14,26 @@ const jsxInJsFiles = {
   },
 };
 
+// The proxy reports these codes whenever a browser tab closes with its sockets open.
+const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE'];
+
+const logger = createLogger('error');
+const customLogger = {
+  ...logger,
+  error(message, options) {
+    if (!DISCONNECT_ERROR_CODES.includes(options?.error?.code)) {
+      logger.error(message, options);
+    }
+  },
+};
+
 export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
   // Vite allows one process per command and cache directory, so each test run sets its own.
   cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   base: '/preview/',
   appType: 'mpa',
+  customLogger,
   plugins: [jsxInJsFiles],
   define: { global: 'globalThis', __DEV__: String(command === 'serve') },
   resolve: {

@@ -1,9 +1,10 @@
 import { seedDatabase } from '../scripts/lib/server';
+import { openTab } from './support/alerts';
 import { waitForSocketConnections } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { expectMediaBetween } from './support/media';
 
-const DEMO_LOGINS = ['haru', 'maria', 'ken'];
+const DEMO_LOGINS = ['haru', 'maria', 'ken', 'edith'];
 
 /** Resolves with each login's frame once all of them are online. */
 async function loadPreview(page) {
@@ -32,4 +33,15 @@ test('a press in the preview becomes a live video call in the demo group', async
     .click();
 
   await expectMediaBetween(haruTv, mariaPhone);
+});
+
+test('the preview has a camera to watch', async ({ openPage, t }) => {
+  const page = await openPage({ width: 1440, height: 800 });
+  const [, mariaPhone] = await loadPreview(page);
+
+  await openTab(mariaPhone, t('common.tabs.Services'));
+
+  await expect(mariaPhone.getByTestId('service-cameras')).toContainText(
+    '1 available',
+  );
 });

@@ -17,31 +17,49 @@ function logInAsStaff(key, device) {
   return logIn({ email, password: demoGroup.password }, device);
 }
 
+/** A session that an earlier browser profile left behind would be reported as an offline device. */
+async function revokeAbandonedSessions(adminClient, patientId, deviceName) {
+  const { data: cameras } = await adminClient.get('/cameras');
+  const abandonedCameras = cameras.filter(
+    camera =>
+      camera.member.id === patientId &&
+      camera.deviceName === deviceName &&
+      !camera.isOnline,
+  );
+  await Promise.all(
+    abandonedCameras.map(({ id }) => adminClient.delete(`/sessions/${id}`)),
+  );
+}
+
 /** A patient's code works once, so the admin signs in briefly to issue a new one. */
-async function createPatientCode(key) {
+async function logInAsPatient(key, device) {
+  const { displayName, isMonitored } = demoGroup.patients[key];
   const admin = await logInAsStaff(demoGroup.admin, {
     name: 'Preview',
     kind: 'phone',
     platform: 'android',
   });
-  const client = createClient(admin.token);
-  const { data: members } = await client.get('/members');
-  const patient = members.find(
-    ({ displayName }) => displayName === demoGroup.patients[key].displayName,
-  );
-  const { data: invite } = await client.post('/invites', {
+  const adminClient = createClient(admin.token);
+  const { data: members } = await adminClient.get('/members');
+  const patient = members.find(member => member.displayName === displayName);
+  await revokeAbandonedSessions(adminClient, patient.id, device.name);
+  const { data: invite } = await adminClient.post('/invites', {
     role: 'patient',
     patientId: patient.id,
   });
-  await client.post('/auth/logout');
-  return invite.code;
+  const login = await logIn({ code: invite.code }, device);
+  if (isMonitored) {
+    await adminClient.put(`/cameras/${login.sessionId}`, { isEnabled: true });
+  }
+  await adminClient.post('/auth/logout');
+  return login;
 }
 
 /** Returns the login reply for a key of dev/demoGroup.json. */
 export async function logInAsDemoMember(key, device) {
   return key in demoGroup.staff
     ? logInAsStaff(key, device)
-    : logIn({ code: await createPatientCode(key) }, device);
+    : logInAsPatient(key, device);
 }
 
 export async function isTokenValid(token) {

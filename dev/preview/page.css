@@ -60,6 +60,13 @@ figcaption {
   --radius: 14px;
 }
 
+.tablet {
+  --width: 960px;
+  --height: 540px;
+  --radius: 18px;
+  --zoom: 0.41;
+}
+
 .phone {
   --width: 390px;
   --height: 844px;
@@ -68,8 +75,10 @@ figcaption {
 
 /* Each iframe keeps its device's real size; page.js sets --scale to fit the window. */
 .screen {
-  width: calc(var(--width) * var(--scale));
-  height: calc(var(--height) * var(--scale));
+  --device-scale: calc(var(--scale) * var(--zoom, 1));
+
+  width: calc(var(--width) * var(--device-scale));
+  height: calc(var(--height) * var(--device-scale));
   overflow: clip;
   border: 8px solid #0f172a;
   border-radius: var(--radius);
@@ -81,28 +90,38 @@ iframe {
   width: var(--width);
   height: var(--height);
   border: 0;
-  transform: scale(var(--scale));
+  transform: scale(var(--device-scale));
   transform-origin: top left;
 }
 
 .home {
   display: grid;
-  width: min-content;
-  gap: 24px;
+  grid-template-columns: 1fr auto;
+  align-items: end;
+  align-self: stretch;
+  align-content: space-between;
+  width: calc(960px * var(--scale) + 16px);
+  gap: 8px 20px;
+
+  .tv {
+    grid-column: span 2;
+  }
 }
 
 .push-button {
   display: flex;
   align-items: center;
-  gap: 28px;
-  padding: 28px;
+  align-self: stretch;
+  gap: 24px;
+  margin-top: 29px;
+  padding: 16px 16px 16px 28px;
   border-radius: 20px;
   background: #fff;
 
   button {
     flex: none;
-    width: 96px;
-    height: 96px;
+    width: calc(120px * var(--scale));
+    aspect-ratio: 1;
     border: 0;
     border-radius: 50%;
     background: #a81b25;

@@ -39,7 +39,10 @@ def create_demo_group(time_zone: str) -> DemoGroup:
     patients = {key: _add_patient(group, person) for key, person in DEFINITION["patients"].items()}
     admin = staff[DEFINITION["admin"]]
     admin.is_admin = True
-    return DemoGroup(group, admin, staff | patients)
+    members = staff | patients
+    for index, member in enumerate(members.values()):
+        member.last_seen_at = get_current_time() - timedelta(minutes=11 * index)
+    return DemoGroup(group, admin, members)
 
 
 def _add_staff(group: Group, person: dict[str, str]) -> Member:
@@ -58,5 +61,4 @@ def _add_patient(group: Group, person: dict[str, str]) -> Member:
     patient.address = person["address"]
     patient.phone_number = person["phoneNumber"]
     patient.entry_notes = person["entryNotes"]
-    patient.last_seen_at = get_current_time() - timedelta(hours=2)
     return patient

@@ -22,6 +22,7 @@ def seed(demo: DemoGroup) -> None:
     key.last_used_at = last_seen_at
     db.session.add(key)
     for device in DEFINITION["devices"]:
+        is_sensor = device["externalId"] in VALUE_FUNCTIONS
         db.session.add(
             Device(
                 group_id=demo.group.id,
@@ -32,7 +33,8 @@ def seed(demo: DemoGroup) -> None:
                 enocean_profile=device.get("enoceanProfile"),
                 silence_timeout_hours=DEFAULT_SILENCE_TIMEOUT_HOURS,
                 last_seen_at=last_seen_at,
-                reports_regularly=device["externalId"] in VALUE_FUNCTIONS,
+                tested_at=None if is_sensor else last_seen_at - timedelta(days=6),
+                reports_regularly=is_sensor,
                 battery_percent=device.get("batteryPercent"),
                 is_battery_low=device.get("batteryPercent", 100) <= LOW_BATTERY_PERCENT,
             )

@@ -38,8 +38,9 @@ def seed(demo: DemoGroup) -> None:
 
     _add_message(members["ken"], members["haru"], "We are coming at three, Mum. Love you!", 1)
     _add_message(members["maria"], members["haru"], "I’ll bring your new glasses tomorrow.", 80)
-    video_id = _store_file(members["dana"], members["edith"], MediaKind.VIDEO, encode_video())
-    _add_message(members["dana"], members["edith"], "The harbour last night, for you.", 3, video_id)
+    _add_message(members["maria"], members["edith"], "Dana will visit after lunch.", 2)
+    video_id = _store_file(members["dana"], members["george"], MediaKind.VIDEO, encode_video())
+    _add_message(members["dana"], members["george"], "The harbour last night.", 3, video_id)
 
     for slot, (melody_name, name) in enumerate(RINGTONE_NAMES.items(), start=1):
         content = encode_melody(melody_name)

@@ -1,4 +1,4 @@
-"""An enabled camera in Edith's living room, with its recordings and access log."""
+"""Recordings and access log of Edith's tablet, from a session that the preview replaces."""
 
 from datetime import datetime, timedelta
 from pathlib import Path
@@ -13,7 +13,7 @@ from kinbell.extensions import db
 from kinbell.groups.models import Member
 from kinbell.groups.sign_in import bind_session
 from kinbell.monitoring.access_log import log_access
-from kinbell.monitoring.models import AccessAction, EnabledCamera, EndReason, Stream, StreamKind
+from kinbell.monitoring.models import AccessAction, EndReason, Stream, StreamKind
 from kinbell.monitoring.recorder.spool import add_recording
 from sample_media.room import draw_living_room
 from seeds.demo_group import DemoGroup
@@ -31,8 +31,7 @@ def seed(demo: DemoGroup) -> None:
         {"name": "Living room tablet", "kind": DeviceKind.PHONE, "platform": Platform.ANDROID}, None
     )
     bind_session(camera, demo.members["edith"])
-    db.session.add(EnabledCamera(session_id=camera.id))
-    now = get_current_time()
+    now = camera.revoked_at = get_current_time()
     log_access(demo.admin, AccessAction.ENABLED, camera).created_at = now - timedelta(days=3)
 
     for starter, age_hours, duration_seconds, end_reason, colors in RECORDINGS:
