@@ -56,7 +56,7 @@ test('an acknowledgement silences the other phones and names who took it', async
   );
   await (await addButton(admin, patients[0])).press();
   await expect(getFullScreenAlert(otherPhone)).toContainText(
-    'their TV or phone was offline',
+    'Their TV or phone was offline',
   );
 
   await getButton(getFullScreenAlert(phone), 'Acknowledge').click();
