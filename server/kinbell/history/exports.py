@@ -23,10 +23,9 @@ def _select_name(member_id_column: InstrumentedAttribute[Any]) -> ScalarSelect[s
 
 
 def _select_callee_names() -> ScalarSelect[str]:
-    """The SQL form of `Call.callees`."""
+    """The SQL form of `Call.callees`. With a join, PostgreSQL scans all members for each call."""
     return (
-        select(Member.display_name)
-        .join_from(CallParticipant, Member)
+        select(_select_name(CallParticipant.member_id))
         .where(
             CallParticipant.call_id == Call.id,
             CallParticipant.member_id != Call.caller_id,
