@@ -24,7 +24,10 @@ test.each([
     },
   ],
   ['Haru Sato may need help', { kind: 'fault' }],
-  ['Lounge TV is offline', { kind: 'offline', deviceLabel: 'Lounge TV' }],
+  [
+    'Haru Sato’s device is offline',
+    { kind: 'offline', deviceLabel: 'Lounge TV' },
+  ],
   ['Haru Sato is offline', { kind: 'offline', deviceLabel: undefined }],
   ['Battery is low', { kind: 'lowBattery' }],
   ['No signal for 48 h', { kind: 'silence', details: { hours: 48 } }],
