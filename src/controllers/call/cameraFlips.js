@@ -23,13 +23,11 @@ export function createCameraFlips({ callMedia, sendSignal }) {
         ({ memberId }) => memberId === fromMemberId,
       );
       if (requester) {
-        callMedia
-          .flipCamera()
-          .catch(() =>
-            sendSignal(callId, requester.sessionId, {
-              type: FLIP_FAILURE_SIGNAL,
-            }),
-          );
+        callMedia.flipCamera().catch(() =>
+          sendSignal(callId, requester.sessionId, {
+            type: FLIP_FAILURE_SIGNAL,
+          }),
+        );
       }
     },
 

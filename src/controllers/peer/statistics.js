@@ -26,7 +26,8 @@ export function rateQuality(previous, current) {
   const receivedCount = current.packetsReceived - previous.packetsReceived;
   const lossRatio = lostCount / Math.max(lostCount + receivedCount, 1);
   const limit = QUALITY_LIMITS.find(
-    ({ maxLossRatio, maxRoundTripMs }) => lossRatio <= maxLossRatio && current.roundTripMs <= maxRoundTripMs,
+    ({ maxLossRatio, maxRoundTripMs }) =>
+      lossRatio <= maxLossRatio && current.roundTripMs <= maxRoundTripMs,
   );
   return limit?.quality ?? 'poor';
 }
