@@ -1,6 +1,7 @@
 """Resending what this process's sockets missed while its bus listener was disconnected."""
 
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -25,6 +26,7 @@ from kinbell.realtime.rooms import get_member_room, get_staff_room
 logger = logging.getLogger(__name__)
 
 RETRY_TIMEOUT_SECONDS = 120
+MAX_CONCURRENT_GROUP_COUNT = 8
 # Rings that expired during a database outage end as it returns, just before the listener does.
 RECENT_END_PERIOD = timedelta(seconds=5)
 # Lets the query use the index on `created_at`.
@@ -43,9 +45,14 @@ def resynchronize_sockets(app: Flask) -> None:
     ended_after = get_current_time() - RECENT_END_PERIOD
     with app.app_context():
         urgent_group_ids = _list_urgent_group_ids(ended_after)
-    for group_id in urgent_group_ids:
+
+    def repeat_group_events(group_id: UUID) -> None:
         with app.app_context():
             _repeat_urgent_events(group_id, ended_after)
+
+    # Concurrently, because each group's lock has a queue of the presses held during the outage.
+    with ThreadPoolExecutor(MAX_CONCURRENT_GROUP_COUNT) as executor:
+        list(executor.map(repeat_group_events, urgent_group_ids))
     sockets = sorted(
         local_sockets.values(),
         key=lambda socket: (socket.group_id not in urgent_group_ids, not socket.is_staff),
