@@ -5,8 +5,6 @@ import { getRow, openAdmin } from '../support/history';
 import { getButton } from '../support/locators';
 import { failRequests, stallRequests } from '../support/states';
 
-const SMALL = { sizes: ['small'] };
-
 test('admin', async ({ capture, createGroup, openDevice, t }) => {
   const { admin, patients } = await createGroup({
     staffCount: 2,
@@ -24,20 +22,20 @@ test('admin', async ({ capture, createGroup, openDevice, t }) => {
   await capture(page, 'admin');
   await getRow(page, t('admin.timeZone.title')).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
-  await capture(page, 'time-zone', SMALL);
+  await capture(page, 'time-zone');
   await closeSheet();
   await getRow(page, t('admin.group.conferenceUrl')).click();
-  await capture(page, 'conference-link', SMALL);
+  await capture(page, 'conference-link');
   await closeSheet();
   await getRow(page, t('admin.members.title')).click();
-  await capture(page, 'members', SMALL);
+  await capture(page, 'members');
   await getRow(page, admin.displayName).click();
-  await capture(page, 'last-admin', SMALL);
+  await capture(page, 'last-admin');
   await goBack();
   await getRow(page, patients[0].displayName).click();
-  await capture(page, 'patient', SMALL);
+  await capture(page, 'patient');
   await getRow(page, t('admin.removal.remove.row')).click();
-  await capture(page, 'removal', SMALL);
+  await capture(page, 'removal');
 });
 
 test('auto-answer rules', async ({ capture, createGroup, openDevice, t }) => {
@@ -49,12 +47,12 @@ test('auto-answer rules', async ({ capture, createGroup, openDevice, t }) => {
   const stopFailing = await failRequests(page, /auto-answer-rules/);
   await getRow(page, t('calls.autoAnswer.title')).click();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
-  await capture(page, 'auto-answer-error', SMALL);
+  await capture(page, 'auto-answer-error');
   await stopFailing();
 
   const resumeRequests = await stallRequests(page, /auto-answer-rules/);
   await getButton(page, t('common.retry')).click();
-  await capture(page, 'auto-answer-loading', SMALL);
+  await capture(page, 'auto-answer-loading');
   await resumeRequests();
   await expect(page.getByRole('switch').first()).toBeVisible();
   await capture(page, 'auto-answer');
@@ -66,7 +64,7 @@ test('no patients', async ({ capture, createGroup, openDevice, t }) => {
   await openAdmin(page, t);
 
   await getRow(page, t('calls.autoAnswer.title')).click();
-  await capture(page, 'auto-answer-empty', SMALL);
+  await capture(page, 'auto-answer-empty');
 });
 
 test('account', async ({ addSession, capture, createGroup, openDevice, t }) => {
@@ -76,10 +74,10 @@ test('account', async ({ addSession, capture, createGroup, openDevice, t }) => {
 
   await openTab(page, t('common.tabs.Settings'));
   await page.getByTestId('identity-card').click();
-  await capture(page, 'profile', SMALL);
+  await capture(page, 'profile');
   for (const name of ['signedInDevices', 'changePassword', 'deleteAccount']) {
     await getButton(page, t('common.back')).click();
     await getRow(page, t(`settings.rows.${name}`)).click();
-    await capture(page, name, SMALL);
+    await capture(page, name);
   }
 });

@@ -11,7 +11,6 @@ import { chooseFiles, createAlbum } from '../support/files';
 import { getButton } from '../support/locators';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
-const PHONE = { sizes: ['phone'] };
 const TITLES = {
   en: [
     'Medication',
@@ -49,11 +48,11 @@ test('album list states', async ({ createGroup, openDevice, capture, t }) => {
 
   const stopFailing = await failRequests(page, '/albums');
   await openAlbums(page, patients[0], t);
-  await capture(page, 'error', PHONE);
+  await capture(page, 'error');
   await stopFailing();
   const stopStalling = await stallRequests(page, '/albums');
   await getButton(page, t('common.retry')).click();
-  await capture(page, 'loading', PHONE);
+  await capture(page, 'loading');
   await stopStalling();
   await capture(page, 'empty');
 
@@ -91,7 +90,7 @@ test('albums with photos', async ({
   await expect(getPhotos(page, t).locator('img')).toHaveCount(8);
   await capture(page, 'album');
   await getButton(page, t('media.albums.options')).click();
-  await capture(page, 'album-menu', PHONE);
+  await capture(page, 'album-menu');
   await closeTopView();
   await getPhotos(page, t).nth(1).click();
   await capture(page, 'photo');
@@ -99,7 +98,7 @@ test('albums with photos', async ({
   await getButton(page, t('media.photos.take')).click();
   await capture(page, 'camera');
   await getButton(page, t('media.camera.shutter')).click();
-  await capture(page, 'camera-review', PHONE);
+  await capture(page, 'camera-review');
   await closeTopView();
 
   const addButton = getButton(page, t('media.photos.choose'));
@@ -111,7 +110,7 @@ test('albums with photos', async ({
   await goOffline(page);
   await stopStalling();
   await expect(page.getByText(t('media.uploads.waiting')).last()).toBeVisible();
-  await capture(page, 'offline', PHONE);
+  await capture(page, 'offline');
 });
 
 test('snapshot', async ({ createGroup, openDevice, capture, language, t }) => {
@@ -129,14 +128,14 @@ test('snapshot', async ({ createGroup, openDevice, capture, language, t }) => {
   await drawStroke(getCanvas(tv, t), buildEllipse([0.74, 0.8], [0.13, 0.07]));
 
   await capture(phone, 'snapshot-staff');
-  await capture(tv, 'snapshot-tv', { sizes: ['tv'] });
+  await capture(tv, 'snapshot-tv');
   await getButton(phone, t('common.save')).click();
   await capture(phone, 'snapshot-save');
   await getButton(tv, t('calls.controls.hangUp')).click();
   await expect(
     phone.getByText(t('media.snapshot.unsavedMessage')),
   ).toBeVisible();
-  await capture(phone, 'snapshot-unsaved', PHONE);
+  await capture(phone, 'snapshot-unsaved');
 });
 
 test('snapshot on a patient’s phone', async ({

@@ -29,7 +29,6 @@ const SAMPLES = {
     note: 'ベッド脇で転倒。起き上がりを介助、けがなし。',
   },
 };
-const PHONE_ONLY = { sizes: ['phone'] };
 
 test('staff alerts', async ({
   createGroup,
@@ -55,10 +54,10 @@ test('staff alerts', async ({
 
   const restoreRequests = await failRequests(phone, '/nurse-calls');
   await openTab(phone, t('common.tabs.Alerts'));
-  await capture(phone, 'list-error', PHONE_ONLY);
+  await capture(phone, 'list-error');
   await restoreRequests();
   await getButton(phone, t('common.retry')).click();
-  await capture(phone, 'list-empty', PHONE_ONLY);
+  await capture(phone, 'list-empty');
 
   await button.press();
   await button.press();
@@ -67,28 +66,28 @@ test('staff alerts', async ({
   await cord.press();
   await capture(phone, 'several');
   await alert.getByRole('tab').last().click();
-  await capture(phone, 'nurse-call', PHONE_ONLY);
+  await capture(phone, 'nurse-call');
   await getButton(alert, t('alerts.overlay.silence')).click();
   await capture(phone, 'list-open');
 
   await getButton(phone, t('alerts.acknowledge')).last().click();
   await getButton(phone, t('common.back')).click();
   await openTab(phone, t('common.tabs.People'));
-  await capture(phone, 'banner', PHONE_ONLY);
+  await capture(phone, 'banner');
   await phone.getByRole('button', { name: sample.button }).click();
   await capture(phone, 'detail-open');
   await getButton(getAlertDetail(phone), t('alerts.acknowledge')).click();
-  await capture(phone, 'detail-acknowledged', PHONE_ONLY);
+  await capture(phone, 'detail-acknowledged');
   await getField(phone, t('alerts.detail.noteLabel')).fill(sample.note);
-  await capture(phone, 'detail-note', PHONE_ONLY);
+  await capture(phone, 'detail-note');
   await getButton(phone, t('alerts.detail.close')).click();
   await openTab(phone, t('common.tabs.Alerts'));
   await expect(phone.getByText(t('alerts.detail.closedToast'))).toBeHidden();
-  await capture(phone, 'list-answered', PHONE_ONLY);
+  await capture(phone, 'list-answered');
   await goOffline(phone);
-  await capture(phone, 'list-offline', PHONE_ONLY);
+  await capture(phone, 'list-offline');
   await phone.getByRole('button', { name: patients[0].displayName }).click();
-  await capture(phone, 'detail-closed', PHONE_ONLY);
+  await capture(phone, 'detail-closed');
 });
 
 test('during a call', async ({
@@ -142,13 +141,13 @@ test('Bluetooth button', async ({ createGroup, openDevice, capture, t }) => {
   const { phone, tv } = await openPhoneAndTv({ createGroup, openDevice });
   await openTab(phone, t('common.tabs.Settings'));
   await phone.getByText(t('settings.rows.bluetoothButton')).click();
-  await capture(phone, 'button-staff', PHONE_ONLY);
+  await capture(phone, 'button-staff');
   await openButtonSetup(tv, t);
   await capture(tv, 'button-unpaired');
   await getButton(tv, t('alerts.button.learn')).click();
-  await capture(tv, 'button-learning', { sizes: ['tv'] });
+  await capture(tv, 'button-learning');
   await pressBluetoothButton(tv);
-  await capture(tv, 'button-found', { sizes: ['tv'] });
+  await capture(tv, 'button-found');
   await getButton(tv, t('alerts.button.pair')).click();
   await capture(tv, 'button-paired');
 });
@@ -162,7 +161,7 @@ test('routing', async ({ createGroup, openDevice, capture, language, t }) => {
   const phone = await openDevice(admin);
   await openRouting(phone, t);
   await expect(phone.getByText(t('alerts.routing.emptyTitle'))).toBeVisible();
-  await capture(phone, 'routing-empty', PHONE_ONLY);
+  await capture(phone, 'routing-empty');
 
   const recipients = [[staff[0], staff[1]], [], [staff[3]]];
   for (const [index, patient] of patients.entries()) {

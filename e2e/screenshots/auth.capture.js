@@ -9,7 +9,7 @@ test('sign-in', async ({ capture, openDevice, t }) => {
   await capture(page, 'sign-in');
 
   await submitButton.click();
-  await capture(page, 'sign-in-invalid', { sizes: ['small'] });
+  await capture(page, 'sign-in-invalid');
 
   await page.getByLabel(t('auth.fields.email')).fill('nobody@example.org');
   await page
@@ -17,20 +17,20 @@ test('sign-in', async ({ capture, openDevice, t }) => {
     .fill('incorrect');
   const resumeRequests = await stallRequests(page, '/auth/login');
   await submitButton.click();
-  await capture(page, 'sign-in-loading', { sizes: ['phone'] });
+  await capture(page, 'sign-in-loading');
   await resumeRequests();
   await expect(page.getByText(t('errors.invalid_credentials'))).toBeVisible();
-  await capture(page, 'sign-in-refused', { sizes: ['phone'] });
+  await capture(page, 'sign-in-refused');
 
   await page.getByRole('tab', { name: t('auth.signIn.method.code') }).click();
   await goOffline(page);
-  await capture(page, 'sign-in-offline', { sizes: ['phone'] });
+  await capture(page, 'sign-in-offline');
 });
 
 test('sign-in on a TV', async ({ capture, openDevice, t }) => {
   const page = await openDevice(null, { kind: 'tv' });
   await expect(page.getByText(t('auth.signIn.tvCodeHint'))).toBeVisible();
-  await capture(page, 'sign-in-code', { sizes: ['tv'] });
+  await capture(page, 'sign-in-code');
 });
 
 test('password reset', async ({ capture, openDevice, t }) => {

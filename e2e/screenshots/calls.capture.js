@@ -14,8 +14,6 @@ import { getButton } from '../support/locators';
 import { expectMediaBetween } from '../support/media';
 import { goOffline, overrideStatistics } from '../support/states';
 
-const STAFF_SIZES = { sizes: ['small', 'phone', 'landscape'] };
-
 test('direct call', async ({ createGroup, openDevice, capture, t }) => {
   const { phone, tv, patients } = await openPhoneAndTv({
     createGroup,
@@ -23,7 +21,7 @@ test('direct call', async ({ createGroup, openDevice, capture, t }) => {
   });
   const captureBoth = state =>
     Promise.all([
-      capture(phone, `staff-${state}`, STAFF_SIZES),
+      capture(phone, `staff-${state}`),
       capture(tv, `patient-${state}`),
     ]);
 
@@ -56,27 +54,27 @@ test('failing connection', async ({ createGroup, openDevice, capture, t }) => {
     currentRoundTripTime: 1,
   });
   await expect(phone.getByText(t('calls.active.quality.poor'))).toBeVisible();
-  await capture(phone, 'staff-weak-connection', STAFF_SIZES);
+  await capture(phone, 'staff-weak-connection');
   await restoreLatency();
 
   for (const page of [phone, tv]) {
     await overrideStatistics(page, 'inbound-rtp', { framesDecoded: 0 });
   }
   await expect(phone.getByText(t('calls.tile.stalled'))).toBeVisible();
-  await capture(phone, 'staff-stalled-video', STAFF_SIZES);
+  await capture(phone, 'staff-stalled-video');
   await expect(tv.getByText(t('calls.tile.stalled'))).toBeVisible();
   await capture(tv, 'patient-stalled-video');
 
   await goOffline(tv);
   await Promise.all(
     [
-      [phone, 'staff-connection-lost', STAFF_SIZES],
+      [phone, 'staff-connection-lost'],
       [tv, 'patient-connection-lost'],
-    ].map(async ([page, state, options]) => {
+    ].map(async ([page, state]) => {
       await expect(page.getByTestId('disconnected-icon')).toBeVisible({
         timeout: 60_000,
       });
-      await capture(page, state, options);
+      await capture(page, state);
     }),
   );
 });
@@ -88,12 +86,12 @@ test('held by other staff', async ({ createGroup, openDevice, capture, t }) => {
   );
   await startCall(caller, staff[1], t);
   await expect(getButton(callee, t('calls.controls.answer'))).toBeVisible();
-  await capture(callee, 'staff-incoming', STAFF_SIZES);
+  await capture(callee, 'staff-incoming');
 
   await answerAsStaff(callee, t);
   await getButton(caller, t('calls.controls.hold')).click();
   await expect(callee.getByTestId('held-icon')).toBeVisible();
-  await capture(callee, 'staff-held-by-other', STAFF_SIZES);
+  await capture(callee, 'staff-held-by-other');
 });
 
 test('emergency call', async ({ createGroup, openDevice, capture, t }) => {
@@ -113,23 +111,23 @@ test('emergency call', async ({ createGroup, openDevice, capture, t }) => {
   await button.press();
   await expect(getButton(phone, t('calls.controls.answer'))).toBeVisible();
   await Promise.all([
-    capture(phone, 'staff-emergency', STAFF_SIZES),
+    capture(phone, 'staff-emergency'),
     capture(tv, 'patient-emergency'),
   ]);
 
   await answerAsStaff(secondPhone, t);
   await expect(phone.getByTestId('answered-icon')).toBeVisible();
-  await capture(phone, 'staff-answered-elsewhere', { sizes: ['phone'] });
+  await capture(phone, 'staff-answered-elsewhere');
   await expectMediaBetween(secondPhone, tv);
-  await capture(tv, 'patient-emergency-active', { sizes: ['tv'] });
-  await capture(secondPhone, 'staff-emergency-active', STAFF_SIZES);
+  await capture(tv, 'patient-emergency-active');
+  await capture(secondPhone, 'staff-emergency-active');
   await getButton(secondPhone, t('alerts.care.address')).click();
-  await capture(secondPhone, 'staff-emergency-address', STAFF_SIZES);
+  await capture(secondPhone, 'staff-emergency-address');
   await getButton(secondPhone, t('common.close')).click();
 
   await getButton(secondPhone, t('calls.controls.hangUp')).click();
   await expect(tv.getByTestId('ended-icon')).toBeVisible();
-  await capture(tv, 'patient-ended', { sizes: ['tv'] });
+  await capture(tv, 'patient-ended');
 });
 
 test('three parties', async ({ createGroup, openDevice, capture, t }) => {
@@ -141,22 +139,22 @@ test('three parties', async ({ createGroup, openDevice, capture, t }) => {
   await enableAutoAnswer(admin, patients[1]);
 
   await getButton(phone, t('calls.controls.add')).click();
-  await capture(phone, 'staff-add-party', STAFF_SIZES);
+  await capture(phone, 'staff-add-party');
   await getButton(phone, t('common.close')).click();
 
   await addParty(phone, patients[1], t);
   await Promise.all([
-    capture(phone, 'staff-third-ringing', { sizes: ['phone'] }),
-    capture(secondTv, 'patient-auto-answer', { sizes: ['tv'] }),
+    capture(phone, 'staff-third-ringing'),
+    capture(secondTv, 'patient-auto-answer'),
   ]);
   await expectMediaBetween(phone, tv, secondTv);
   await Promise.all([
-    capture(phone, 'staff-three-party', STAFF_SIZES),
+    capture(phone, 'staff-three-party'),
     capture(tv, 'patient-three-party'),
   ]);
 
   await getButton(phone, t('calls.controls.add')).click();
-  await capture(phone, 'staff-call-full', STAFF_SIZES);
+  await capture(phone, 'staff-call-full');
 });
 
 test('call waiting', async ({ createGroup, openDevice, capture, t }) => {
@@ -176,20 +174,20 @@ test('call waiting', async ({ createGroup, openDevice, capture, t }) => {
 
   await startCall(secondPhone, admin, t);
   await expect(phone.getByTestId('waiting-call')).toBeVisible();
-  await capture(phone, 'staff-waiting', STAFF_SIZES);
+  await capture(phone, 'staff-waiting');
   await phone.getByTestId('waiting-call').click();
-  await capture(phone, 'staff-waiting-expanded', STAFF_SIZES);
+  await capture(phone, 'staff-waiting-expanded');
   await getButton(phone, t('calls.controls.decline')).click();
   await expect(secondPhone.getByTestId('disconnected-icon')).toBeVisible();
-  await capture(secondPhone, 'staff-disconnected', STAFF_SIZES);
+  await capture(secondPhone, 'staff-disconnected');
 
   const button = await addButton(admin, patients[1]);
   await button.press();
   await expect(phone.getByTestId('waiting-call')).toBeVisible();
-  await capture(phone, 'staff-waiting-emergency', STAFF_SIZES);
+  await capture(phone, 'staff-waiting-emergency');
   await getButton(phone, t('calls.waiting.holdAndAnswer')).click();
   await expect(getButton(phone, t('calls.hold.swap'))).toBeVisible();
-  await capture(phone, 'staff-two-calls', STAFF_SIZES);
+  await capture(phone, 'staff-two-calls');
 });
 
 test('unanswered calls', async ({ createGroup, openDevice, capture, t }) => {
@@ -201,14 +199,14 @@ test('unanswered calls', async ({ createGroup, openDevice, capture, t }) => {
   await expect(
     getButton(broadcast.phone, t('calls.controls.answer')),
   ).toBeVisible();
-  await capture(broadcast.phone, 'staff-broadcast', STAFF_SIZES);
+  await capture(broadcast.phone, 'staff-broadcast');
   await capture(broadcast.tv, 'patient-broadcast');
 
   await expect(broadcast.tv.getByTestId('away-icon')).toBeVisible({
     timeout: 45_000,
   });
   await Promise.all([
-    capture(direct.phone, 'staff-away', STAFF_SIZES),
+    capture(direct.phone, 'staff-away'),
     capture(direct.tv, 'patient-missed'),
     capture(broadcast.tv, 'patient-away'),
   ]);
@@ -226,7 +224,7 @@ test('denied permissions', async ({ createGroup, openDevice, capture, t }) => {
   await answerAsPatient(tv, t);
   await expect(phone.getByText(t('calls.tile.video.denied'))).toBeVisible();
   await Promise.all([
-    capture(phone, 'staff-denied', STAFF_SIZES),
+    capture(phone, 'staff-denied'),
     capture(tv, 'patient-denied'),
   ]);
 });

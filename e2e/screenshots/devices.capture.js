@@ -19,7 +19,6 @@ const LABELS = {
     key: '廊下',
   },
 };
-const PHONE_ONLY = { sizes: ['phone'] };
 
 test('first device', async ({
   createGroup,
@@ -37,13 +36,13 @@ test('first device', async ({
   await capture(phone, 'empty');
 
   await getButton(phone, t('devices.list.addFirst')).click();
-  await capture(phone, 'add-without-key', PHONE_ONLY);
+  await capture(phone, 'add-without-key');
   await getButton(phone, t('common.back')).click();
   await getButton(phone, t('devices.keys.title')).click();
-  await capture(phone, 'keys-empty', PHONE_ONLY);
+  await capture(phone, 'keys-empty');
   await getButton(phone, t('devices.keys.create')).click();
   await getField(phone, t('devices.keys.label')).fill(LABELS[language].key);
-  await capture(phone, 'key-form', PHONE_ONLY);
+  await capture(phone, 'key-form');
   await getButton(phone, t('devices.keys.submit')).click();
   await expect(phone.getByText(/^Bearer /)).toBeVisible();
   await capture(phone, 'key-issued');
@@ -58,7 +57,7 @@ test('first device', async ({
   await phone.getByRole('radio').first().click();
   await capture(phone, 'add-pairing');
   await getButton(phone, t('devices.form.submit')).click();
-  await capture(phone, 'add-error', PHONE_ONLY);
+  await capture(phone, 'add-error');
 });
 
 test('device list and test mode', async ({
@@ -90,16 +89,16 @@ test('device list and test mode', async ({
   await expect(phone.getByText(t('devices.test.waiting.title'))).toBeVisible();
   await capture(phone, 'test-waiting');
   await admin.api.delete(`/devices/${button.id}/test-mode`);
-  await capture(phone, 'test-expired', PHONE_ONLY);
+  await capture(phone, 'test-expired');
   await getButton(phone, t('devices.test.again')).click();
   await expect(phone.getByText(t('devices.test.waiting.title'))).toBeVisible();
   await button.postEvent({ event: 'press' });
-  await capture(phone, 'test-passed', PHONE_ONLY);
+  await capture(phone, 'test-passed');
   await getButton(phone, t('common.done')).click();
 
   await getVisibleText(phone, t('devices.detail.remove')).click();
-  await capture(phone, 'remove', PHONE_ONLY);
+  await capture(phone, 'remove');
   await getButton(phone, t('common.cancel')).click();
   await getVisibleText(phone, t('devices.detail.edit')).click();
-  await capture(phone, 'edit', PHONE_ONLY);
+  await capture(phone, 'edit');
 });

@@ -7,8 +7,6 @@ import { getButton } from '../support/locators';
 import { openMemberSheet } from '../support/people';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
-const SMALL = { sizes: ['small'] };
-
 async function createActiveGroup(createGroup, t) {
   const { admin, staff, patients } = await createGroup({
     staffCount: 2,
@@ -46,19 +44,19 @@ test('hub and history', async ({ capture, createGroup, openDevice, t }) => {
   await expect(rows.first()).toBeVisible();
   await capture(page, 'calls');
   await rows.nth(2).click();
-  await capture(page, 'detail', SMALL);
+  await capture(page, 'detail');
   await getButton(page, t('common.back')).click();
   await getButton(page, t('history.export.action')).click();
-  await capture(page, 'export', SMALL);
+  await capture(page, 'export');
   await closeSheet();
   await getRow(page, t('history.filter.dates')).click();
-  await capture(page, 'dates', SMALL);
+  await capture(page, 'dates');
   await getButton(page, t('history.filter.apply')).click();
   await openTab(page, t('history.resource.nurseCalls'));
-  await capture(page, 'nurse-calls', SMALL);
+  await capture(page, 'nurse-calls');
   await goOffline(page);
   await expect(page.getByText(t('history.list.cached'))).toBeVisible();
-  await capture(page, 'offline', SMALL);
+  await capture(page, 'offline');
 });
 
 test('history states', async ({ capture, createGroup, openDevice, t }) => {
@@ -68,16 +66,16 @@ test('history states', async ({ capture, createGroup, openDevice, t }) => {
   const resumeRequests = await stallRequests(page, '/calls');
   await failRequests(page, '/summary');
   await openHistory(page, t);
-  await capture(page, 'loading', SMALL);
+  await capture(page, 'loading');
   await resumeRequests();
   await getButton(page, t('history.filter.person')).click();
   await page.getByRole('radio').first().click();
-  await capture(page, 'empty', SMALL);
+  await capture(page, 'empty');
   await failRequests(page, '/nurse-calls');
   await openTab(page, t('history.resource.nurseCalls'));
-  await capture(page, 'error', SMALL);
+  await capture(page, 'error');
   await getButton(page, t('common.back')).click();
-  await capture(page, 'hub-error', SMALL);
+  await capture(page, 'hub-error');
 });
 
 test('patient page', async ({ capture, createGroup, openDevice, t }) => {
@@ -92,8 +90,8 @@ test('patient page', async ({ capture, createGroup, openDevice, t }) => {
   await getRow(page, t('people.sheet.patientPage')).click();
   await capture(page, 'patient');
   await getButton(page, t('admin.patient.editCare')).click();
-  await capture(page, 'patient-edit', SMALL);
+  await capture(page, 'patient-edit');
   await getButton(page, t('common.close')).click();
   await page.getByText(t('admin.patient.recentCalls')).scrollIntoViewIfNeeded();
-  await capture(page, 'patient-calls', { sizes: ['phone'] });
+  await capture(page, 'patient-calls');
 });

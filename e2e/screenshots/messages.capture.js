@@ -66,7 +66,7 @@ test('profile picture', async ({ createGroup, openDevice, capture, t }) => {
   await chooseFiles(page.getByText(t('media.avatar.choose')), 'sunflowers');
   await expect(avatarButton.locator('img')).toBeAttached();
   await avatarButton.click();
-  await capture(page, 'avatar', { sizes: ['phone'] });
+  await capture(page, 'avatar');
 });
 
 for (const [period, hour] of [

@@ -12,8 +12,6 @@ import {
 } from '../support/monitoring';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
-const PHONE_SIZES = { sizes: ['small', 'phone'] };
-
 const pressText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).click();
 
@@ -36,7 +34,7 @@ test('watching and recording', async ({
   await openCameras(phone, patients[0], t);
   await capture(phone, 'cameras-empty');
   await getButton(phone, t('monitor.enable.action')).click();
-  await capture(phone, 'enable-dialog', PHONE_SIZES);
+  await capture(phone, 'enable-dialog');
   await getButton(phone, t('monitor.enable.confirm')).click();
   await setCameraEnabled(
     admin,
@@ -46,7 +44,7 @@ test('watching and recording', async ({
   await capture(phone, 'cameras');
 
   await getButton(phone, t('monitor.recordings.title')).click();
-  await capture(phone, 'recordings-empty', PHONE_SIZES);
+  await capture(phone, 'recordings-empty');
   await getButton(phone, t('monitor.recordings.openCameras')).click();
   await watchCamera(phone, t);
   await capture(phone, 'live');
@@ -61,7 +59,7 @@ test('watching and recording', async ({
   await startRecording(scenario, t);
   await waitForToastToLeave(phone, t('monitor.recording.stopped'));
   await capture(phone, 'live-recording');
-  await capture(tv, 'quiet-watch-recording', { sizes: ['tv'] });
+  await capture(tv, 'quiet-watch-recording');
   await getButton(phone, t('common.close')).click();
   await capture(phone, 'cameras-recording');
 
@@ -81,7 +79,7 @@ test('watching and recording', async ({
   await pressText(phone, t('monitor.admin.summary'));
   await capture(phone, 'admin');
   await pressText(phone, t('monitor.retention.title'));
-  await capture(phone, 'retention', PHONE_SIZES);
+  await capture(phone, 'retention');
   await pressText(phone, t('monitor.retention.days', { days: 30 }));
   await getButton(phone, t('monitor.retention.confirm', { days: 30 })).click();
   await pressText(phone, t('monitor.log.summary'));
@@ -93,7 +91,7 @@ test('camera mode', async ({ capture, createGroup, openDevice, t }) => {
   const phone = await openDevice(admin);
   await openCameras(phone, patients[0], t);
   await pressText(phone, t('monitor.cameraMode.summary'));
-  await capture(phone, 'camera-mode-disabled', PHONE_SIZES);
+  await capture(phone, 'camera-mode-disabled');
   await setCameraEnabled(admin, admin);
   await capture(phone, 'camera-mode');
   await getButton(phone, t('monitor.cameraMode.start')).click();
@@ -106,18 +104,18 @@ test('failures', async ({ capture, createGroup, openDevice, t }) => {
   const phone = await openDevice(admin, { deniedPermissions: ['camera'] });
   const stopFailing = await failRequests(phone, '/cameras');
   await openCameras(phone, patients[0], t);
-  await capture(phone, 'cameras-error', PHONE_SIZES);
+  await capture(phone, 'cameras-error');
   await stopFailing();
   await getButton(phone, t('common.retry')).click();
 
   await pressText(phone, t('monitor.cameraMode.summary'));
-  await capture(phone, 'camera-mode-denied', PHONE_SIZES);
+  await capture(phone, 'camera-mode-denied');
   await getButton(phone, t('common.back')).click();
 
   await stallRequests(phone, '/recordings');
   await getButton(phone, t('monitor.recordings.title')).click();
-  await capture(phone, 'recordings-loading', PHONE_SIZES);
+  await capture(phone, 'recordings-loading');
   await getButton(phone, t('common.back')).click();
   await goOffline(phone);
-  await capture(phone, 'cameras-offline', PHONE_SIZES);
+  await capture(phone, 'cameras-offline');
 });

@@ -35,23 +35,23 @@ test('member list and sheet', async ({
   const sheet = await openMemberSheet(page, patients[0]);
   await capture(page, 'patient-sheet');
   await sheet.getByText(t('people.sheet.callWithSecond')).click();
-  await capture(page, 'second-callee', { sizes: ['phone'] });
+  await capture(page, 'second-callee');
   await getButton(page, t('common.close')).last().click();
   await getButton(page, t('common.close')).click();
 
   await openMemberSheet(page, staff[1]);
-  await capture(page, 'staff-sheet', { sizes: ['phone'] });
+  await capture(page, 'staff-sheet');
   await getButton(page, t('common.close')).click();
 
   await getButton(page, t('people.list.search')).click();
   await getField(page, t('common.memberSearch.placeholder')).fill('Quentin');
-  await capture(page, 'no-match', { sizes: ['phone'] });
+  await capture(page, 'no-match');
   await getButton(page, t('people.list.closeSearch')).click();
 
   await goOffline(page);
   await capture(page, 'offline');
   await openMemberSheet(page, patients[0]);
-  await capture(page, 'offline-sheet', { sizes: ['phone'] });
+  await capture(page, 'offline-sheet');
 });
 
 test('live statuses', async ({ capture, createGroup, openDevice, t }) => {
@@ -96,7 +96,7 @@ test('empty group and invites', async ({
   await getField(page, t('people.invite.name')).fill(names.patients[0]);
   await capture(page, 'invite-patient');
   await getButton(page, t('common.back')).click();
-  await capture(page, 'invite-discard', { sizes: ['phone'] });
+  await capture(page, 'invite-discard');
   await getButton(page, t('common.discard.cancel')).click();
   await getButton(page, t('people.invite.submitPatient')).click();
   await expect(page.getByTestId('invite-code')).toBeVisible();

@@ -3,8 +3,6 @@ import { addButton } from '../support/gateway';
 import { closeApp, getRingingNotification } from '../support/push';
 import { failRequests, stallRequests } from '../support/states';
 
-const PHONE_SIZES = { sizes: ['small', 'phone'] };
-
 test('settings to turn on', async ({ capture, createGroup, openDevice, t }) => {
   const { admin } = await createGroup({ staffCount: 3 });
   const phone = await openDevice(admin, {
@@ -12,7 +10,7 @@ test('settings to turn on', async ({ capture, createGroup, openDevice, t }) => {
   });
   const warning = phone.getByText(t('push.warning.blocked.title'));
   await expect(warning).toBeVisible();
-  await capture(phone, 'warning', PHONE_SIZES);
+  await capture(phone, 'warning');
 
   await warning.click();
   await capture(phone, 'blocked');
@@ -20,7 +18,7 @@ test('settings to turn on', async ({ capture, createGroup, openDevice, t }) => {
     .getByText(t('push.setting.turnOn'), { exact: true })
     .first();
   await turnOnButton.click();
-  await capture(phone, 'restricted', PHONE_SIZES);
+  await capture(phone, 'restricted');
   await turnOnButton.click();
   await capture(phone, 'ready');
 
@@ -32,7 +30,7 @@ test('settings to turn on', async ({ capture, createGroup, openDevice, t }) => {
   await phone.evaluate(() => {
     window.isDeviceLocked = true;
   });
-  await capture(phone, 'test-waiting', PHONE_SIZES);
+  await capture(phone, 'test-waiting');
   await phone
     .getByRole('button', { name: t('push.action.stop'), exact: true })
     .click();
@@ -40,7 +38,7 @@ test('settings to turn on', async ({ capture, createGroup, openDevice, t }) => {
   await phone
     .getByRole('button', { name: t('push.lockScreen.unlock') })
     .click();
-  await capture(phone, 'test-received', PHONE_SIZES);
+  await capture(phone, 'test-received');
 });
 
 test('iPhone', async ({ addSession, capture, createGroup, openDevice, t }) => {
@@ -49,7 +47,7 @@ test('iPhone', async ({ addSession, capture, createGroup, openDevice, t }) => {
   const phone = await openDevice(user, { platform: 'ios' });
   const warning = phone.getByText(t('push.warning.noStaff.title'));
   await expect(warning).toBeVisible();
-  await capture(phone, 'no-staff-warning', PHONE_SIZES);
+  await capture(phone, 'no-staff-warning');
 
   await warning.click();
   await capture(phone, 'iphone');
@@ -73,7 +71,7 @@ for (const [state, interceptRequests] of [
     await phone.getByText(t('push.reachability.title')).click();
     await phone.getByText(t('push.test.send')).hover();
     await phone.mouse.wheel(0, 1000);
-    await capture(phone, `staff-${state}`, { sizes: ['phone'] });
+    await capture(phone, `staff-${state}`);
   });
 }
 
@@ -84,5 +82,5 @@ test('closed app', async ({ capture, createGroup, openDevice }) => {
   await closeApp(phone);
   await button.press();
   await expect(getRingingNotification(phone)).toBeVisible();
-  await capture(phone, 'closed', { sizes: ['phone'] });
+  await capture(phone, 'closed');
 });

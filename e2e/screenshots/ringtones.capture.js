@@ -32,7 +32,7 @@ test('ringtones', async ({ createGroup, openDevice, capture, language, t }) => {
   await page
     .getByRole('button', { name: t('settings.rows.ringtones') })
     .click();
-  await capture(page, 'empty', { sizes: ['phone'] });
+  await capture(page, 'empty');
 
   await addRingtones(NAMES[language].slice(0, 2));
   await page.getByRole('radio', { name: NAMES[language][0] }).click();
@@ -40,5 +40,5 @@ test('ringtones', async ({ createGroup, openDevice, capture, language, t }) => {
 
   await addRingtones(NAMES[language].slice(2));
   await getButton(page, t('media.ringtones.add')).click();
-  await capture(page, 'refused', { sizes: ['phone'] });
+  await capture(page, 'refused');
 });

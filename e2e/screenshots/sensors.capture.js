@@ -19,7 +19,6 @@ const LABELS = {
     pushButton: 'ペンダント',
   },
 };
-const PHONE_ONLY = { sizes: ['phone'] };
 const { max, sin } = Math;
 
 /** Ages are in minutes. */
@@ -87,18 +86,18 @@ test('sensors', async ({ createGroup, openDevice, capture, language, t }) => {
 
   const stopFailing = await failRequests(phone, '/sensors');
   await openSensors(phone, t);
-  await capture(phone, 'error', PHONE_ONLY);
+  await capture(phone, 'error');
   await stopFailing();
   const stopStalling = await stallRequests(phone, '/sensors');
   await getButton(phone, t('common.retry')).click();
-  await capture(phone, 'loading', PHONE_ONLY);
+  await capture(phone, 'loading');
   await stopStalling();
   await expect(getCard('co2')).toBeVisible();
   await capture(phone, 'cards');
 
   for (const kind of ['motion', 'pulse']) {
     await getCard(kind).click();
-    await capture(phone, `detail-${kind}`, PHONE_ONLY);
+    await capture(phone, `detail-${kind}`);
     await getButton(phone, t('common.back')).click();
   }
   await getCard('co2').click();
@@ -107,7 +106,7 @@ test('sensors', async ({ createGroup, openDevice, capture, language, t }) => {
   await capture(phone, 'thresholds');
   await goOffline(phone);
   await getButton(phone, t('common.save')).click();
-  await capture(phone, 'thresholds-offline', PHONE_ONLY);
+  await capture(phone, 'thresholds-offline');
 });
 
 test('notices', async ({ createGroup, openDevice, capture, language, t }) => {
