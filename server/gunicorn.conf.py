@@ -12,6 +12,9 @@ worker_class = "gevent"
 worker_connections = 10_000
 # Sockets and push streams never finish by themselves; clients reconnect to the next process.
 graceful_timeout = 2
+# Longer than HTTP clients keep an idle connection, so that they close it first. A request sent just
+# as the server closes is lost, and a gateway does not resend a press.
+keepalive = 620
 
 
 def post_worker_init(_worker: object) -> None:
