@@ -1,8 +1,10 @@
 import { AppState, Linking } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { applyPresenceChanges } from '@api/services/members';
 import AlertOverlay from '@screens/alerts/AlertOverlay';
 import { replaceAlerts, storeAlert } from '@store/alertStore';
 import { resetCallStore, useCallStore } from '@store/callStore';
+import { useConnectionStore } from '@store/connectionStore';
 import { buildAlert } from '../../support/alerts';
 import { buildPatient, buildStaff } from '../../support/factories';
 import { renderElement } from '../../support/render';
@@ -70,6 +72,60 @@ test('dials the patient’s phone number', async () => {
   fireEvent.press(await screen.findByText(patient.phoneNumber));
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550117');
+});
+
+describe('phoning instead of calling back', () => {
+  const findPhoneButton = () =>
+    screen.findByRole('button', { name: 'Phone them' });
+  const setPatientPresence = async presence => {
+    await screen.findByText(patient.address);
+    await act(() => applyPresenceChanges([{ id: patient.id, presence }]));
+  };
+
+  test('dials an offline patient and acknowledges the alert', async () => {
+    Linking.openURL.mockResolvedValue();
+    const alert = buildAlert();
+    const controller = await renderOverlay(alert);
+    await setPatientPresence('offline');
+
+    fireEvent.press(await findPhoneButton());
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+12025550117');
+    await waitFor(() =>
+      expect(controller.acknowledgeAlert).toHaveBeenCalledWith(alert.id),
+    );
+  });
+
+  test('leaves the alert open if the device has no dialer', async () => {
+    Linking.openURL.mockRejectedValue(new Error('No activity found'));
+    const controller = await renderOverlay(buildAlert());
+    await setPatientPresence('offline');
+
+    fireEvent.press(await findPhoneButton());
+
+    await screen.findByText('This device has no app that can open it.');
+    expect(controller.acknowledgeAlert).not.toHaveBeenCalled();
+  });
+
+  test('is offered while this device is offline', async () => {
+    await renderOverlay(buildAlert());
+
+    act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+    expect(await findPhoneButton()).toBeOnTheScreen();
+  });
+
+  test('reverts to Call back when the patient is online again', async () => {
+    await renderOverlay(buildAlert({ noCallReason: 'patientOffline' }));
+    await setPatientPresence('offline');
+    await findPhoneButton();
+
+    await setPatientPresence('online');
+
+    expect(
+      await screen.findByRole('button', { name: 'Call back' }),
+    ).toBeOnTheScreen();
+  });
 });
 
 test.each([

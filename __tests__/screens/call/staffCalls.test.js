@@ -1,4 +1,6 @@
+import { Linking } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { queryClient } from '@api/queryClient';
 import {
   pressButton,
   renderCallOverlay,
@@ -144,6 +146,21 @@ it('shows "Disconnected" for a callee who cannot be reached', async () => {
   );
 
   expect(screen.getByText('Disconnected')).toBeOnTheScreen();
+});
+
+it('leads from "Disconnected" to a phone call if the patient is offline', async () => {
+  Linking.openURL.mockResolvedValue();
+  renderCallOverlay(maria);
+  queryClient.setQueryData(
+    ['members'],
+    [{ ...haru, presence: 'offline', phoneNumber: '202 555 0117' }],
+  );
+  await receiveCall(buildRingingCall(maria, haru));
+  await receiveCall(buildEndedCall([maria, haru], 'disconnected'));
+
+  await pressButton('Phone them');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:2025550117');
 });
 
 it('counts a ringing third party towards "Call full"', async () => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMember } from '@api/services/members';
 import {
   Card,
@@ -9,22 +9,12 @@ import {
   Touchable,
   Typography,
 } from '@components/ui';
-import { showToast } from '@store/toastStore';
 import { colors, radii, spacing } from '@theme';
-
-const MAP_URL_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
+import { openDialer, openMap } from './careLinks';
 
 const DETAILS = [
-  {
-    field: 'address',
-    icon: 'map-marker',
-    buildUrl: address => MAP_URL_PREFIX + encodeURIComponent(address),
-  },
-  {
-    field: 'phoneNumber',
-    icon: 'phone',
-    buildUrl: phoneNumber => `tel:${phoneNumber.replace(/[^\d+]/g, '')}`,
-  },
+  { field: 'address', icon: 'map-marker', openValue: openMap },
+  { field: 'phoneNumber', icon: 'phone', openValue: openDialer },
   { field: 'entryNotes', icon: 'key-variant' },
 ];
 
@@ -33,13 +23,8 @@ const PALETTES = {
   dark: { icon: 'onDark', label: 'onDarkDimmed', value: 'onDark' },
 };
 
-const DetailRow = ({ detail: { field, icon, buildUrl }, value, palette }) => {
+const DetailRow = ({ detail: { field, icon, openValue }, value, palette }) => {
   const { t } = useTranslation();
-  const openLink = () =>
-    Linking.openURL(buildUrl(value)).catch(() =>
-      showToast(t('alerts.care.cannotOpen'), 'danger'),
-    );
-
   const content = (
     <>
       <Icon name={icon} color={palette.icon} />
@@ -54,8 +39,8 @@ const DetailRow = ({ detail: { field, icon, buildUrl }, value, palette }) => {
     </>
   );
 
-  return buildUrl ? (
-    <Touchable onPress={openLink} style={styles.row}>
+  return openValue ? (
+    <Touchable onPress={() => openValue(value)} style={styles.row}>
       {content}
       <Icon name="chevron-right" color={palette.label} />
     </Touchable>

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import PhoneButton from '@components/alerts/PhoneButton';
 import { Button, Typography } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
+import { usePhoneFallback } from '@hooks/usePhoneFallback';
 import { useIsConnected } from '@store/connectionStore';
 import { spacing } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import { navigateTo } from '@utils/navigation';
+import { isPatient } from '@utils/roles';
 import CallAvatars from '../components/CallAvatars';
 import CallHeading from '../components/CallHeading';
 import CallStatusLayout from '../components/CallStatusLayout';
@@ -27,12 +30,14 @@ const CallOutcomeScreen = ({ outcome }) => {
   const { type, members } = outcome;
   const { badge, canRetry, timeoutMs } = OUTCOMES[type];
   const textValues = { name: formatShortNames(members), count: members.length };
-  const canLeaveMessage = members.length === 1 && members[0].role === 'patient';
+  const patientId =
+    members.length === 1 && isPatient(members[0]) ? members[0].memberId : null;
+  const { phoneNumber } = usePhoneFallback(patientId);
   useOutcomeTimeout(outcome, timeoutMs);
 
   const leaveMessage = () => {
     dismissOutcome();
-    navigateTo('ComposeMessage', { patientId: members[0].memberId });
+    navigateTo('ComposeMessage', { patientId });
   };
 
   return (
@@ -41,16 +46,23 @@ const CallOutcomeScreen = ({ outcome }) => {
       picture={<CallAvatars members={members} badge={badge} />}
       actions={
         <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+          {phoneNumber && (
+            <PhoneButton
+              phoneNumber={phoneNumber}
+              variant="accent"
+              onDialed={dismissOutcome}
+            />
+          )}
           {canRetry && (
             <Button
               icon="video"
               label={t('calls.outcome.callAgain')}
-              variant="accent"
+              variant={phoneNumber ? 'translucent' : 'accent'}
               disabled={!isConnected}
               onPress={() => startCall(members.map(({ memberId }) => memberId))}
             />
           )}
-          {canLeaveMessage && (
+          {patientId && !phoneNumber && (
             <Button
               icon="message-text-outline"
               label={t('calls.outcome.leaveMessage')}
