@@ -4,10 +4,18 @@ import { act } from '@testing-library/react-native';
 import { ApiError } from '@api/ApiError';
 import { queryClient } from '@api/queryClient';
 import { createCallController } from '@controllers/call';
+import { useCallStore } from '@store/callStore';
 import { useConnectionStore } from '@store/connectionStore';
 import { setSession } from '@store/sessionStore';
 import { useToastStore } from '@store/toastStore';
-import { edith, getSessionId, haru, ken, maria } from './callFactories';
+import {
+  buildActiveCall,
+  edith,
+  getSessionId,
+  haru,
+  ken,
+  maria,
+} from './callFactories';
 import { buildSession } from './factories';
 import { createFakeAdapters } from './fakes';
 import { dispatchSocketEvent, sentCommands } from './stubSocket';
@@ -82,23 +90,37 @@ export const receiveOffer = (
     },
   });
 
+/** Starts Maria's controller in a call with Haru whose media is connected. */
+export async function connectCall() {
+  const device = startCallController(maria);
+  await receiveCall(buildActiveCall([maria, haru]));
+  await receiveOffer(haru);
+  const [connection] = device.webrtc.connections;
+  await runAction(() => connection.setConnectionState('connected'));
+  return { ...device, connection };
+}
+
+export const listCallIds = () =>
+  useCallStore.getState().calls.map(({ id }) => id);
+
 export const changeAppState = appState =>
   runAction(() => AppState.addEventListener.mock.lastCall[1](appState));
 
+const listSentCommands = event =>
+  sentCommands.filter(command => command.event === event);
+
 export const listSentPayloads = event =>
-  sentCommands
-    .filter(command => command.event === event)
-    .map(({ payload }) => payload);
+  listSentCommands(event).map(({ payload }) => payload);
 
-const findLastCommand = event =>
-  sentCommands.findLast(command => command.event === event);
-
-export const acknowledgeCommand = (event, result) =>
-  runAction(() => findLastCommand(event).resolve(result));
+/** `index` selects one of the commands sent for `event`; the default is the last. */
+export const acknowledgeCommand = (event, result, index = -1) =>
+  runAction(() => listSentCommands(event).at(index).resolve(result));
 
 export const refuseCommand = (event, code) =>
   runAction(() =>
-    findLastCommand(event).reject(new ApiError({ code, message: code })),
+    listSentCommands(event)
+      .at(-1)
+      .reject(new ApiError({ code, message: code })),
   );
 
 export const getToastMessage = () => useToastStore.getState().toast?.message;

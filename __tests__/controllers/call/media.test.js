@@ -15,6 +15,7 @@ import {
 import {
   advanceTime,
   changeAppState,
+  connectCall,
   listSentPayloads,
   receiveCall,
   receiveEvent,
@@ -26,13 +27,6 @@ import {
 } from '../../support/callHarness';
 
 jest.mock('@api/socket', () => require('../../support/stubSocket'));
-
-async function connectCall() {
-  const device = startCallController(maria);
-  await receiveCall(buildActiveCall([maria, haru]));
-  await receiveOffer(haru);
-  return { ...device, connection: device.webrtc.connections[0] };
-}
 
 describe('while ringing', () => {
   it('negotiates only video on the callee and opens no device', async () => {
@@ -84,9 +78,8 @@ describe('on answer', () => {
   });
 
   it('reports connected media once', async () => {
-    const { controller, connection } = await connectCall();
+    const { controller } = await connectCall();
 
-    await runAction(() => connection.setConnectionState('connected'));
     await runAction(controller.toggleMute);
 
     expect(listSentPayloads('call:connection')).toEqual([

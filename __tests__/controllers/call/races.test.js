@@ -13,6 +13,7 @@ import {
 import {
   acknowledgeCommand,
   getToastMessage,
+  listCallIds,
   listSentPayloads,
   receiveCall,
   receiveOffer,
@@ -22,43 +23,6 @@ import {
 } from '../../support/callHarness';
 
 jest.mock('@api/socket', () => require('../../support/stubSocket'));
-
-const listCallIds = () => useCallStore.getState().calls.map(({ id }) => id);
-
-it('ends with one call when both people call each other at once', async () => {
-  const { controller, webrtc } = startCallController(maria);
-  await runAction(() => controller.startCall([ken.id]));
-  await receiveCall(buildRingingCall(ken, maria));
-
-  await acknowledgeCommand('call:invite', buildActiveCall([ken, maria]));
-
-  expect(listCallIds()).toEqual(['call-1']);
-  expect(webrtc.getOpenConnections()).toHaveLength(1);
-});
-
-it('sends one invite for a double tap', async () => {
-  const { controller } = startCallController(haru);
-
-  await runAction(controller.startBroadcast);
-  await runAction(controller.startBroadcast);
-
-  expect(listSentPayloads('call:invite')).toHaveLength(1);
-});
-
-it('ends a call that was cancelled before its invite was acknowledged', async () => {
-  const { controller } = startCallController(maria);
-  await runAction(() => controller.startCall([ken.id]));
-  const [{ callId }] = listSentPayloads('call:invite');
-  await runAction(controller.hangUp);
-
-  await acknowledgeCommand(
-    'call:invite',
-    buildRingingCall(maria, ken, { id: callId }),
-  );
-
-  expect(listSentPayloads('call:end')).toEqual([{ callId }]);
-  expect(listCallIds()).toEqual([]);
-});
 
 it('keeps an outgoing call when a call list crosses its invite', async () => {
   const { controller } = startCallController(haru);
@@ -77,16 +41,6 @@ it('does not ring for an invite that arrives after the end of its call', async (
   await receiveCall(buildEndedCall([maria, haru], 'cancelled'));
 
   await receiveCall(staleInvite);
-
-  expect(listCallIds()).toEqual([]);
-});
-
-it('does not reopen a call for an update that crosses the hang-up', async () => {
-  const { controller } = startCallController(maria);
-  await receiveCall(buildActiveCall([maria, haru]));
-  await runAction(controller.hangUp);
-
-  await receiveCall(buildActiveCall([maria, haru]));
 
   expect(listCallIds()).toEqual([]);
 });

@@ -16,25 +16,16 @@ import {
 import {
   acknowledgeCommand,
   advanceTime,
+  connectCall,
   disconnectSocket,
   listSentPayloads,
   receiveCall,
-  receiveOffer,
   reconnectSocket,
   runAction,
   startCallController,
 } from '../../support/callHarness';
 
 jest.mock('@api/socket', () => require('../../support/stubSocket'));
-
-async function connectCall() {
-  const device = startCallController(maria);
-  await receiveCall(buildActiveCall([maria, haru]));
-  await receiveOffer(haru);
-  const [connection] = device.webrtc.connections;
-  await runAction(() => connection.setConnectionState('connected'));
-  return { ...device, connection };
-}
 
 it('keeps established media through a long server outage', async () => {
   const { webrtc, connection } = await connectCall();
@@ -126,6 +117,16 @@ it('leaves on reconnect, with the camera off, a call that was hung up offline', 
   await reconnectSocket([buildActiveCall([maria, haru])]);
 
   expect(listSentPayloads('call:end')).toEqual([{ callId: 'call-1' }]);
+  expect(webrtc.getOpenKinds()).toEqual([]);
+});
+
+it('ignores an update that precedes the call list, for a call that was hung up offline', async () => {
+  const { controller, webrtc } = await connectCall();
+  await disconnectSocket();
+  await runAction(controller.hangUp);
+
+  await receiveCall(buildActiveCall([maria, haru]));
+
   expect(webrtc.getOpenKinds()).toEqual([]);
 });
 

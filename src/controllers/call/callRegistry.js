@@ -26,70 +26,87 @@ function removeCall(callId) {
   });
 }
 
-/** Applies the server's call states to the call store. */
+/** Stores `call` while it involves this device, and tells the user who left or why it ended. */
+function applyTransition(call) {
+  const previous = findCall(call.id);
+  if (call.isJoined || call.isIncoming) {
+    storeCall(call);
+    if (previous?.isJoined) {
+      announceDepartures(previous, call);
+    }
+  } else if (previous) {
+    removeCall(call.id);
+    announceCallEnd(previous, call);
+  }
+}
+
+/** Decides which of the server's calls are in the call store. Nothing else adds or removes one. */
 export function createCallRegistry() {
   // A version outlives its call, so that a late event cannot bring the call back.
   const versionsByCallId = new Map();
-  const suppressedCallIds = new Set();
+  const hiddenCallIds = new Set();
+  const leftCallIds = new Set();
 
+  /** Ignores `serverCall` if it is stale, or predates the user's decline or hang-up. */
   function applyCall(serverCall) {
+    const { id, version } = serverCall;
     const session = useSessionStore.getState();
-    const isStale = serverCall.version < versionsByCallId.get(serverCall.id);
     // An acknowledgement can arrive after a sign-out.
-    if (isStale || !session.member) {
+    if (!session.member || version < versionsByCallId.get(id)) {
       return;
     }
-    versionsByCallId.set(serverCall.id, serverCall.version);
-    const previous = findCall(serverCall.id);
-    // A command's result arrives twice: as its acknowledgement and as an event.
-    const isDuplicate = previous?.version === serverCall.version;
-    if (isDuplicate || suppressedCallIds.has(serverCall.id)) {
-      return;
-    }
+    versionsByCallId.set(id, version);
 
     const call = toDeviceCall(serverCall, session);
-    if (call.isJoined || call.isIncoming) {
-      storeCall(call);
-      if (previous?.isJoined) {
-        announceDepartures(previous, call);
-      }
-    } else if (previous) {
-      removeCall(call.id);
-      announceCallEnd(previous, call);
+    // A command's result arrives twice: as its acknowledgement and as an event.
+    const isDuplicate = findCall(id)?.version === version;
+    const isDismissed =
+      hiddenCallIds.has(id) || (leftCallIds.has(id) && call.isJoined);
+    if (!isDuplicate && !isDismissed) {
+      leftCallIds.delete(id);
+      applyTransition(call);
     }
   }
 
   return {
     applyCall,
-    removeCall,
+
+    /** Removes the call and ignores its updates until `promise` settles. Returns the result of `promise`. */
+    async hideCallUntilSettled(callId, promise) {
+      hiddenCallIds.add(callId);
+      removeCall(callId);
+      try {
+        return await promise;
+      } finally {
+        hiddenCallIds.delete(callId);
+      }
+    },
+
+    /** Ignores the call's updates for as long as they list this device as joined, across reconnections. */
+    markCallLeft: callId => leftCallIds.add(callId),
+    hasLeftCall: callId => leftCallIds.has(callId),
 
     /** Ends a call whose last transition this device did not receive. */
     dropCall(callId) {
       const call = findCall(callId);
       if (call.isJoined) {
-        suppressedCallIds.add(callId);
+        leftCallIds.add(callId);
       }
       removeCall(callId);
       announceCallEnd(call, { ...call, endReason: 'disconnected' });
     },
 
-    /** Removes a call that the user has left, and ignores its updates until `unsuppressCall`. */
-    suppressCall(callId) {
-      suppressedCallIds.add(callId);
-      removeCall(callId);
-    },
-    unsuppressCall: callId => suppressedCallIds.delete(callId),
-
-    /** Ends every suppression, and returns the ids that were suppressed. */
-    takeSuppressedCallIds() {
-      const callIds = [...suppressedCallIds];
-      suppressedCallIds.clear();
-      return callIds;
+    /** Does nothing if the server's call has replaced the provisional one. */
+    removeProvisionalCall(callId) {
+      if (findCall(callId)?.isProvisional) {
+        removeCall(callId);
+      }
     },
 
     clear() {
       versionsByCallId.clear();
-      suppressedCallIds.clear();
+      hiddenCallIds.clear();
+      leftCallIds.clear();
     },
   };
 }

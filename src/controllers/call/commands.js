@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-import { isConnectionError } from '@api/client';
 import { queryClient } from '@api/queryClient';
 import { sendCommand } from '@api/socket';
 import { findCall, selectCurrentCall, useCallStore } from '@store/callStore';
@@ -15,64 +14,61 @@ export const RACE_ERROR_CODES = [
   'not_in_call',
 ];
 
-const isRaceError = error => RACE_ERROR_CODES.includes(error.code);
+function showErrorUnlessRace(error) {
+  if (!RACE_ERROR_CODES.includes(error.code)) {
+    showErrorToast(error);
+  }
+}
 
-const getCurrentCallId = () => selectCurrentCall(useCallStore.getState())?.id;
+const hasProvisionalCall = () =>
+  useCallStore.getState().calls.some(call => call.isProvisional);
 
 const listCachedMembers = memberIds =>
   (queryClient.getQueryData(['members']) ?? []).filter(({ id }) =>
     memberIds.includes(id),
   );
 
-/** The user's call commands. None rejects: a failure is shown as a toast. */
+/**
+ * The user's call commands. The server runs a socket's commands in order, and acknowledges
+ * each with the resulting call. None rejects: a failure is shown as a toast.
+ */
 export function createCommands(registry) {
-  let pendingInvite = null;
+  const runCommand = (event, payload, onError = showErrorToast) =>
+    sendCommand(event, payload).then(registry.applyCall, onError);
 
-  const runCommand = (event, payload) =>
-    sendCommand(event, payload).then(registry.applyCall, showErrorToast);
+  /** Takes the call off the screen without waiting for the acknowledgement. */
+  const dismissCall = (event, callId) =>
+    registry
+      .hideCallUntilSettled(callId, sendCommand(event, { callId }))
+      .then(registry.applyCall, showErrorUnlessRace);
 
-  /** Leaves at once, also while offline: the call then stays suppressed until the server is told. */
-  async function leaveCall(callId) {
-    registry.suppressCall(callId);
-    try {
-      registry.applyCall(await sendCommand('call:end', { callId }));
-    } catch (error) {
-      if (isConnectionError(error)) {
-        return;
-      }
-      if (!isRaceError(error)) {
-        showErrorToast(error);
-      }
-    }
-    registry.unsuppressCall(callId);
+  function leaveCall(callId) {
+    registry.markCallLeft(callId);
+    return dismissCall('call:end', callId);
   }
 
+  /** Shows a provisional call until the server's call replaces it. */
   async function sendInvite(calleeIds) {
-    if (pendingInvite) {
+    if (hasProvisionalCall()) {
       return;
     }
     const callId = uuid.v4();
-    pendingInvite = { callId, isCancelled: false };
-    const acknowledgement = sendCommand('call:invite', { callId, calleeIds });
     const callees = calleeIds && listCachedMembers(calleeIds);
     registry.applyCall(
       buildProvisionalCall(callId, callees, useSessionStore.getState()),
     );
     try {
-      const call = await acknowledgement;
-      if (pendingInvite.isCancelled) {
-        leaveCall(call.id);
-      }
-      registry.applyCall(call);
-      // When two people call each other at once, the server joins the second to the first call.
-      if (call.id !== callId) {
-        registry.removeCall(callId);
+      const call = await sendCommand('call:invite', { callId, calleeIds });
+      // The server merges crossing calls under the first one's id, which a hang-up of `callId` misses.
+      if (call.id !== callId && registry.hasLeftCall(callId)) {
+        await leaveCall(call.id);
+      } else {
+        registry.applyCall(call);
       }
     } catch (error) {
-      registry.removeCall(callId);
       showErrorToast(error);
     } finally {
-      pendingInvite = null;
+      registry.removeProvisionalCall(callId);
     }
   }
 
@@ -81,45 +77,23 @@ export function createCommands(registry) {
     startCall: calleeIds => sendInvite(calleeIds),
     startBroadcast: () => sendInvite(),
 
-    /** Starts the camera and the audio negotiation without waiting for the acknowledgement. */
+    /** `answeringCallId` starts the camera and the audio negotiation before the acknowledgement. */
     async answerCall(callId) {
-      const isOnScreen = Boolean(findCall(callId));
-      const acknowledgement = sendCommand('call:answer', { callId });
+      // A notification can answer a call that has ended, and no event then says so.
+      const onError = findCall(callId) ? showErrorUnlessRace : showErrorToast;
       useCallStore.setState({ answeringCallId: callId });
-      try {
-        registry.applyCall(await acknowledgement);
-      } catch (error) {
-        if (!isOnScreen || !isRaceError(error)) {
-          showErrorToast(error);
-        }
-      } finally {
+      await runCommand('call:answer', { callId }, onError);
+      if (useCallStore.getState().answeringCallId === callId) {
         useCallStore.setState({ answeringCallId: null });
       }
     },
 
-    async declineCall(callId) {
-      registry.suppressCall(callId);
-      try {
-        registry.applyCall(await sendCommand('call:reject', { callId }));
-      } catch (error) {
-        if (!isRaceError(error)) {
-          showErrorToast(error);
-        }
-      } finally {
-        registry.unsuppressCall(callId);
-      }
-    },
+    declineCall: callId => dismissCall('call:reject', callId),
 
     async hangUp() {
-      const callId = getCurrentCallId();
-      if (!callId) {
-        return;
-      }
-      if (callId === pendingInvite?.callId) {
-        pendingInvite.isCancelled = true;
-        registry.suppressCall(callId);
-      } else {
-        await leaveCall(callId);
+      const call = selectCurrentCall(useCallStore.getState());
+      if (call) {
+        await leaveCall(call.id);
       }
     },
 

@@ -1,17 +1,16 @@
 import { AppState } from 'react-native';
 import { createBestEffortSender } from '@api/bestEffortSender';
-import { reconnectNow, subscribeToEvent } from '@api/socket';
+import { subscribeToEvent } from '@api/socket';
 import { useCallMediaStore } from '@store/callMediaStore';
-import { findCall, resetCallStore, useCallStore } from '@store/callStore';
+import { resetCallStore, useCallStore } from '@store/callStore';
 import { useConnectionStore } from '@store/connectionStore';
-import { useSessionStore } from '@store/sessionStore';
 import { createCallMedia } from './callMedia';
 import { createCallRegistry } from './callRegistry';
 import { createAutoAnswerTimer, createOfflineTimer } from './callTimers';
 import { createCameraFlips, FLIP_FAILURE_SIGNAL } from './cameraFlips';
 import { createCommands, RACE_ERROR_CODES } from './commands';
-import { toDeviceCall } from './deviceCall';
 import { createMesh } from './mesh';
+import { createReconnection } from './reconnection';
 import { createStatusReporter } from './statusReporter';
 import { createSystemResources } from './systemResources';
 
@@ -43,7 +42,8 @@ export function createCallController({ adapters }) {
     sendBestEffort('call:signal', { callId, toSessionId, data });
 
   const registry = createCallRegistry();
-  const { leaveCall, rejoinCall, ...commands } = createCommands(registry);
+  const commands = createCommands(registry);
+  const reconnection = createReconnection({ registry, commands });
   const mesh = createMesh({
     webrtc: adapters.webrtc,
     sendSignal,
@@ -55,63 +55,20 @@ export function createCallController({ adapters }) {
   const observers = [
     statusReporter,
     createSystemResources(adapters),
-    createAutoAnswerTimer(answerCall),
+    createAutoAnswerTimer(commands.answerCall),
     createOfflineTimer(registry.dropCall),
   ];
-  let deferredAnswerCallId = null;
   let unsubscribers = [];
 
   const synchronizeObservers = () =>
     observers.forEach(observer => observer.synchronize());
 
-  /** A notification's Answer button can start the app, so the answer waits for the call list. */
-  async function answerCall(callId) {
-    if (useConnectionStore.getState().isConnected) {
-      await commands.answerCall(callId);
-    } else {
-      deferredAnswerCallId = callId;
-      reconnectNow();
-    }
-  }
-
-  function restoreCall(serverCall, leftCallIds) {
-    const { id, isJoined, self } = toDeviceCall(
-      serverCall,
-      useSessionStore.getState(),
-    );
-    if (isJoined && leftCallIds.includes(id)) {
-      // This device left while offline; the camera must not come back on.
-      leaveCall(id);
-    } else if (isJoined && !findCall(id)) {
-      // The app restarted during the call.
-      useCallStore.setState({
-        isMuted: self.audio === 'off',
-        isVideoOff: self.video === 'off',
-      });
-      rejoinCall(id);
-    } else {
-      registry.applyCall(serverCall);
-    }
-  }
-
   function handleCallList({ calls, iceServers }) {
     mesh.setIceServers(iceServers);
     mesh.restartInterruptedPeers();
-    useCallStore
-      .getState()
-      .calls.filter(
-        known =>
-          !known.isProvisional && !calls.some(({ id }) => id === known.id),
-      )
-      .forEach(({ id }) => registry.dropCall(id));
     statusReporter.reset();
-    const leftCallIds = registry.takeSuppressedCallIds();
-    calls.forEach(call => restoreCall(call, leftCallIds));
+    reconnection.applyCallList(calls);
     statusReporter.synchronize();
-    if (deferredAnswerCallId) {
-      commands.answerCall(deferredAnswerCallId);
-      deferredAnswerCallId = null;
-    }
   }
 
   function handleSignal(signal) {
@@ -131,7 +88,7 @@ export function createCallController({ adapters }) {
 
   return {
     ...commands,
-    answerCall,
+    answerCall: reconnection.answerCallWhenConnected,
     flipOwnCamera: cameraFlips.flipOwnCamera,
     flipRemoteCamera: cameraFlips.flipRemoteCamera,
     toggleMute: () =>
@@ -167,7 +124,7 @@ export function createCallController({ adapters }) {
     stop() {
       resetCallStore();
       unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
-      deferredAnswerCallId = null;
+      reconnection.cancelDeferredAnswer();
       registry.clear();
     },
   };

@@ -1,0 +1,65 @@
+import { reconnectNow } from '@api/socket';
+import { findCall, useCallStore } from '@store/callStore';
+import { useConnectionStore } from '@store/connectionStore';
+import { useSessionStore } from '@store/sessionStore';
+import { toDeviceCall } from './deviceCall';
+
+/** Reconciles this device with the list of calls that the server sends on every connect. */
+export function createReconnection({ registry, commands }) {
+  let deferredAnswerCallId = null;
+
+  function dropUnlistedCalls(serverCalls) {
+    const listedIds = serverCalls.map(({ id }) => id);
+    for (const call of useCallStore.getState().calls) {
+      // A provisional call's invite may have crossed the list.
+      if (!call.isProvisional && !listedIds.includes(call.id)) {
+        registry.dropCall(call.id);
+      }
+    }
+  }
+
+  function restoreCall(serverCall) {
+    const { id, isJoined, self } = toDeviceCall(
+      serverCall,
+      useSessionStore.getState(),
+    );
+    if (isJoined && registry.hasLeftCall(id)) {
+      // This device left while offline.
+      commands.leaveCall(id);
+    } else if (isJoined && !findCall(id)) {
+      // The app restarted during the call.
+      useCallStore.setState({
+        isMuted: self.audio === 'off',
+        isVideoOff: self.video === 'off',
+      });
+      commands.rejoinCall(id);
+    } else {
+      registry.applyCall(serverCall);
+    }
+  }
+
+  return {
+    applyCallList(serverCalls) {
+      dropUnlistedCalls(serverCalls);
+      serverCalls.forEach(restoreCall);
+      if (deferredAnswerCallId) {
+        commands.answerCall(deferredAnswerCallId);
+        deferredAnswerCallId = null;
+      }
+    },
+
+    /** A notification's Answer button can start the app, so the answer waits for the call list. */
+    async answerCallWhenConnected(callId) {
+      if (useConnectionStore.getState().isConnected) {
+        await commands.answerCall(callId);
+      } else {
+        deferredAnswerCallId = callId;
+        reconnectNow();
+      }
+    },
+
+    cancelDeferredAnswer() {
+      deferredAnswerCallId = null;
+    },
+  };
+}
