@@ -4,6 +4,7 @@ import {
   INITIAL_PEER_STATUS,
   useCallMediaStore,
 } from '@store/callMediaStore';
+import { addVideoBitrates } from './videoBitrates';
 
 const STATISTICS_INTERVAL_MS = 3000;
 /** Closing a connection occupies the WebRTC thread, which would delay the answered call's first frame. */
@@ -156,12 +157,15 @@ export function createMesh({ webrtc, sendSignal, onError }) {
       if (!link || link.plan.generation !== data.generation) {
         return;
       }
-      if (data.type === 'offer') {
-        receiveOffer(link, data);
-      } else if (data.type === 'reset') {
+      const signal = data.sdp
+        ? { ...data, sdp: addVideoBitrates(data.sdp) }
+        : data;
+      if (signal.type === 'offer') {
+        receiveOffer(link, signal);
+      } else if (signal.type === 'reset') {
         replaceLink(link);
       } else {
-        link.peer.receiveSignal(data);
+        link.peer.receiveSignal(signal);
       }
     },
 
