@@ -1,3 +1,4 @@
+import { STABLE_MEDIA_DELAY_MS } from '@controllers/call/callTimers';
 import { UNANSWERED_CLOSE_DELAY_MS } from '@controllers/call/mesh';
 import { useCallMediaStore } from '@store/callMediaStore';
 import {
@@ -76,10 +77,41 @@ describe('on answer', () => {
 
     expect(webrtc.getOpenKinds()).toEqual([]);
   });
+});
 
-  it('reports connected media once', async () => {
+describe('the connection report', () => {
+  it('is not sent for media that fails at once', async () => {
+    const { connection } = await connectCall();
+    await advanceTime(STABLE_MEDIA_DELAY_MS - 1);
+
+    await runAction(() => connection.setConnectionState('failed'));
+    await advanceTime(STABLE_MEDIA_DELAY_MS);
+
+    expect(listSentPayloads('call:connection')).toEqual([]);
+  });
+
+  it('is sent without delay when media is lost', async () => {
+    const { connection } = await connectCall();
+    await advanceTime(STABLE_MEDIA_DELAY_MS);
+    await receiveCall(
+      buildCall([
+        buildJoinedLeg(maria, { isMediaConnected: true }),
+        buildJoinedLeg(haru),
+      ]),
+    );
+
+    await runAction(() => connection.setConnectionState('failed'));
+
+    expect(listSentPayloads('call:connection').at(-1)).toEqual({
+      callId: 'call-1',
+      isMediaConnected: false,
+    });
+  });
+
+  it('is sent once for stable media', async () => {
     const { controller } = await connectCall();
 
+    await advanceTime(STABLE_MEDIA_DELAY_MS);
     await runAction(controller.toggleMute);
 
     expect(listSentPayloads('call:connection')).toEqual([

@@ -8,6 +8,7 @@ import {
   buildEndedLeg,
   buildHeldCall,
   buildJoinedLeg,
+  buildRingingCall,
   edith,
   haru,
   maria,
@@ -153,6 +154,14 @@ test('the snapshot is hidden on hold, and requested again afterwards', async () 
   await receiveCall(buildActiveCall([maria, haru]));
 
   expect(listSentPayloads('snapshot:sync')).toHaveLength(2);
+});
+
+test('no snapshot is requested for a call that has just been answered', async () => {
+  await joinCall(maria, buildRingingCall(maria, haru));
+
+  await receiveCall(buildActiveCall([maria, haru]));
+
+  expect(listSentPayloads('snapshot:sync')).toEqual([]);
 });
 
 test('a patient’s snapshot closes when the last staff member leaves', async () => {

@@ -1,8 +1,6 @@
-import {
-  selectIsMediaConnected,
-  useCallMediaStore,
-} from '@store/callMediaStore';
+import { useCallMediaStore } from '@store/callMediaStore';
 import { useCallStore } from '@store/callStore';
+import { createStableMediaTimer } from './callTimers';
 
 function describeOwnMedia(
   { isMuted, isVideoOff, isForeground },
@@ -19,19 +17,19 @@ function describeOwnMedia(
 export function createStatusReporter(sendReport) {
   // The reports that are unanswered. A new version of the call or `reset` permits a repeat.
   let sentReportKeys = new Set();
+  // Connected media is reported late, because the report acknowledges an emergency, and the
+  // resulting events and renders would delay the first frame.
+  const stableMediaTimer = createStableMediaTimer(synchronize);
 
   function listDueReports(call) {
-    const mediaState = useCallMediaStore.getState();
+    const { localMedia } = useCallMediaStore.getState();
     const reports = [
-      [
-        'call:media',
-        describeOwnMedia(useCallStore.getState(), mediaState.localMedia),
-      ],
+      ['call:media', describeOwnMedia(useCallStore.getState(), localMedia)],
     ];
     if (call.joinedOthers.length > 0) {
       reports.push([
         'call:connection',
-        { isMediaConnected: selectIsMediaConnected(mediaState, call) },
+        { isMediaConnected: stableMediaTimer.hasExpired(call.id) },
       ]);
     }
     return reports
@@ -46,19 +44,16 @@ export function createStatusReporter(sendReport) {
       });
   }
 
-  return {
-    synchronize() {
-      const dueReports = useCallStore
-        .getState()
-        .calls.filter(call => call.isJoined && !call.isProvisional)
-        .flatMap(listDueReports);
-      const newReports = dueReports.filter(
-        ({ key }) => !sentReportKeys.has(key),
-      );
-      sentReportKeys = new Set(dueReports.map(({ key }) => key));
-      newReports.forEach(({ event, payload }) => sendReport(event, payload));
-    },
+  function synchronize() {
+    stableMediaTimer.synchronize();
+    const dueReports = useCallStore
+      .getState()
+      .calls.filter(call => call.isJoined && !call.isProvisional)
+      .flatMap(listDueReports);
+    const newReports = dueReports.filter(({ key }) => !sentReportKeys.has(key));
+    sentReportKeys = new Set(dueReports.map(({ key }) => key));
+    newReports.forEach(({ event, payload }) => sendReport(event, payload));
+  }
 
-    reset: () => sentReportKeys.clear(),
-  };
+  return { synchronize, reset: () => sentReportKeys.clear() };
 }

@@ -24,6 +24,9 @@ const selectSharingCallId = state => {
   return hasStaff && call.state === 'active' ? call.id : null;
 };
 
+const selectIsUnanswered = ({ calls }, callId) =>
+  calls.some(({ id, answeredAt }) => id === callId && !answeredAt);
+
 /** Shares a snapshot in a call. The store holds the server's state plus the unsent local changes. */
 export const createSnapshotController = ({ adapters }) => {
   const capture = createFrameCapture(adapters);
@@ -97,9 +100,13 @@ export const createSnapshotController = ({ adapters }) => {
   };
 
   const handleCallChange = (state, previousState) => {
-    if (selectSharingCallId(state) !== selectSharingCallId(previousState)) {
+    const callId = selectSharingCallId(state);
+    if (callId !== selectSharingCallId(previousState)) {
       hideSnapshot();
-      synchronizeSnapshot();
+      // A call that has just been answered has no snapshot yet.
+      if (!selectIsUnanswered(previousState, callId)) {
+        synchronizeSnapshot();
+      }
     }
     offerSnapshotsOfEndedCalls();
   };

@@ -5,7 +5,7 @@ import { useControllers } from '@hooks/useControllers';
 
 const MAX_PARTY_COUNT = 3;
 
-const AddPartySheet = ({ call, isVisible, onClose }) => {
+const AddPartySheet = ({ call, onClose }) => {
   const { t } = useTranslation();
   const { addParty } = useControllers().call;
   const parties = call.participants.filter(({ state }) => state !== 'left');
@@ -13,7 +13,7 @@ const AddPartySheet = ({ call, isVisible, onClose }) => {
   if (parties.length >= MAX_PARTY_COUNT) {
     return (
       <BottomSheet
-        isVisible={isVisible}
+        isVisible
         onClose={onClose}
         title={t('calls.add.fullTitle')}
         subtitle={t('calls.add.fullMessage')}
@@ -43,7 +43,7 @@ const AddPartySheet = ({ call, isVisible, onClose }) => {
 
   return (
     <MemberPickerSheet
-      isVisible={isVisible}
+      isVisible
       onClose={onClose}
       title={t('calls.add.title')}
       subtitle={t('calls.add.subtitle')}

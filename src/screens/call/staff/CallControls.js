@@ -17,6 +17,23 @@ import PartyActionButton from './PartyActionButton';
 
 export const SIDE_PANEL_WIDTH = 208;
 
+const FlipOwnCameraButton = ({ style }) => {
+  const { t } = useTranslation();
+  const { flipOwnCamera } = useControllers().call;
+  const hasCamera = useCallMediaStore(state =>
+    Boolean(state.localMedia.videoTrack),
+  );
+  return (
+    <RoundButton
+      icon="camera-flip"
+      label={t('calls.controls.flipOwn')}
+      disabled={!hasCamera}
+      onPress={flipOwnCamera}
+      style={style}
+    />
+  );
+};
+
 /** Two rows below the tiles, or two columns beside them in landscape. */
 const CallControls = ({ call }) => {
   const { t } = useTranslation();
@@ -24,14 +41,10 @@ const CallControls = ({ call }) => {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const canSendCommands = useIsConnected() && call.isJoined;
-  const hasCamera = useCallMediaStore(state =>
-    Boolean(state.localMedia.videoTrack),
-  );
   const isCapturing = useSnapshotStore(state => state.isCapturing);
   const [isAddingParty, setIsAddingParty] = useState(false);
 
-  const { flipOwnCamera, flipRemoteCamera, holdCall, resumeCall } =
-    controllers.call;
+  const { flipRemoteCamera, holdCall, resumeCall } = controllers.call;
   const isHeld = call.state === 'held';
   const visibleParties = isHeld
     ? []
@@ -48,13 +61,7 @@ const CallControls = ({ call }) => {
       contentContainerStyle={styles.grid}
     >
       <MediaToggles buttonStyle={buttonStyle} />
-      <RoundButton
-        icon="camera-flip"
-        label={t('calls.controls.flipOwn')}
-        disabled={!hasCamera}
-        onPress={flipOwnCamera}
-        style={buttonStyle}
-      />
+      <FlipOwnCameraButton style={buttonStyle} />
       <PartyActionButton
         icon="camera-switch-outline"
         label={t('calls.controls.flipRemote')}
@@ -95,11 +102,9 @@ const CallControls = ({ call }) => {
         style={buttonStyle}
       />
       <HangUpButton style={buttonStyle} />
-      <AddPartySheet
-        call={call}
-        isVisible={isAddingParty}
-        onClose={() => setIsAddingParty(false)}
-      />
+      {isAddingParty && (
+        <AddPartySheet call={call} onClose={() => setIsAddingParty(false)} />
+      )}
     </ScrollView>
   );
 };
