@@ -18,6 +18,7 @@ import { name as appName } from '../app.json';
 import { waitUntilOpened } from './preview/closedApp';
 import { isTokenValid, logInAsDemoMember } from './preview/demoLogin';
 import { emulateFontScale } from './preview/fontScale';
+import { emulateTextBreakStrategy } from './preview/textBreakStrategy';
 import { createStandInAdapters } from './standIns';
 
 const query = new URLSearchParams(location.search);
@@ -49,6 +50,7 @@ async function signInFromUrl() {
   }
 }
 
+emulateTextBreakStrategy();
 // Called by the screenshot captures.
 window.setFontScale = emulateFontScale();
 

@@ -1,22 +1,10 @@
 import { Dimensions } from 'react-native';
+import { getTextProps, TEXT_SELECTOR } from './textProps';
 
-// react-native-web sets `dir` on every Text and TextInput.
-const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
+const SCALED_TEXT_SELECTOR = `${TEXT_SELECTOR}, ${TEXT_SELECTOR} span`;
 
 let fontScale = 1;
 let styleOverrides = [];
-
-/** Returns the props of the Text or TextInput that rendered `element`. The DOM does not carry the font-scaling props. */
-function getTextProps(element) {
-  const fiberKey = Object.keys(element).find(key =>
-    key.startsWith('__reactFiber$'),
-  );
-  let fiber = element[fiberKey];
-  while (!['Text', 'TextInput'].includes(fiber.type?.displayName)) {
-    fiber = fiber.return;
-  }
-  return fiber.memoizedProps;
-}
 
 function getScaledStyle(element) {
   const { allowFontScaling = true, maxFontSizeMultiplier } =
@@ -36,7 +24,7 @@ function getScaledStyle(element) {
 function scaleTextElements() {
   styleOverrides.forEach(override => override.cancel());
   const elements =
-    fontScale === 1 ? [] : [...document.querySelectorAll(TEXT_SELECTOR)];
+    fontScale === 1 ? [] : [...document.querySelectorAll(SCALED_TEXT_SELECTOR)];
   // Nested text inherits its size, so every element is measured before any is scaled.
   const scaledStyles = elements.map(getScaledStyle);
   // A filled animation overrides the inline style that React owns, and can be cancelled.

@@ -13,11 +13,21 @@ const getMaxFontScale = variant =>
     ? PATIENT_MAX_FONT_SCALE
     : MAX_STAFF_FONT_SIZE / typography[variant].fontSize;
 
+const PARAGRAPH_VARIANTS = ['body', 'small'];
+
+/** Headings, labels and centred text get lines of even length, so that no single word or Japanese character is left on the last. */
+const getBreakStrategy = (variant, align, numberOfLines) => {
+  const isParagraph =
+    PARAGRAPH_VARIANTS.includes(variant) && align !== 'center';
+  return isParagraph || numberOfLines === 1 ? 'highQuality' : 'balanced';
+};
+
 /** `color` is a key of the theme's `colors`, or a colour value taken from the theme. */
 const Typography = ({
   variant = 'body',
   color = 'text',
   align,
+  numberOfLines,
   style,
   ...textProps
 }) => {
@@ -25,6 +35,10 @@ const Typography = ({
   return (
     <Text
       maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), fontScaleLimit)}
+      numberOfLines={numberOfLines}
+      textBreakStrategy={getBreakStrategy(variant, align, numberOfLines)}
+      // iOS cannot balance lines. This strategy moves a second word down to a last line of one word.
+      lineBreakStrategyIOS="push-out"
       style={[
         typography[variant],
         { color: colors[color] ?? color, textAlign: align },
