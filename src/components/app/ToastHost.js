@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentMember } from '@store/sessionStore';
+import { AccessibilityInfo } from 'react-native';
+import { useScreenInsets } from '@hooks/useScreenInsets';
 import { dismissToast, useToastStore } from '@store/toastStore';
-import { maxWidths, radii, shadows, spacing, tones } from '@theme';
-import { Icon, SlideIn, Typography } from '../ui';
-import { TONE_ICONS } from '../ui/toneIcons';
+import { spacing } from '@theme';
+import Toast from '../ui/Toast';
 
 const TOAST_DURATION_MS = 5_000;
 
+/** Announces and dismisses each toast. It shows the toast at the top of a screen that has no ToastOutlet. */
 const ToastHost = () => {
   const toast = useToastStore(state => state.toast);
-  const isPatient = useCurrentMember()?.role === 'patient';
-  const insets = useSafeAreaInsets();
+  const isShownHere = useToastStore(
+    state => state.toast !== null && state.outlets.length === 0,
+  );
+  const insets = useScreenInsets();
 
   useEffect(() => {
     if (!toast) {
@@ -23,62 +24,9 @@ const ToastHost = () => {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) {
-    return null;
-  }
-  const { foreground, background, border } = tones[toast.tone];
   return (
-    <View
-      style={[
-        styles.host,
-        { top: insets.top + (isPatient ? spacing.xxxl : spacing.md) },
-      ]}
-    >
-      <SlideIn
-        key={toast.message}
-        offset={-48}
-        role="alert"
-        style={[
-          styles.toast,
-          { backgroundColor: background, borderColor: border },
-        ]}
-      >
-        <Icon
-          name={TONE_ICONS[toast.tone]}
-          size={isPatient ? 32 : 22}
-          color={foreground}
-        />
-        <Typography
-          variant={isPatient ? 'patientLabel' : 'bodyStrong'}
-          style={styles.message}
-        >
-          {toast.message}
-        </Typography>
-      </SlideIn>
-    </View>
+    isShownHere && <Toast {...toast} style={{ top: insets.top + spacing.lg }} />
   );
 };
-
-const styles = StyleSheet.create({
-  host: {
-    alignItems: 'center',
-    left: spacing.md,
-    pointerEvents: 'none',
-    position: 'absolute',
-    right: spacing.md,
-  },
-  toast: {
-    ...shadows.floating,
-    alignItems: 'center',
-    borderRadius: radii.lg,
-    borderWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    maxWidth: maxWidths.form,
-    padding: spacing.lg,
-    width: '100%',
-  },
-  message: { flex: 1 },
-});
 
 export default ToastHost;

@@ -10,6 +10,7 @@ import { getDiscardDialogProps } from '@utils/forms';
 import ConfirmDialog from './ConfirmDialog';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
+import ToastOutlet from './ToastOutlet';
 import Typography from './Typography';
 
 const ENTRY_OFFSET = 240;
@@ -53,10 +54,8 @@ const BottomSheet = ({
     onClose();
   };
 
-  const lastSection = [
-    styles.section,
-    { paddingBottom: insets.bottom + spacing.lg },
-  ];
+  const paddingBottom = insets.bottom + spacing.lg;
+  const lastSection = [styles.section, { paddingBottom }];
   // A large subtitle scrolls with the content, because the header would otherwise fill the sheet.
   const subtitleText = subtitle ? (
     <Typography variant="small" color="textMuted">
@@ -95,6 +94,7 @@ const BottomSheet = ({
           {hasLargeText && subtitleText}
           {children}
         </ScrollView>
+        <ToastOutlet offset={footer ? 0 : paddingBottom} priority={1} />
         {footer && <View style={lastSection}>{footer}</View>}
       </Panel>
       <ConfirmDialog

@@ -12,6 +12,7 @@ import { useBottomPadding } from '@hooks/useBottomPadding';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { colors, maxWidths, spacing } from '@theme';
 import ScreenHeader from './ScreenHeader';
+import ToastOutlet from './ToastOutlet';
 
 const useDefaultBackAction = () => {
   const navigation = useContext(NavigationContext);
@@ -83,6 +84,7 @@ const Screen = ({
           {children}
         </View>
       )}
+      <ToastOutlet offset={footer ? spacing.xs : bottomPadding} />
       {footer && (
         <View style={[column, styles.footer, { paddingBottom: bottomPadding }]}>
           {footer}

@@ -36,5 +36,6 @@ export { default as SkeletonList } from './SkeletonList';
 export { default as SlideIn } from './SlideIn';
 export { default as StatusChip } from './StatusChip';
 export { default as SwitchRow } from './SwitchRow';
+export { default as ToastOutlet } from './ToastOutlet';
 export { default as Touchable } from './Touchable';
 export { default as Typography } from './Typography';
