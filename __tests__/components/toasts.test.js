@@ -37,6 +37,14 @@ test('an open sheet shows the toast instead of the screen behind it', () => {
   expect(screen.getAllByText('Saved')).toHaveLength(1);
 });
 
+test('opening a sheet dismisses an earlier toast', () => {
+  showToast('Saved');
+
+  renderElement(<BottomSheet isVisible title="Options" />);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
 test('the toast is shown above an overlay that covers the screen', () => {
   renderWithToast(
     <>

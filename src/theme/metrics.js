@@ -27,7 +27,7 @@ export const sizes = {
   overscanVertical: 32,
 };
 
-export const maxWidths = { form: 480, content: 720, wide: 960 };
+export const maxWidths = { form: 480, content: 720, twoPanes: 864, wide: 960 };
 
 export const shadows = {
   card: { boxShadow: '0 1px 4px rgba(15, 23, 42, 0.06)' },

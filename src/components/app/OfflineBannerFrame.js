@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -8,7 +8,7 @@ import {
 import { useIsOffline } from '@store/connectionStore';
 import { useCurrentMember } from '@store/sessionStore';
 import { colors, spacing } from '@theme';
-import { Icon, SlideIn, Typography } from '../ui';
+import { Icon, LIMITED_FONT_SCALE, SlideIn, Typography } from '../ui';
 
 /** Puts the offline banner above its children. The patient's home has a larger notice of its own. */
 const OfflineBannerFrame = ({ children }) => {
@@ -30,9 +30,12 @@ const OfflineBannerFrame = ({ children }) => {
           aria-live="assertive"
           style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}
         >
-          <StatusBar barStyle="light-content" />
-          <Icon name="cloud-off-outline" size={18} color="onDark" />
-          <Typography variant="label" color="onDark" style={styles.message}>
+          <Icon name="cloud-off-outline" size={18} />
+          <Typography
+            variant="label"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.message}
+          >
             {member ? t('common.offline.staff') : t('common.offline.signedOut')}
           </Typography>
         </SlideIn>
@@ -47,7 +50,7 @@ const OfflineBannerFrame = ({ children }) => {
 const styles = StyleSheet.create({
   banner: {
     alignItems: 'center',
-    backgroundColor: colors.danger,
+    backgroundColor: colors.warningBright,
     flexDirection: 'row',
     gap: spacing.sm,
     justifyContent: 'center',

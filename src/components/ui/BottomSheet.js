@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useDragToDismiss } from '@hooks/useDragToDismiss';
 import { useLayout } from '@hooks/useLayout';
 import { useSpringValue } from '@hooks/useSpringValue';
+import { dismissToast } from '@store/toastStore';
 import { colors, maxWidths, radii, spacing } from '@theme';
 import { getDiscardDialogProps } from '@utils/forms';
 import ConfirmDialog from './ConfirmDialog';
@@ -47,6 +48,13 @@ const BottomSheet = ({
   const insets = useScreenInsets();
   const { hasLargeText } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  // An earlier toast would otherwise move into the sheet and cover its content.
+  useEffect(() => {
+    if (isVisible) {
+      dismissToast();
+    }
+  }, [isVisible]);
 
   const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());
   const discardChanges = () => {

@@ -20,12 +20,11 @@ const EmptyState = ({
 }) => {
   const Container = isCompact ? Card : View;
   const { foreground, background, border } = tones[tone];
-  const layout = useLayout();
-  const isShortWindow = layout.isCompact && layout.isLandscape;
+  const { isShort, hasLargeText } = useLayout();
 
   return (
     <Container style={[styles.container, !isCompact && styles.fullScreen]}>
-      {isCompact || isShortWindow || layout.hasLargeText ? (
+      {isCompact || isShort || hasLargeText ? (
         <IconTile icon={icon} tone={tone} />
       ) : (
         <View

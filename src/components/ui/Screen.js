@@ -9,6 +9,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useBottomPadding } from '@hooks/useBottomPadding';
+import { useLayout } from '@hooks/useLayout';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { colors, maxWidths, spacing } from '@theme';
 import ScreenHeader from './ScreenHeader';
@@ -25,6 +26,8 @@ const useDefaultBackAction = () => {
 /**
  * The frame of a light screen: header, safe areas, keyboard avoidance and a centred column.
  * Set `isScrollable={false}` when the content is a ScreenList.
+ * `aside` goes above the content or, in landscape, into a left pane with the header.
+ * A rotation remounts it, so its state belongs in the caller.
  */
 const Screen = ({
   title,
@@ -32,6 +35,7 @@ const Screen = ({
   actions,
   onBack,
   onRefresh,
+  aside,
   footer,
   width = 'content',
   isScrollable = true,
@@ -42,8 +46,16 @@ const Screen = ({
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const defaultBackAction = useDefaultBackAction();
+  const isSplit = useLayout().hasTwoPanes && Boolean(aside);
   const backAction = onBack ?? defaultBackAction;
-  const column = [styles.column, { maxWidth: maxWidths[width] }];
+  const column = [styles.column, !isSplit && { maxWidth: maxWidths[width] }];
+  const contentStyle = [column, styles.content, isSplit && styles.splitContent];
+  const content = (
+    <>
+      {!isSplit && aside}
+      {children}
+    </>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -58,46 +70,73 @@ const Screen = ({
         },
       ]}
     >
-      {title || backAction ? (
-        <ScreenHeader
-          title={title}
-          eyebrow={eyebrow}
-          actions={actions}
-          onBack={backAction}
-          style={column}
-        />
-      ) : null}
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[
-            column,
-            styles.content,
-            { paddingBottom: footer ? spacing.lg : bottomPadding },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[column, styles.content, styles.fixedContent]}>
-          {children}
+      <View style={[styles.fill, isSplit && styles.panes]}>
+        <View style={isSplit && styles.leftPane}>
+          {title || backAction ? (
+            <ScreenHeader
+              title={title}
+              eyebrow={eyebrow}
+              actions={actions}
+              onBack={backAction}
+              style={column}
+            />
+          ) : null}
+          {isSplit && (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                column,
+                styles.content,
+                { paddingBottom: bottomPadding },
+              ]}
+            >
+              {aside}
+            </ScrollView>
+          )}
         </View>
-      )}
-      <ToastOutlet offset={footer ? spacing.xs : bottomPadding} />
-      {footer && (
-        <View style={[column, styles.footer, { paddingBottom: bottomPadding }]}>
-          {footer}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[
+                contentStyle,
+                { paddingBottom: footer ? spacing.lg : bottomPadding },
+              ]}
+            >
+              {content}
+            </ScrollView>
+          ) : (
+            <View style={[contentStyle, styles.fixedContent]}>{content}</View>
+          )}
+          <ToastOutlet offset={footer ? spacing.xs : bottomPadding} />
+          {footer && (
+            <View
+              style={[column, styles.footer, { paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </View>
+          )}
         </View>
-      )}
+      </View>
     </KeyboardAvoidingView>
   );
 };
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background, flex: 1 },
+  fill: { flex: 1 },
+  panes: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    maxWidth: maxWidths.twoPanes,
+    width: '100%',
+  },
+  // The negative margin narrows the gap that the padding of both panes adds up to.
+  leftPane: { marginRight: -spacing.lg, width: '47%' },
   column: { alignSelf: 'center', paddingHorizontal: spacing.lg, width: '100%' },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  splitContent: { paddingTop: spacing.lg },
   fixedContent: { flexBasis: 0, flexShrink: 1 },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { sizes, spacing } from '@theme';
-import { LIMITED_FONT_SCALE } from './FontScaleLimit';
+import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
 const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isShort && styles.shortHeader, style]}>
       {onBack && (
         <IconButton
           icon="arrow-left"
@@ -19,25 +21,22 @@ const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
         />
       )}
       <View style={styles.titles}>
-        {eyebrow ? (
-          <Typography
-            variant="overline"
-            color="primary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {eyebrow}
-          </Typography>
-        ) : null}
-        {title ? (
-          <Typography
-            role="heading"
-            variant={onBack ? 'titleSmall' : 'title'}
-            numberOfLines={2}
-          >
-            {title}
-          </Typography>
-        ) : null}
+        <FontScaleLimit>
+          {eyebrow ? (
+            <Typography variant="overline" color="primary" numberOfLines={1}>
+              {eyebrow}
+            </Typography>
+          ) : null}
+          {title ? (
+            <Typography
+              role="heading"
+              variant={onBack ? 'titleSmall' : 'title'}
+              numberOfLines={2}
+            >
+              {title}
+            </Typography>
+          ) : null}
+        </FontScaleLimit>
       </View>
       {actions}
     </View>
@@ -52,6 +51,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingTop: spacing.lg,
   },
+  shortHeader: { paddingBottom: 0, paddingTop: spacing.sm },
   back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@theme';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
@@ -32,6 +33,7 @@ const SegmentedControl = ({
             variant="bodyStrong"
             color={isSelected || isOnDark ? 'onDark' : 'text'}
             align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {option.label}
           </Typography>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { colors, radii, spacing, typography } from '@theme';
 import Icon from './Icon';
@@ -20,8 +21,10 @@ const TextField = ({
   ...inputProps
 }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const focusColor = error ? 'danger' : 'primary';
   useVoiceOverAnnouncement(error);
 
   const handleBlur = event => {
@@ -39,11 +42,11 @@ const TextField = ({
           error && styles.invalidBox,
         ]}
       >
-        {icon && (
+        {icon && !hasLargeText && (
           <Icon
             name={icon}
             size={22}
-            color={isFocused ? 'primary' : 'textMuted'}
+            color={isFocused ? focusColor : 'textMuted'}
             style={styles.icon}
           />
         )}

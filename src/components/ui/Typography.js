@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { Text } from 'react-native';
+import { i18n } from '@i18n';
 import { colors, typography } from '@theme';
 import { FontScaleLimitContext } from './FontScaleLimit';
 
@@ -22,6 +23,12 @@ const getBreakStrategy = (variant, align, numberOfLines) => {
   return isParagraph || numberOfLines === 1 ? 'highQuality' : 'balanced';
 };
 
+/** A Japanese system font may have no medium weight, which would make labels look like body text. */
+const getFontWeight = variant => {
+  const { fontWeight } = typography[variant];
+  return fontWeight === '500' && i18n.language === 'ja' ? '700' : fontWeight;
+};
+
 /** `color` is a key of the theme's `colors`, or a colour value taken from the theme. */
 const Typography = ({
   variant = 'body',
@@ -41,7 +48,11 @@ const Typography = ({
       lineBreakStrategyIOS="push-out"
       style={[
         typography[variant],
-        { color: colors[color] ?? color, textAlign: align },
+        {
+          color: colors[color] ?? color,
+          fontWeight: getFontWeight(variant),
+          textAlign: align,
+        },
         style,
       ]}
       {...textProps}

@@ -2,7 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangePassword } from '@api/services/auth';
 import NewPasswordField from '@components/fields/NewPasswordField';
-import { Button, Card, FormError, Notice, Screen } from '@components/ui';
+import FormIntro from '@components/FormIntro';
+import { Button, Card, FormError, Screen } from '@components/ui';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { showToast } from '@store/toastStore';
 import { createSubmitHandler, getNextFieldProps } from '@utils/forms';
@@ -27,7 +28,13 @@ const ChangePasswordScreen = ({ navigation }) => {
   });
 
   return (
-    <Screen title={t('settings.rows.changePassword')} width="form">
+    <Screen
+      title={t('settings.rows.changePassword')}
+      width="form"
+      aside={
+        <FormIntro icon="lock-reset" message={t('account.password.effect')} />
+      }
+    >
       <Card isForm>
         <CurrentPasswordField
           control={form.control}
@@ -47,7 +54,6 @@ const ChangePasswordScreen = ({ navigation }) => {
           onPress={submit}
         />
       </Card>
-      <Notice icon="devices" message={t('account.password.effect')} />
     </Screen>
   );
 };

@@ -52,15 +52,21 @@ const DeleteAccountScreen = () => {
   );
 
   return (
-    <Screen title={t('settings.rows.deleteAccount')} width="form">
-      {isLastAdmin && <LastAdminNotice />}
-      <ListGroup>
-        {renderEffect('account', 'account-remove', 'danger')}
-        {isOnlyMember && renderEffect('group', 'delete-forever', 'danger')}
-        {isGroupKept && renderEffect('alerts', 'bell-off', 'warning')}
-        {isGroupKept && renderEffect('history', 'history', 'neutral')}
-      </ListGroup>
-      {!isLastAdmin && (
+    <Screen
+      title={t('settings.rows.deleteAccount')}
+      width="form"
+      aside={
+        <ListGroup>
+          {renderEffect('account', 'account-remove', 'danger')}
+          {isOnlyMember && renderEffect('group', 'delete-forever', 'danger')}
+          {isGroupKept && renderEffect('alerts', 'bell-off', 'warning')}
+          {isGroupKept && renderEffect('history', 'history', 'neutral')}
+        </ListGroup>
+      }
+    >
+      {isLastAdmin ? (
+        <LastAdminNotice />
+      ) : (
         <Card isForm>
           <CurrentPasswordField
             control={form.control}

@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRequestResetCode } from '@api/services/auth';
 import EmailField from '@components/fields/EmailField';
+import FormIntro from '@components/FormIntro';
 import { Button, Card, FormError, Screen } from '@components/ui';
 import { createSubmitHandler } from '@utils/forms';
-import FormIntro from './components/FormIntro';
 
 const ForgotPasswordScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -16,11 +16,16 @@ const ForgotPasswordScreen = ({ navigation, route }) => {
   });
 
   return (
-    <Screen title={t('auth.forgotPassword.title')} width="form">
-      <FormIntro
-        icon="lock-question"
-        message={t('auth.forgotPassword.intro')}
-      />
+    <Screen
+      title={t('auth.forgotPassword.title')}
+      width="form"
+      aside={
+        <FormIntro
+          icon="lock-question"
+          message={t('auth.forgotPassword.intro')}
+        />
+      }
+    >
       <Card isForm>
         <EmailField
           control={form.control}

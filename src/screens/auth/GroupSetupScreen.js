@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import FormIntro from '@components/FormIntro';
 import {
   Card,
   ListGroup,
@@ -14,7 +15,6 @@ import { usePendingInviteStore } from '@store/pendingInviteStore';
 import { useSessionStore } from '@store/sessionStore';
 import { getShortName } from '@utils/names';
 import CreateGroupForm from './components/CreateGroupForm';
-import FormIntro from './components/FormIntro';
 import JoinGroupForm from './components/JoinGroupForm';
 
 const MODES = ['create', 'join'];
@@ -38,8 +38,8 @@ const GroupSetupScreen = ({ navigation }) => {
         name: getShortName(account.displayName),
       })}
       width="form"
+      aside={<FormIntro icon="account-group" message={t('auth.group.intro')} />}
     >
-      <FormIntro icon="account-group" message={t('auth.group.intro')} />
       <Card isForm>
         <SegmentedControl
           options={MODES.map(value => ({

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useRequestResetCode, useResetPassword } from '@api/services/auth';
 import CodeField from '@components/fields/CodeField';
 import NewPasswordField from '@components/fields/NewPasswordField';
+import FormIntro from '@components/FormIntro';
 import { Button, Card, FormError, Screen } from '@components/ui';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { showErrorToast, showToast } from '@store/toastStore';
 import { createSubmitHandler, getNextFieldProps } from '@utils/forms';
-import FormIntro from './components/FormIntro';
 import { useDeviceDescription } from './useDeviceDescription';
 
 const ResetPasswordScreen = ({ route }) => {
@@ -35,11 +35,16 @@ const ResetPasswordScreen = ({ route }) => {
       .catch(showErrorToast);
 
   return (
-    <Screen title={t('auth.resetPassword.title')} width="form">
-      <FormIntro
-        icon="email-check"
-        message={t('auth.resetPassword.intro', { email })}
-      />
+    <Screen
+      title={t('auth.resetPassword.title')}
+      width="form"
+      aside={
+        <FormIntro
+          icon="email-check"
+          message={t('auth.resetPassword.intro', { email })}
+        />
+      }
+    >
       <Card isForm>
         <CodeField
           control={form.control}

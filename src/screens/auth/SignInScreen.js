@@ -20,8 +20,9 @@ const MIN_HEIGHT_FOR_LARGE_LOGO = 720;
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { height, isLandscape } = useLayout();
-  const hasLargeLogo = isLandscape || height >= MIN_HEIGHT_FOR_LARGE_LOGO;
+  const { height, hasLargeText, hasTwoPanes } = useLayout();
+  const hasLargeLogo =
+    hasTwoPanes || (height >= MIN_HEIGHT_FOR_LARGE_LOGO && !hasLargeText);
   const methods = useAdapters().deviceInfo.isTv
     ? ['code', 'email']
     : ['email', 'code'];
@@ -35,54 +36,51 @@ const SignInScreen = ({ navigation }) => {
       label={t('auth.signIn.createAccount')}
       variant="tinted"
       onPress={() => navigation.navigate('SignUp')}
-      style={isLandscape && styles.landscapeSignUp}
+      style={hasTwoPanes ? styles.paneSignUp : styles.bottomSignUp}
     />
   );
 
-  return (
-    <Screen width={isLandscape ? 'wide' : 'form'}>
-      <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-        <View style={[styles.brand, isLandscape && styles.landscapeColumn]}>
-          <View style={hasLargeLogo ? styles.stackedLogo : styles.inlineLogo}>
-            <IconTile icon="bell" size={hasLargeLogo ? 80 : 48} isFilled />
-            <Typography role="heading" variant="display">
-              {t('common.appName')}
-            </Typography>
-          </View>
-          <Typography color="textMuted" align="center">
-            {t('auth.signIn.tagline')}
-          </Typography>
-          {isLandscape && signUpButton}
-        </View>
-        <Card isForm style={isLandscape && styles.landscapeColumn}>
-          <SegmentedControl
-            options={methods.map(value => ({
-              value,
-              label: t(`auth.signIn.method.${value}`),
-            }))}
-            value={method}
-            onChange={setMethod}
-          />
-          {method === 'email' ? (
-            <PasswordSignInForm form={passwordForm} />
-          ) : (
-            <CodeSignInForm form={codeForm} />
-          )}
-        </Card>
+  const brand = (
+    <View style={[styles.brand, hasTwoPanes && styles.centered]}>
+      <View style={hasLargeLogo ? styles.stackedLogo : styles.inlineLogo}>
+        <IconTile icon="bell" size={hasLargeLogo ? 80 : 48} isFilled />
+        <Typography role="heading" variant="display">
+          {t('common.appName')}
+        </Typography>
       </View>
-      {!isLandscape && signUpButton}
+      <Typography color="textMuted" align="center">
+        {t('auth.signIn.tagline')}
+      </Typography>
+      {hasTwoPanes && signUpButton}
+    </View>
+  );
+
+  return (
+    <Screen width="form" aside={brand}>
+      <Card isForm style={hasTwoPanes && styles.centered}>
+        <SegmentedControl
+          options={methods.map(value => ({
+            value,
+            label: t(`auth.signIn.method.${value}`),
+          }))}
+          value={method}
+          onChange={setMethod}
+        />
+        {method === 'email' ? (
+          <PasswordSignInForm form={passwordForm} />
+        ) : (
+          <CodeSignInForm form={codeForm} />
+        )}
+      </Card>
+      {!hasTwoPanes && signUpButton}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.xxl,
-  },
-  landscapeContent: { alignItems: 'center', flexDirection: 'row' },
-  landscapeColumn: { flex: 1 },
-  landscapeSignUp: { marginTop: spacing.xl },
+  centered: { marginVertical: 'auto' },
+  paneSignUp: { marginTop: spacing.xl },
+  bottomSignUp: { marginTop: 'auto' },
   stackedLogo: {
     alignItems: 'center',
     gap: spacing.sm,
@@ -94,7 +92,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginTop: spacing.sm,
   },
-  brand: { alignItems: 'center', gap: spacing.sm },
+  brand: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.md },
 });
 
 export default SignInScreen;

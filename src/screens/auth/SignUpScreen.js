@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignUp } from '@api/services/auth';
 import EmailField from '@components/fields/EmailField';
 import NewPasswordField from '@components/fields/NewPasswordField';
+import FormIntro from '@components/FormIntro';
 import { Button, Card, FormError, FormField, Screen } from '@components/ui';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { usePendingInviteStore } from '@store/pendingInviteStore';
@@ -12,7 +13,6 @@ import {
   getRequiredRules,
   MAX_NAME_LENGTH,
 } from '@utils/forms';
-import FormIntro from './components/FormIntro';
 import { useDeviceDescription } from './useDeviceDescription';
 
 const SignUpScreen = () => {
@@ -32,13 +32,18 @@ const SignUpScreen = () => {
   useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Screen title={t('auth.signUp.title')} width="form">
-      <FormIntro
-        icon={hasInvite ? 'check-decagram' : 'account-heart'}
-        message={
-          hasInvite ? t('auth.signUp.inviteIntro') : t('auth.signUp.intro')
-        }
-      />
+    <Screen
+      title={t('auth.signUp.title')}
+      width="form"
+      aside={
+        <FormIntro
+          icon={hasInvite ? 'check-decagram' : 'account-heart'}
+          message={
+            hasInvite ? t('auth.signUp.inviteIntro') : t('auth.signUp.intro')
+          }
+        />
+      }
+    >
       <Card isForm>
         <FormField
           control={form.control}

@@ -15,24 +15,12 @@ const InviteMemberScreen = ({ navigation, route }) => {
 
   if (createInvite.isSuccess) {
     return (
-      <Screen
-        key="issued"
-        title={t('people.issued.title')}
-        width="form"
-        footer={
-          <Button
-            label={t('common.done')}
-            variant="tinted"
-            onPress={() => navigation.goBack()}
-          />
-        }
-      >
-        <IssuedInvite
-          {...createInvite.data}
-          patientName={patientName ?? createInvite.variables.displayName}
-          isNewPatient={!patientId}
-        />
-      </Screen>
+      <IssuedInvite
+        {...createInvite.data}
+        patientName={patientName ?? createInvite.variables.displayName}
+        isNewPatient={!patientId}
+        onDone={() => navigation.goBack()}
+      />
     );
   }
 

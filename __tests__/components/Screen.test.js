@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, TextInput } from 'react-native';
+import { Screen, Typography } from '@components/ui';
+import { renderElement } from '../support/render';
+
+const resizeWindow = (width, height) =>
+  act(() =>
+    Dimensions.set({ window: { width, height, scale: 1, fontScale: 1 } }),
+  );
+
+beforeEach(() => {
+  resizeWindow(390, 844);
+  renderElement(
+    <Screen aside={<Typography>Introduction</Typography>}>
+      <TextInput aria-label="Name" />
+    </Screen>,
+  );
+});
+
+test.each([
+  [390, 844],
+  [844, 390],
+])('the aside is shown once at %i×%i', (width, height) => {
+  resizeWindow(width, height);
+
+  expect(screen.getAllByText('Introduction')).toHaveLength(1);
+});
+
+test('a rotation keeps the content mounted', () => {
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Haru');
+
+  resizeWindow(844, 390);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Haru');
+});
