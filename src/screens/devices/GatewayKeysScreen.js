@@ -31,16 +31,11 @@ const GatewayKeysScreen = ({ navigation, route }) => {
       ({ id }) => id === issuedKey.key.id,
     );
     return (
-      <Screen
-        title={issuedKey.key.label}
-        onBack={hideIssuedKey}
-        footer={<Button label={t('common.done')} onPress={hideIssuedKey} />}
-      >
-        <IssuedKey
-          issuedKey={issuedKey}
-          isUsed={Boolean(currentKey?.lastUsedAt)}
-        />
-      </Screen>
+      <IssuedKey
+        issuedKey={issuedKey}
+        isUsed={Boolean(currentKey?.lastUsedAt)}
+        onDone={hideIssuedKey}
+      />
     );
   }
   return (

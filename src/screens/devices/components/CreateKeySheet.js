@@ -24,6 +24,7 @@ const CreateKeySheet = ({ onCreated, onClose }) => {
       form={form}
       onClose={onClose}
       title={t('devices.keys.create')}
+      subtitle={t('devices.keys.createHint')}
       submitLabel={t('devices.keys.submit')}
       onSubmit={submit}
     >
@@ -34,6 +35,8 @@ const CreateKeySheet = ({ onCreated, onClose }) => {
         label={t('devices.keys.label')}
         hint={t('devices.keys.labelHint')}
         icon="router-wireless"
+        autoFocus
+        enterKeyHint="go"
         maxLength={MAX_NAME_LENGTH}
         onSubmitEditing={submit}
       />
