@@ -81,3 +81,37 @@ test('account', async ({ addSession, capture, createGroup, openDevice, t }) => {
     await capture(page, name);
   }
 });
+
+test('staff member and last admin', async ({
+  capture,
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { admin, staff } = await createGroup({ staffCount: 2 });
+  const page = await openDevice(admin);
+  const goBack = () => getButton(page, t('common.back')).click();
+
+  await openTab(page, t('common.tabs.Settings'));
+  await getRow(page, t('settings.rows.deleteAccount')).click();
+  await capture(page, 'deleteAccount-last-admin');
+  await goBack();
+  await page.getByTestId('identity-card').click();
+  await getRow(page, t('account.profile.name')).click();
+  await capture(page, 'profile-name');
+  await getButton(page, t('common.close')).click();
+  await goBack();
+
+  await openAdmin(page, t);
+  await capture(page, 'group', { isScrolledToEnd: true });
+  await getRow(page, t('admin.members.title')).click();
+  const stopFailing = await failRequests(page, /sessions/);
+  await getRow(page, staff[1].displayName).click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'staff-error');
+  await stopFailing();
+  await getButton(page, t('common.retry')).click();
+  await capture(page, 'staff');
+  await page.getByRole('switch').click();
+  await capture(page, 'make-admin');
+});

@@ -30,7 +30,7 @@ test('sign-in', async ({ capture, openDevice, t }) => {
 test('sign-in on a TV', async ({ capture, openDevice, t }) => {
   const page = await openDevice(null, { kind: 'tv' });
   await expect(page.getByText(t('auth.signIn.tvCodeHint'))).toBeVisible();
-  await capture(page, 'sign-in-code');
+  await capture(page, 'sign-in-code', { sizes: ['tv'] });
 });
 
 test('password reset', async ({ capture, openDevice, t }) => {
@@ -44,6 +44,10 @@ test('password reset', async ({ capture, openDevice, t }) => {
   await getButton(page, t('auth.forgotPassword.submit')).click();
   await expect(page.getByText(t('auth.resetPassword.title'))).toBeVisible();
   await capture(page, 'reset-password');
+
+  await getButton(page, t('auth.resetPassword.resend')).click();
+  await expect(page.getByText(t('auth.resetPassword.resent'))).toBeVisible();
+  await capture(page, 'toast', { sizes: ['small', 'landscape'] });
 });
 
 test('sign-up and group set-up', async ({

@@ -1,6 +1,7 @@
 import { enableAutoAnswer, startCall } from '../support/calls';
 import { expect, test } from '../support/capture';
 import { addButton } from '../support/gateway';
+import { getRow, openMembers } from '../support/history';
 import { getButton, getField } from '../support/locators';
 import { getMemberRow, openMemberSheet } from '../support/people';
 import { failRequests, goOffline, stallRequests } from '../support/states';
@@ -126,4 +127,18 @@ test('loading and error', async ({ capture, createGroup, openDevice, t }) => {
   await reloadWithoutCache(page);
   await expect(page.getByText(t('common.query.errorTitle'))).toBeVisible();
   await capture(page, 'error');
+});
+
+test('code for another device', async ({
+  capture,
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { admin, patients } = await createGroup();
+  const page = await openDevice(admin);
+  await openMembers(page, t);
+  await getRow(page, patients[0].displayName).click();
+  await getButton(page, t('admin.member.newCode')).click();
+  await capture(page, 'invite-device');
 });

@@ -1,4 +1,4 @@
-import { test } from '../support/capture';
+import { expect, test } from '../support/capture';
 import { getButton } from '../support/locators';
 
 test('settings', async ({ capture, createGroup, openDevice, t }) => {
@@ -7,9 +7,16 @@ test('settings', async ({ capture, createGroup, openDevice, t }) => {
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
   await capture(page, 'filled');
 
-  await page.getByText(t('settings.rows.clockStyle')).click();
-  await capture(page, 'clock-style');
-  await getButton(page, t('common.close')).click();
+  await getButton(page, t('settings.confirmation.resend')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'toast', { sizes: ['small', 'landscape'] });
+
+  for (const name of ['clockStyle', 'orientation', 'language']) {
+    await page.getByText(t(`settings.rows.${name}`)).click();
+    await capture(page, name);
+    await getButton(page, t('common.close')).click();
+  }
+  await capture(page, 'account', { isScrolledToEnd: true });
 
   await getButton(page, t('settings.signOut.action')).click();
   await capture(page, 'sign-out');

@@ -31,16 +31,29 @@ async function setDisplay(page, { width, height, fontScale = 1 }) {
   await page.setViewportSize({ width, height });
 }
 
+function scrollToEnd(page) {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'auto') {
+        element.scrollTop = element.scrollHeight;
+      }
+    }
+  });
+}
+
 export const test = base.extend({
   /** Writes the page's current state to screenshots/FEATURE/STATE.LANGUAGE.SIZE.png for each size. */
   capture: ({ language }, use, testInfo) =>
-    use(async (page, state, { sizes } = {}) => {
+    use(async (page, state, { sizes, isScrolledToEnd = false } = {}) => {
       const feature = path.basename(testInfo.file, '.capture.js');
       const initialViewport = page.viewportSize();
       await page.evaluate(() => document.fonts.ready);
       for (const size of selectSizes(sizes)) {
         await setDisplay(page, DISPLAYS[size]);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
+        if (isScrolledToEnd) {
+          await scrollToEnd(page);
+        }
         const file = `${state}.${language}.${size}.png`;
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, feature, file),
