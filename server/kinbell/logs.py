@@ -2,10 +2,19 @@
 
 import logging
 import re
+import sys
+import threading
 import traceback
+from collections.abc import Iterator
+from contextlib import contextmanager
 from logging.config import dictConfig
 
+import gevent
 import psycopg
+
+from kinbell.config import ConfigurationError
+
+logger = logging.getLogger(__name__)
 
 # Gunicorn logs the URI of a failed request, and the query of a signed URL is a credential.
 _QUERY_STRING = re.compile(r"\?\S+=\S+")
@@ -14,7 +23,7 @@ _INVALID_REQUEST_DETAILS = re.compile(r"(?<=^Invalid request) from ip=.*", re.DO
 
 
 def configure_logging() -> None:
-    """Send every library's records through `RedactingFormatter`. Call before `create_app`."""
+    """Redact every library's records, and uncaught exceptions. Call before `create_app`."""
     dictConfig(
         {
             "version": 1,
@@ -29,6 +38,29 @@ def configure_logging() -> None:
             },
         }
     )
+    # The default hooks print an exception's text to standard error.
+    sys.excepthook = lambda _type, error, _traceback: _log_uncaught_exception(error)
+    threading.excepthook = lambda arguments: _log_uncaught_exception(arguments.exc_value)
+    sys.unraisablehook = lambda arguments: _log_uncaught_exception(arguments.exc_value)
+
+
+def configure_greenlet_logging() -> None:
+    """Log a greenlet's uncaught exception. gevent would print its text and its arguments."""
+    hub = gevent.get_hub()
+    hub.print_exception = lambda _context, _type, error, _traceback: _log_uncaught_exception(error)
+
+
+@contextmanager
+def log_failure(action: str) -> Iterator[None]:
+    """If the block raises, log the exception with `action` and continue after the block."""
+    try:
+        yield
+    except Exception:
+        logger.exception("Could not %s.", action)
+
+
+def _log_uncaught_exception(error: BaseException | None) -> None:
+    logger.error("Uncaught exception.", exc_info=error)
 
 
 class RedactingFormatter(logging.Formatter):
@@ -68,6 +100,8 @@ def _describe_exception(error: BaseException) -> str:
     """Return the type of `error`, with the details that cannot come from a user."""
     name = f"{type(error).__module__}.{type(error).__qualname__}".removeprefix("builtins.")
     match error:
+        case ConfigurationError():
+            return f"{name}: {error}"
         case psycopg.OperationalError():
             # The first line names the fault; a DETAIL line can quote a row.
             return f"{name}: " + str(error).partition("\n")[0]

@@ -1,5 +1,8 @@
 import logging
+import os
 import socket
+import subprocess
+import sys
 
 import pytest
 import requests
@@ -7,12 +10,14 @@ from celery import shared_task
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
+from kinbell.config import ConfigurationError, load_config
 from kinbell.logs import RedactingFormatter
+from kinbell.threads import run_in_thread
 from tests.guards.populated_group import PATIENT_NAME, find_values
 from tests.support.accounts import EMAIL, log_in, sign_up
 from tests.support.failures import refuse_writes
 from tests.support.groups import DEVICE, PASSWORD
-from tests.support.live_server import TIMEOUT_SECONDS, run_live_server
+from tests.support.live_server import SERVER_DIRECTORY, TIMEOUT_SECONDS, run_live_server
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +25,21 @@ logger = logging.getLogger(__name__)
 @shared_task
 def parse_patient_name():
     int(PATIENT_NAME)
+
+
+def run_in_web_process(statement, environment):
+    """Return the standard error of a process that loads the web entry point, then `statement`."""
+    imports = "import gevent.monkey; gevent.monkey.patch_all(); import threading, weakref"
+    return subprocess.run(
+        [sys.executable, "-"],
+        input=f"{imports}; import kinbell.wsgi; name = {PATIENT_NAME!r}\n{statement}",
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, **environment},
+        capture_output=True,
+        text=True,
+        timeout=TIMEOUT_SECONDS,
+        check=False,
+    ).stderr
 
 
 @pytest.fixture
@@ -114,3 +134,40 @@ def test_web_process_redacts_a_malformed_request(environment, admin, capfd):
     output = capfd.readouterr().err
     assert "Invalid request." in output
     assert admin.token not in output
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        pytest.param("int(name)", id="main"),
+        pytest.param("gevent.spawn(int, name).join()", id="greenlet"),
+        pytest.param(
+            "timer = threading.Timer(0, int, [name]); timer.start(); timer.join()", id="thread"
+        ),
+        pytest.param(
+            "value = set(); reference = weakref.ref(value, lambda _: int(name)); del value",
+            id="finalizer",
+        ),
+    ],
+)
+def test_uncaught_exception_is_logged_without_its_text(environment, statement):
+    output = run_in_web_process(statement, environment)
+
+    assert "ValueError" in output
+    assert PATIENT_NAME not in output
+
+
+def test_configuration_error_names_its_variable(log):
+    with pytest.raises(ConfigurationError) as failure:
+        load_config({})
+
+    logger.error("Exception in worker process", exc_info=failure.value)
+
+    assert "The environment variable SECRET_KEY is required." in log.text
+
+
+def test_run_in_thread_raises_without_printing(capfd):
+    with pytest.raises(ValueError, match=PATIENT_NAME):
+        run_in_thread(int, PATIENT_NAME)
+
+    assert capfd.readouterr().err == ""
