@@ -7,6 +7,7 @@ import pytest
 from kinbell.monitoring.models import RecorderStatus
 from tests.support.live_server import wait_until
 from tests.support.monitoring import (
+    connect_camera,
     download_recording,
     get_listed_camera,
     list_recordings,
@@ -18,8 +19,8 @@ from tests.support.video import FRAME_RATE, decode_frame_indexes
 
 
 @pytest.fixture
-def recorder(environment, database, spool_directory):
-    recorder = RecorderProcess(environment)
+def recorder(environment, database, spool_directory, tmp_path):
+    recorder = RecorderProcess(environment, tmp_path / "recorder.log")
     recorder.start()
     try:
         wait_until(lambda: database.fetch_all(RecorderStatus))
@@ -42,6 +43,12 @@ def run_while_streaming(camera, duration_seconds, action):
             return track.frame_count
 
     return asyncio.run(stream_video())
+
+
+def send_invalid_answer(camera):
+    [signal] = asyncio.run(poll_until(lambda: camera.socket.receive_events("monitor:signal")))
+    answer = {**signal["data"], "type": "answer", "sdp": "m=video invalid"}
+    camera.socket.run_command("monitor:signal", {**signal, "data": answer})
 
 
 def read_newest_recording(client, expected_count=1):
@@ -88,11 +95,36 @@ def test_full_disk_ends_the_recording_and_keeps_its_video(staff, camera, recorde
 
 
 def test_invalid_answer_ends_only_that_recording(staff, camera, recorder, stream_id):
-    [signal] = asyncio.run(poll_until(lambda: camera.socket.receive_events("monitor:signal")))
-    answer = {**signal["data"], "type": "answer", "sdp": "m=video invalid"}
-
-    camera.socket.run_command("monitor:signal", {**signal, "data": answer})
+    send_invalid_answer(camera)
 
     wait_until(lambda: get_listed_camera(staff, camera)["recording"] is None)
     assert receive_end_reasons(camera) == {stream_id: "recorderFailed"}
     assert recorder.process.poll() is None
+
+
+def test_failure_to_end_one_stream_is_logged_and_stops_no_other(
+    group, staff, viewer, camera, recorder, stop_recording
+):
+    failing_camera = connect_camera(group.admin, group.add_patient())
+    start_recording(viewer, failing_camera)
+    recorder.fail_stream_endings()
+    send_invalid_answer(failing_camera)
+
+    run_while_streaming(camera, 2, stop_recording)
+
+    assert recorder.process.poll() is None
+    assert read_newest_recording(staff) != []
+    assert "Could not end stream" in recorder.read_log()
+
+
+def test_failed_free_space_check_is_logged_and_keeps_the_recording(
+    staff, camera, recorder, stop_recording
+):
+    def stop_during_failure():
+        recorder.fail_free_space_checks()
+        stop_recording()
+
+    run_while_streaming(camera, 2, stop_during_failure)
+
+    assert read_newest_recording(staff) != []
+    wait_until(lambda: "Could not synchronize the jobs" in recorder.read_log())

@@ -1,11 +1,12 @@
 """A real recorder process, and a camera that streams numbered frames to it over loopback."""
 
 import asyncio
+import errno
 import os
 import subprocess
 import sys
 from contextlib import asynccontextmanager
-from signal import SIGUSR1
+from signal import SIGHUP, SIGUSR1, SIGUSR2
 from signal import signal as set_signal_handler
 from unittest.mock import patch
 
@@ -13,9 +14,16 @@ from aiortc import MediaStreamTrack, RTCConfiguration, RTCPeerConnection, RTCSes
 
 from kinbell.app import create_app
 from kinbell.media import storage
+from kinbell.monitoring import streams
 from kinbell.monitoring.recorder.process import run_recorder
 from tests.support.live_server import SERVER_DIRECTORY, TIMEOUT_SECONDS
 from tests.support.video import FRAME_RATE, build_numbered_frame
+
+FAULTS_BY_SIGNAL = {
+    SIGUSR1: patch.object(storage, "RESERVED_BYTES", sys.maxsize),
+    SIGUSR2: patch.object(storage, "has_free_space", side_effect=OSError(errno.EIO, "I/O error")),
+    SIGHUP: patch.object(streams, "end_streams", side_effect=RuntimeError),
+}
 
 
 def confine_ice_to_loopback():
@@ -24,17 +32,31 @@ def confine_ice_to_loopback():
 
 
 class RecorderProcess:
-    def __init__(self, environment):
+    def __init__(self, environment, log_path):
         self.environment = {**os.environ, **environment, "TURN_URLS": ""}
+        self.log_path = log_path
 
     def start(self):
-        self.process = subprocess.Popen(
-            [sys.executable, "-m", __name__], cwd=SERVER_DIRECTORY, env=self.environment
-        )
+        with self.log_path.open("a") as log_file:
+            self.process = subprocess.Popen(
+                [sys.executable, "-m", __name__],
+                cwd=SERVER_DIRECTORY,
+                env=self.environment,
+                stderr=log_file,
+            )
+
+    def read_log(self):
+        return self.log_path.read_text()
 
     def fill_disk(self):
         """Make the process measure less free space than it reserves."""
         self.process.send_signal(SIGUSR1)
+
+    def fail_free_space_checks(self):
+        self.process.send_signal(SIGUSR2)
+
+    def fail_stream_endings(self):
+        self.process.send_signal(SIGHUP)
 
     def kill(self):
         self.process.kill()
@@ -79,6 +101,7 @@ async def stream_to_recorder(camera, duration_seconds):
 
 
 if __name__ == "__main__":
-    set_signal_handler(SIGUSR1, lambda *_: setattr(storage, "RESERVED_BYTES", sys.maxsize))
+    for signal_number in FAULTS_BY_SIGNAL:
+        set_signal_handler(signal_number, lambda number, _frame: FAULTS_BY_SIGNAL[number].start())
     with confine_ice_to_loopback():
         run_recorder(create_app())
