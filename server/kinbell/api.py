@@ -2,13 +2,14 @@
 
 from typing import Any
 
-from flask import Flask, Request, Response, current_app, jsonify
+from flask import Flask, Response, current_app, jsonify
 from flask_smorest import Api
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
+from kinbell.request_bodies import SizeLimitedRequest, drain_refused_body
 
 ErrorSchema = Schema.from_dict(
     {
@@ -30,16 +31,9 @@ class KinbellApi(Api):
         return response
 
 
-class SizeLimitedRequest(Request):
-    def get_data(self, *args: Any, **kwargs: Any) -> Any:
-        data = super().get_data(*args, **kwargs)
-        # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
-        self.stream.read(1)
-        return data
-
-
 def create_api(app: Flask) -> Api:
     app.request_class = SizeLimitedRequest
+    app.after_request(drain_refused_body)
     api = KinbellApi(
         app,
         spec_kwargs={

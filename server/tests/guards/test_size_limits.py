@@ -1,4 +1,7 @@
 import json
+from contextlib import closing
+from http.client import HTTPConnection
+from uuid import uuid4
 
 import pytest
 import requests
@@ -10,6 +13,24 @@ from tests.support.live_server import TIMEOUT_SECONDS, run_live_server, wait_unt
 
 MAX_BODY_BYTES = 256 * 1024
 PRESS = json.dumps({"deviceId": "A1", "event": "press"})
+MEGABYTE = bytes(1024 * 1024)
+
+
+@pytest.fixture
+def oversized_upload(environment, admin):
+    """A connection that has sent the headers of a 31 MB photo."""
+    headers = {
+        "Authorization": f"Bearer {admin.token}",
+        "Content-Type": "multipart/form-data; boundary=x",
+        "Content-Length": 31 * len(MEGABYTE),
+        # Makes gunicorn close after its response, as a proxy does when the body is unread.
+        "Connection": "close",
+    }
+    with run_live_server(environment) as server:
+        host, port = server.listener.getsockname()
+        with closing(HTTPConnection(host, port, TIMEOUT_SECONDS)) as connection:
+            connection.request("POST", f"/media?kind=photo&clientId={uuid4()}", headers=headers)
+            yield connection
 
 
 def test_every_json_route_refuses_a_body_over_256_kib(populated_group):
@@ -50,6 +71,22 @@ def test_chunked_body_over_256_kib_is_refused(environment, admin):
         )
 
     assert response.status_code == 413
+
+
+def test_client_that_sends_its_whole_body_first_receives_the_limit(oversized_upload):
+    for _ in range(31):
+        oversized_upload.send(MEGABYTE)
+
+    response = oversized_upload.getresponse()
+
+    assert response.status == 413
+    assert "30 MB" in json.load(response)["message"]
+
+
+def test_oversized_upload_is_refused_although_its_body_is_unfinished(oversized_upload):
+    oversized_upload.send(MEGABYTE)
+
+    assert oversized_upload.getresponse().status == 413
 
 
 def test_socket_message_over_256_kib_closes_the_socket(environment, admin):
