@@ -17,10 +17,10 @@ test(
     const { admin } = await createGroup();
     const phone = await openDevice(admin);
     await openRingtones(phone);
-    for (const slot of [1, 2, 3, 4, 5]) {
+    for (const ringtoneCount of [1, 2, 3, 4, 5]) {
       await chooseFiles(getButton(phone, 'Add ringtone'), 'chimes');
       await expect(
-        phone.getByRole('radio', { name: `Slot ${slot}` }),
+        phone.getByText(`Added ringtones · ${ringtoneCount} of 5`),
       ).toBeVisible();
     }
 

@@ -145,7 +145,7 @@ test('a snapshot can still be saved after the patient hangs up', async ({
 
   await waitForDeliberatePress(tv);
   await getButton(tv, 'Hang up').click();
-  await expect(phone.getByText('This snapshot isn’t saved yet.')).toBeVisible();
+  await expect(phone.getByText('Snapshot not saved yet')).toBeVisible();
   await getButton(phone, 'Save').click();
   await getButton(phone, 'New album').click();
   await getButton(phone.getByRole('dialog'), 'Save').click();

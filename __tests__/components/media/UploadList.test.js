@@ -23,12 +23,33 @@ test('an upload in flight shows its progress', () => {
 });
 
 test('a refused upload gives the reason and can be retried', () => {
-  const upload = renderUpload('file_too_large');
+  const upload = renderUpload('storage_full');
 
   pressButton('Try again');
 
-  expect(screen.getByText(/That file is too large/)).toBeOnTheScreen();
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(upload.retryUpload).toHaveBeenCalledWith('upload-1');
+});
+
+test('a file that is too large cannot be retried', () => {
+  renderUpload('file_too_large');
+
+  expect(screen.getByText(/That file is too large/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('several pending uploads share a row that counts them', () => {
+  const uploads = ['upload-1', 'upload-2'].map(id => ({
+    id,
+    kind: 'photo',
+    target: {},
+  }));
+
+  renderElement(<UploadList uploads={uploads} />, {
+    controllers: { upload: buildUploadController() },
+  });
+
+  expect(screen.getByText('2 photos')).toBeOnTheScreen();
 });
 
 test('discarding an upload asks first', () => {

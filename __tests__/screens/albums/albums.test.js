@@ -3,7 +3,7 @@ import AlbumScreen from '@screens/albums/AlbumScreen';
 import AlbumsScreen from '@screens/albums/AlbumsScreen';
 import { useUploadStore } from '@store/uploadStore';
 import { edith, haru } from '../../support/callFactories';
-import { buildPage } from '../../support/factories';
+import { buildPage, buildPatient } from '../../support/factories';
 import {
   buildAlbum,
   buildUploadController,
@@ -41,6 +41,41 @@ describe('the album list', () => {
     await pressButton(edith.displayName);
 
     expect(await screen.findByText('No albums yet')).toBeOnTheScreen();
+  });
+
+  describe('with 40 patients', () => {
+    const otherPatients = Array.from({ length: 38 }, (_, index) =>
+      buildPatient({ id: `patient-${index}`, displayName: `Patient ${index}` }),
+    );
+
+    async function filterByEdith() {
+      renderAlbums(undefined, {
+        'GET /members': [haru, edith, ...otherPatients],
+        'GET /albums': ({ params }) =>
+          buildPage(params.patientId === edith.id ? [] : [album]),
+      });
+      await pressButton('Choose a patient');
+      fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'edi');
+      fireEvent.press(await screen.findByRole('radio', { name: /Edith/ }));
+    }
+
+    test('is narrowed by a search for the name', async () => {
+      await filterByEdith();
+
+      expect(await screen.findByText('No albums yet')).toBeOnTheScreen();
+      expect(
+        screen.getByRole('button', { name: edith.displayName }),
+      ).toBeSelected();
+    });
+
+    test('returns to everyone with one press', async () => {
+      await filterByEdith();
+      await screen.findByText('No albums yet');
+
+      await pressButton('Everyone');
+
+      expect(await screen.findByText(album.title)).toBeOnTheScreen();
+    });
   });
 
   test('opens a new album', async () => {

@@ -115,6 +115,25 @@ describe('the camera', () => {
     );
   });
 
+  test('queues a photo from the library if its permission is blocked', async () => {
+    const adapters = createFakeAdapters();
+    adapters.permissions.statuses.camera = 'blocked';
+    adapters.mediaPicker.pickPhotos.mockResolvedValue([
+      { uri: 'file:///tmp/library.jpg' },
+    ]);
+    const upload = renderCamera(adapters);
+
+    await pressButton('My photos');
+    await pressButton('Use photo');
+
+    await waitFor(() =>
+      expect(upload.enqueueUpload).toHaveBeenCalledWith({
+        ...destination,
+        uri: 'file:///tmp/library.jpg',
+      }),
+    );
+  });
+
   test('says that the device has none', async () => {
     const adapters = createFakeAdapters();
     adapters.camera.useCameraCount.mockReturnValue(0);

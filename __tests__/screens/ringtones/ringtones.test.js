@@ -101,7 +101,7 @@ test('removing a ringtone frees its slot', async () => {
   await pressButton('Remove Melody 1');
   await pressButton('Remove');
 
-  expect(await screen.findByText('Slot 1 · empty')).toBeOnTheScreen();
+  expect(await screen.findByText('Added ringtones · 0 of 5')).toBeOnTheScreen();
 });
 
 test('useRingtoneUri returns a local copy of the chosen ringtone', async () => {

@@ -1,40 +1,77 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import MemberPickerSheet from '@components/MemberPickerSheet';
 import { FilterChip } from '@components/ui';
 import { spacing } from '@theme';
+import { isPatient } from '@utils/roles';
 
-/** A row of chips that narrows a list to one of `patients`. An undefined `value` is everyone. */
+// More names than this do not fit on one line of a phone.
+const MAX_PATIENT_CHIP_COUNT = 2;
+
+const PickerChip = ({ selectedPatient, onChange }) => {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const selectPatient = ({ id }) => {
+    setIsPicking(false);
+    onChange(id);
+  };
+
+  return (
+    <>
+      <FilterChip
+        icon="account-search"
+        label={selectedPatient?.displayName ?? t('media.choosePatient')}
+        isSelected={Boolean(selectedPatient)}
+        onPress={() => setIsPicking(true)}
+        style={styles.pickerChip}
+      />
+      <MemberPickerSheet
+        isVisible={isPicking}
+        title={t('media.choosePatient')}
+        filter={isPatient}
+        selectedIds={[selectedPatient?.id]}
+        onSelect={selectPatient}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+};
+
+/** Narrows a list to one of `patients`, by chip or by searchable picker. An undefined `value` is everyone. */
 const PatientFilter = ({ patients, value, onChange }) => {
   const { t } = useTranslation();
+  const hasPicker = patients.length > MAX_PATIENT_CHIP_COUNT;
   return (
-    <View style={styles.frame}>
-      <FlatList
-        horizontal
-        data={[{ displayName: t('media.everyone') }, ...patients]}
-        keyExtractor={({ id }) => id ?? 'everyone'}
-        renderItem={({ item }) => (
-          <FilterChip
-            label={item.displayName}
-            isSelected={item.id === value}
-            onPress={() => onChange(item.id)}
-            style={styles.chip}
-          />
-        )}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
+    <View style={[styles.chips, !hasPicker && styles.wrappedChips]}>
+      <FilterChip
+        label={t('media.everyone')}
+        isSelected={value === undefined}
+        onPress={() => onChange(undefined)}
       />
+      {hasPicker ? (
+        <PickerChip
+          selectedPatient={patients.find(({ id }) => id === value)}
+          onChange={onChange}
+        />
+      ) : (
+        patients.map(({ id, displayName }) => (
+          <FilterChip
+            key={id}
+            label={displayName}
+            isSelected={id === value}
+            onPress={() => onChange(id)}
+          />
+        ))
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  chip: { maxWidth: 220 },
+  chips: { flexDirection: 'row', columnGap: spacing.sm },
+  wrappedChips: { flexWrap: 'wrap', rowGap: spacing.md },
+  pickerChip: { flexShrink: 1 },
 });
 
 export default PatientFilter;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Button,
   ConfirmDialog,
   IconButton,
   ListGroup,
@@ -14,6 +15,16 @@ import { spacing } from '@theme';
 import { getErrorMessage } from '@utils/errors';
 
 const MAX_REFUSED_ROW_COUNT = 2;
+
+// These describe the upload itself, so a retry is refused again.
+const PERMANENT_ERROR_CODES = [
+  'blank_image',
+  'file_missing',
+  'file_too_large',
+  'invalid_show_until',
+  'unsupported_file',
+  'video_too_long',
+];
 
 const useUploadTitle = ({ kind, target }) => {
   const { t } = useTranslation();
@@ -46,7 +57,7 @@ const DiscardButton = ({ uploadId }) => {
   );
 };
 
-const PendingRow = ({ upload, followingCount }) => {
+const PendingRow = ({ upload, pendingCount }) => {
   const { t } = useTranslation();
   const title = useUploadTitle(upload);
   const progress = useUploadProgress(upload.id);
@@ -58,8 +69,8 @@ const PendingRow = ({ upload, followingCount }) => {
         icon={isSending ? 'cloud-upload-outline' : 'cloud-clock-outline'}
         tone={isSending ? 'primary' : 'warning'}
         title={
-          followingCount > 0
-            ? t('media.uploads.andMore', { title, moreCount: followingCount })
+          pendingCount > 1
+            ? t(`media.uploads.batches.${upload.kind}`, { pendingCount })
             : title
         }
         subtitle={
@@ -92,25 +103,26 @@ const RefusedRow = ({ upload }) => {
       tone="danger"
       title={useUploadTitle(upload)}
       subtitle={getErrorMessage({ code: upload.errorCode })}
-      trailing={
-        <View style={styles.buttons}>
-          <IconButton
-            icon="refresh"
-            label={t('common.retry')}
-            variant="muted"
-            onPress={() => controller.retryUpload(upload.id)}
-          />
-          <DiscardButton uploadId={upload.id} />
-        </View>
-      }
+      trailing={<DiscardButton uploadId={upload.id} />}
       style={styles.row}
-    />
+    >
+      {!PERMANENT_ERROR_CODES.includes(upload.errorCode) && (
+        <Button
+          label={t('common.retry')}
+          variant="tinted"
+          size="small"
+          onPress={() => controller.retryUpload(upload.id)}
+          style={styles.retry}
+        />
+      )}
+    </ListRow>
   );
 };
 
 /** Shows the next of the queued `uploads` with its progress, and those that were refused. */
 const UploadList = ({ uploads, style }) => {
-  const [next, ...following] = uploads.filter(({ errorCode }) => !errorCode);
+  const pendingUploads = uploads.filter(({ errorCode }) => !errorCode);
+  const [next] = pendingUploads;
   const refusedUploads = uploads.filter(({ errorCode }) => errorCode);
   if (uploads.length === 0) {
     return null;
@@ -121,7 +133,7 @@ const UploadList = ({ uploads, style }) => {
         <PendingRow
           key={next.id}
           upload={next}
-          followingCount={following.length}
+          pendingCount={pendingUploads.length}
         />
       )}
       {refusedUploads.slice(0, MAX_REFUSED_ROW_COUNT).map(upload => (
@@ -133,7 +145,7 @@ const UploadList = ({ uploads, style }) => {
 
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.xs },
-  buttons: { flexDirection: 'row' },
+  retry: { alignSelf: 'flex-start', marginTop: spacing.sm },
   progress: { marginBottom: spacing.lg, marginHorizontal: spacing.lg },
 });
 

@@ -6,8 +6,18 @@ import { FontScaleLimit, IconButton, Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { colors, spacing } from '@theme';
 
-/** The dark frame around a photo, a video or the camera. `actions` are RoundButton props. */
-const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
+/**
+ * The dark frame around a photo, a video or the camera. `actions` are RoundButton props.
+ * `accessory` is a control below the content, or beside the title in landscape.
+ */
+const ViewerFrame = ({
+  title,
+  subtitle,
+  actions = [],
+  accessory,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
@@ -56,8 +66,12 @@ const ViewerFrame = ({ title, subtitle, actions = [], onClose, children }) => {
               ) : null}
             </FontScaleLimit>
           </View>
+          {isLandscape && accessory}
         </View>
         {children}
+        {!isLandscape && accessory && (
+          <View style={styles.accessory}>{accessory}</View>
+        )}
       </View>
       {actions.length > 0 && (
         <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
@@ -85,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  accessory: { alignItems: 'center', paddingTop: spacing.sm },
   actions: {
     alignItems: 'center',
     flexDirection: 'row',

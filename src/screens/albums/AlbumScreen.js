@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useAlbum, usePhotoList } from '@api/services/albums';
 import Thumbnail from '@components/media/Thumbnail';
 import UploadList from '@components/media/UploadList';
-import { Button, EmptyState, Screen, Touchable } from '@components/ui';
+import {
+  Button,
+  EmptyState,
+  HeaderButton,
+  Screen,
+  Touchable,
+} from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { useQueuedUploads } from '@store/uploadStore';
 import { radii, spacing } from '@theme';
@@ -15,6 +22,7 @@ const MAX_SELECTION_COUNT = 20;
 
 const AlbumScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const { isCompact, isLandscape } = useLayout();
   const { albumId } = route.params;
   const { data: album, error } = useAlbum(albumId);
   const photosQuery = usePhotoList(albumId);
@@ -37,6 +45,19 @@ const AlbumScreen = ({ navigation, route }) => {
     );
   }
 
+  const choosePhotosProps = {
+    icon: 'image-plus',
+    label: t('media.photos.choose'),
+    variant: 'tinted',
+    onPress: pickPhotos,
+  };
+  const takePhotoProps = {
+    icon: 'camera',
+    label: t('media.photos.take'),
+    variant: 'primary',
+    onPress: () => navigation.navigate('TakePhoto', { destination, title }),
+  };
+
   const renderPhoto = photo => (
     <Touchable
       accessibilityLabel={t('media.photos.label', {
@@ -58,33 +79,26 @@ const AlbumScreen = ({ navigation, route }) => {
       width="wide"
       isScrollable={false}
       actions={
-        album && (
-          <AlbumMenu album={album} onDeleted={() => navigation.goBack()} />
-        )
+        <>
+          {isLandscape && <HeaderButton {...choosePhotosProps} />}
+          {isLandscape && <HeaderButton {...takePhotoProps} />}
+          {album && (
+            <AlbumMenu album={album} onDeleted={() => navigation.goBack()} />
+          )}
+        </>
       }
       footer={
-        <View style={styles.buttons}>
-          <Button
-            icon="image-plus"
-            label={t('media.photos.choose')}
-            variant="tinted"
-            onPress={pickPhotos}
-            style={styles.button}
-          />
-          <Button
-            icon="camera"
-            label={t('media.photos.take')}
-            onPress={() =>
-              navigation.navigate('TakePhoto', { destination, title })
-            }
-            style={styles.button}
-          />
-        </View>
+        !isLandscape && (
+          <View style={styles.buttons}>
+            <Button {...choosePhotosProps} style={styles.button} />
+            <Button {...takePhotoProps} style={styles.button} />
+          </View>
+        )
       }
     >
       <Grid
         query={photosQuery}
-        minCellWidth={108}
+        minCellWidth={isCompact ? 108 : 170}
         gap={6}
         header={uploads.length > 0 && <UploadList uploads={uploads} />}
         empty={

@@ -10,7 +10,8 @@ import { requestConfirmation } from '@store/dialogStore';
 import { showErrorToast } from '@store/toastStore';
 import { getShortName } from '@utils/names';
 import { formatDateTime } from '@utils/time';
-import PhotoPager from './components/PhotoPager';
+import FullPhoto from './components/FullPhoto';
+import PhotoStepper from './components/PhotoStepper';
 
 const PRELOAD_DISTANCE = 5;
 
@@ -71,6 +72,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
     mimeType: 'image/jpeg',
   };
   const name = getShortName(photo.createdByName);
+  const photoCount = album?.photoCount ?? photos.length;
 
   return (
     <ViewerFrame
@@ -81,6 +83,15 @@ const PhotoViewerScreen = ({ navigation, route }) => {
           : t('media.photos.addedBy', { name })
       }
       onClose={closeViewer}
+      accessory={
+        photoCount > 1 && (
+          <PhotoStepper
+            index={index}
+            photoCount={photoCount}
+            onStep={showAdjacentPhoto}
+          />
+        )
+      }
       actions={[
         {
           icon: 'download',
@@ -102,12 +113,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
         },
       ]}
     >
-      <PhotoPager
-        photo={photo}
-        index={index}
-        photoCount={album?.photoCount ?? photos.length}
-        onStep={showAdjacentPhoto}
-      />
+      <FullPhoto key={photo.id} photo={photo} onStep={showAdjacentPhoto} />
     </ViewerFrame>
   );
 };

@@ -11,7 +11,13 @@ import { useIsHidden } from '@hooks/useIsHidden';
 import { usePermission } from '@hooks/usePermission';
 import { showErrorToast } from '@store/toastStore';
 
-const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
+const Viewfinder = ({
+  facing,
+  libraryAction,
+  onFlip,
+  onCapture,
+  ...frameProps
+}) => {
   const { t } = useTranslation();
   const { CameraPreview, useCameraCount } = useAdapters().camera;
   const cameraCount = useCameraCount();
@@ -27,7 +33,7 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
 
   if (cameraCount === 0 || hasFailed) {
     return (
-      <ViewerFrame {...frameProps}>
+      <ViewerFrame {...frameProps} actions={[libraryAction]}>
         <DarkMessage
           icon="camera-off-outline"
           title={t('media.camera.unavailableTitle')}
@@ -43,11 +49,7 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
     <ViewerFrame
       {...frameProps}
       actions={[
-        {
-          icon: 'arrow-left',
-          label: t('common.back'),
-          onPress: frameProps.onClose,
-        },
+        libraryAction,
         {
           icon: 'camera',
           label: t('media.camera.shutter'),
@@ -76,10 +78,11 @@ const Viewfinder = ({ facing, onFlip, onCapture, ...frameProps }) => {
   );
 };
 
-/** Takes a photo and queues it as `destination`, a `{kind, target}` of the upload controller. */
+/** Takes or picks a photo and queues it as `destination`, a `{kind, target}` of the upload controller. */
 const TakePhotoScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { destination, title } = route.params;
+  const { mediaPicker } = useAdapters();
   const { upload } = useControllers();
   const { status, isRefused, requestPermission } = usePermission('camera');
   const [isFront, setIsFront] = useState(destination.kind === 'avatar');
@@ -90,10 +93,45 @@ const TakePhotoScreen = ({ navigation, route }) => {
     onSuccess: frameProps.onClose,
     onError: showErrorToast,
   });
+  const selection = useMutation({
+    mutationFn: () => mediaPicker.pickPhotos({ limit: 1 }),
+    onSuccess: ([photo]) => setUri(photo?.uri ?? null),
+    onError: showErrorToast,
+  });
+  const libraryAction = {
+    icon: 'image-multiple',
+    label: t('media.camera.library'),
+    isLoading: selection.isPending,
+    onPress: () => selection.mutate(),
+  };
+
+  if (uri) {
+    return (
+      <ViewerFrame
+        {...frameProps}
+        actions={[
+          {
+            icon: 'camera-retake-outline',
+            label: t('media.camera.retake'),
+            onPress: () => setUri(null),
+          },
+          {
+            icon: 'check',
+            label: t('media.camera.use'),
+            variant: 'accent',
+            isLoading: submission.isPending,
+            onPress: () => submission.mutate(),
+          },
+        ]}
+      >
+        <Image source={{ uri }} resizeMode="contain" style={styles.fill} />
+      </ViewerFrame>
+    );
+  }
 
   if (!status || isRefused) {
     return (
-      <ViewerFrame {...frameProps}>
+      <ViewerFrame {...frameProps} actions={isRefused ? [libraryAction] : []}>
         {isRefused && (
           <DarkMessage
             icon="camera-lock-outline"
@@ -111,30 +149,11 @@ const TakePhotoScreen = ({ navigation, route }) => {
     );
   }
 
-  return uri ? (
-    <ViewerFrame
-      {...frameProps}
-      actions={[
-        {
-          icon: 'camera-retake-outline',
-          label: t('media.camera.retake'),
-          onPress: () => setUri(null),
-        },
-        {
-          icon: 'check',
-          label: t('media.camera.use'),
-          variant: 'accent',
-          isLoading: submission.isPending,
-          onPress: () => submission.mutate(),
-        },
-      ]}
-    >
-      <Image source={{ uri }} resizeMode="contain" style={styles.fill} />
-    </ViewerFrame>
-  ) : (
+  return (
     <Viewfinder
       {...frameProps}
       facing={isFront ? 'front' : 'back'}
+      libraryAction={libraryAction}
       onFlip={() => setIsFront(!isFront)}
       onCapture={setUri}
     />

@@ -1,13 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AnnotationCanvas from '@components/media/annotation/AnnotationCanvas';
 import { getDiscardSnapshotProps } from '@components/media/annotation/discardDialog';
 import SaveSnapshotSheet from '@components/media/annotation/SaveSnapshotSheet';
 import ViewerFrame from '@components/media/ViewerFrame';
-import { Typography } from '@components/ui';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
-import { spacing } from '@theme';
 
 /** Lets staff save a snapshot that was still open when its call ended. */
 const UnsavedSnapshotScreen = ({ navigation, route }) => {
@@ -27,7 +24,8 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
 
   return (
     <ViewerFrame
-      title={t('media.snapshot.title')}
+      title={t('media.snapshot.unsavedTitle')}
+      subtitle={t('media.snapshot.unsavedMessage')}
       onClose={() => navigation.goBack()}
       actions={[
         {
@@ -45,9 +43,6 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
         isEditable={false}
         onLoad={() => setIsLoaded(true)}
       />
-      <Typography color="onDark" align="center" style={styles.message}>
-        {t('media.snapshot.unsavedMessage')}
-      </Typography>
       {isSaving && (
         <SaveSnapshotSheet
           snapshot={snapshot}
@@ -59,9 +54,5 @@ const UnsavedSnapshotScreen = ({ navigation, route }) => {
     </ViewerFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  message: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
-});
 
 export default UnsavedSnapshotScreen;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Thumbnail from '@components/media/Thumbnail';
-import { Card, Typography } from '@components/ui';
-import { radii, spacing } from '@theme';
+import { Card, Icon, Typography } from '@components/ui';
+import { colors, radii, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 import { formatDay } from '@utils/time';
 
@@ -15,9 +15,18 @@ const AlbumCard = ({ album, showsPatient, onPress }) => {
 
   return (
     <Card onPress={onPress} focusStyle={styles.focused} style={styles.card}>
-      <Thumbnail url={album.coverUrl} style={styles.cover} />
+      {album.photoCount > 0 ? (
+        <Thumbnail url={album.coverUrl} style={styles.cover} />
+      ) : (
+        <View style={[styles.cover, styles.emptyCover]}>
+          <Icon name="camera-plus" size={32} color="primary" />
+          <Typography variant="label" color="primary" align="center">
+            {t('media.albums.addFirstPhoto')}
+          </Typography>
+        </View>
+      )}
       <View style={styles.texts}>
-        <Typography variant="subheading" numberOfLines={2}>
+        <Typography variant="subheading" numberOfLines={3}>
           {album.title}
         </Typography>
         <Typography variant="small" color="textMuted" numberOfLines={2}>
@@ -32,6 +41,12 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 6 },
   focused: { outlineOffset: 0 },
   cover: { aspectRatio: 1.15, borderRadius: radii.md },
+  emptyCover: {
+    alignItems: 'center',
+    backgroundColor: colors.primaryTint,
+    gap: spacing.xs,
+    justifyContent: 'center',
+  },
   texts: { padding: spacing.sm },
 });
 

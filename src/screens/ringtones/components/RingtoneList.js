@@ -1,20 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDeleteRingtone, useSelectRingtone } from '@api/services/ringtones';
-import { Icon, ListGroup, SectionLabel, Typography } from '@components/ui';
+import { EmptyState, ListGroup, SectionLabel } from '@components/ui';
 import { RINGTONE_SLOT_COUNT } from '@config/media';
 import { requestConfirmation } from '@store/dialogStore';
 import { showErrorToast } from '@store/toastStore';
-import { spacing } from '@theme';
 import { formatDuration } from '@utils/time';
 import RingtonePreview from './RingtonePreview';
 import RingtoneRow from './RingtoneRow';
-
-const SLOTS = Array.from(
-  { length: RINGTONE_SLOT_COUNT },
-  (_, index) => index + 1,
-);
 
 const RingtoneList = ({ memberId, ringtones }) => {
   const { t } = useTranslation();
@@ -50,27 +43,14 @@ const RingtoneList = ({ memberId, ringtones }) => {
     }
   };
 
-  const renderSlot = slot => {
-    const ringtone = ringtones.find(candidate => candidate.slot === slot);
-    return ringtone ? (
-      <RingtoneRow
-        key={slot}
-        subtitle={t('media.ringtones.slot', {
-          slot,
-          duration: formatDuration(ringtone.durationSeconds),
-        })}
-        onRemove={() => confirmRemoval(ringtone)}
-        {...getRowProps(ringtone)}
-      />
-    ) : (
-      <View key={slot} style={styles.emptySlot}>
-        <Icon name="music-note-outline" color="inputBorder" />
-        <Typography color="textMuted">
-          {t('media.ringtones.emptySlot', { slot })}
-        </Typography>
-      </View>
-    );
-  };
+  const renderRingtone = ringtone => (
+    <RingtoneRow
+      key={ringtone.id}
+      subtitle={formatDuration(ringtone.durationSeconds)}
+      onRemove={() => confirmRemoval(ringtone)}
+      {...getRowProps(ringtone)}
+    />
+  );
 
   return (
     <>
@@ -86,7 +66,16 @@ const RingtoneList = ({ memberId, ringtones }) => {
           slotCount: RINGTONE_SLOT_COUNT,
         })}
       </SectionLabel>
-      <ListGroup>{SLOTS.map(renderSlot)}</ListGroup>
+      {ringtones.length > 0 ? (
+        <ListGroup>{ringtones.map(renderRingtone)}</ListGroup>
+      ) : (
+        <EmptyState
+          isCompact
+          icon="music-note"
+          title={t('media.ringtones.emptyTitle')}
+          message={t('media.ringtones.emptyMessage')}
+        />
+      )}
       {previewed && (
         <RingtonePreview
           key={previewed.id}
@@ -97,14 +86,5 @@ const RingtoneList = ({ memberId, ringtones }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  emptySlot: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
-});
 
 export default RingtoneList;
