@@ -12,8 +12,8 @@ const UnavailableCameraRow = ({ camera }) => {
   return (
     <ListRow
       leading={<Avatar member={camera.member} />}
-      title={camera.deviceName}
-      subtitle={camera.member.displayName}
+      title={camera.member.displayName}
+      subtitle={camera.deviceName}
       accessory={
         isAdmin && !camera.isEnabled ? (
           <Button
