@@ -17,6 +17,7 @@ import {
   advanceTime,
   changeAppState,
   connectCall,
+  listCallIds,
   listSentPayloads,
   receiveCall,
   receiveEvent,
@@ -157,6 +158,39 @@ describe('when one staff member answers a broadcast', () => {
     await runAction(() => unansweredConnection.setConnectionState('connected'));
 
     expect(useCallMediaStore.getState().peers).toEqual({});
+  });
+});
+
+describe('when a colleague answers a broadcast', () => {
+  async function loseBroadcast() {
+    const { webrtc } = startCallController(maria);
+    await receiveCall(buildBroadcast(haru));
+    await receiveCall(buildActiveCall([haru, ken]));
+    return webrtc.connections[0];
+  }
+
+  it('stops ringing at once', async () => {
+    await loseBroadcast();
+
+    expect(listCallIds()).toEqual([]);
+  });
+
+  it('closes the early connection', async () => {
+    const connection = await loseBroadcast();
+
+    await advanceTime(UNANSWERED_CLOSE_DELAY_MS);
+
+    expect(connection.connectionState).toBe('closed');
+  });
+
+  it('sends no signal for a connection that has yet to close', async () => {
+    const connection = await loseBroadcast();
+
+    connection.emitEvent('icecandidate', { candidate: { toJSON: () => ({}) } });
+
+    expect(listSentPayloads('call:signal')).toMatchObject([
+      { data: { type: 'offer' } },
+    ]);
   });
 });
 

@@ -31,10 +31,19 @@ export function createMesh({ webrtc, sendSignal, onError }) {
   let iceServers = [];
   let localTracks = { video: null, audio: null };
 
-  /** Ignores a late report from a link that has been removed. */
+  /** A link that has been removed can still report and signal until its connection closes. */
+  const isCurrentLink = link => linksByKey.get(link.plan.key) === link;
+
   function updateLinkStatus(link, changes) {
-    if (linksByKey.get(link.plan.key) === link) {
+    if (isCurrentLink(link)) {
       updatePeerStatus(link.plan.key, changes);
+    }
+  }
+
+  function sendLinkSignal(link, signal) {
+    const { callId, sessionId, generation } = link.plan;
+    if (isCurrentLink(link)) {
+      sendSignal(callId, sessionId, { ...signal, generation });
     }
   }
 
@@ -58,14 +67,12 @@ export function createMesh({ webrtc, sendSignal, onError }) {
   }
 
   function openLink(plan) {
-    const { key, callId, sessionId, generation, isPolite } = plan;
     const peer = createPeer({
       webrtc,
       iceServers,
-      isPolite,
+      isPolite: plan.isPolite,
       onError,
-      sendSignal: signal =>
-        sendSignal(callId, sessionId, { ...signal, generation }),
+      sendSignal: signal => sendLinkSignal(link, signal),
       onStateChange: state => updateLinkStatus(link, { state }),
       onRemoteTrack: track => {
         if (track.kind === 'video') {
@@ -78,7 +85,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
       () => sampleStatistics(link).catch(onError),
       STATISTICS_INTERVAL_MS,
     );
-    linksByKey.set(key, link);
+    linksByKey.set(plan.key, link);
     return link;
   }
 
@@ -88,17 +95,13 @@ export function createMesh({ webrtc, sendSignal, onError }) {
     removePeerStatus(plan.key);
   }
 
-  /** `plans` are those that remain. An unanswered link has no track, so it can close late. */
-  function closeLink(link, plans = []) {
-    const { callId, isAnswered } = link.plan;
+  /** An unanswered link has no track, so it can close late. */
+  function closeLink(link) {
     removeLink(link);
-    if (
-      !isAnswered &&
-      plans.some(plan => plan.callId === callId && plan.isSending)
-    ) {
-      setTimeout(link.peer.close, UNANSWERED_CLOSE_DELAY_MS);
-    } else {
+    if (link.plan.isAnswered) {
       link.peer.close();
+    } else {
+      setTimeout(link.peer.close, UNANSWERED_CLOSE_DELAY_MS);
     }
   }
 
@@ -112,16 +115,16 @@ export function createMesh({ webrtc, sendSignal, onError }) {
   }
 
   function replaceLink(link) {
-    closeLink(link);
+    removeLink(link);
+    link.peer.close();
     return applyPlan(link.plan);
   }
 
   /** A device that was offline while ringing can leave one side with a connection that the other has closed. */
   function receiveOffer(link, offer) {
-    const { callId, sessionId, generation } = link.plan;
     const isFirstOffer = offer.offerNumber === 1;
     if (!isFirstOffer && !link.hasReceivedOffer) {
-      sendSignal(callId, sessionId, { type: 'reset', generation });
+      sendLinkSignal(link, { type: 'reset' });
       return;
     }
     const currentLink =
@@ -145,7 +148,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
             plan => plan.key === key && plan.generation === generation,
           )
         ) {
-          closeLink(link, plans);
+          closeLink(link);
         }
       }
       plans.forEach(applyPlan);
