@@ -28,7 +28,7 @@ test('a failed call-back is reported at once, above the next alert', async ({
   ).toBeVisible();
 });
 
-test('when two calls ring at once, the alert banner is below the second call', async ({
+test('when two calls ring at once, the alert banner and both callers do not overlap', async ({
   createGroup,
   openDevice,
 }) => {
@@ -44,6 +44,8 @@ test('when two calls ring at once, the alert banner is below the second call', a
   await expect(async () => {
     const badge = await phone.getByTestId('waiting-call').boundingBox();
     const banner = await phone.getByTestId('in-call-alert').boundingBox();
-    expect(banner.y).toBeGreaterThanOrEqual(badge.y + badge.height);
+    const label = await phone.getByText('Emergency call').boundingBox();
+    expect(badge.y).toBeGreaterThanOrEqual(banner.y + banner.height);
+    expect(label.y).toBeGreaterThanOrEqual(badge.y + badge.height);
   }).toPass({ timeout: 15_000 });
 });

@@ -170,7 +170,7 @@ test('mute stops the audio and tells the other side', async ({
 
   await getButton(phone, 'Mute').click();
 
-  await expect(tv.getByText('Muted')).toBeVisible();
+  await expect(tv.getByText('No sound')).toBeVisible();
   await expectLiveMedia(tv, { kinds: ['video'] });
 });
 
@@ -235,4 +235,5 @@ test('a TV with no camera or microphone still sees and hears the caller', async 
 
   await expectLiveMedia(tv);
   await expect(phone.getByText('They have no camera')).toBeVisible();
+  await expect(tv.getByText('They can’t see or hear you')).toBeVisible();
 });

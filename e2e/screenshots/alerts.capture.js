@@ -99,23 +99,29 @@ test('during a call', async ({
 }) => {
   const { phone, tv, admin, patients } = await establishCall(
     { createGroup, openDevice, t },
-    { patientCount: 2 },
+    { patientCount: 3 },
   );
-  const button = await addButton(admin, patients[0], {
-    label: SAMPLES[language].button,
-  });
-  await button.press();
+  const pressButton = async patient => {
+    const label = SAMPLES[language].button;
+    await (await addButton(admin, patient, { label })).press();
+  };
+  await pressButton(patients[0]);
   await expect(phone.getByTestId('in-call-alert')).toBeVisible();
   await capture(phone, 'in-call');
   await capture(tv, 'patient-in-call');
 
-  await openDevice(patients[1], { kind: 'tv' });
-  await (await addButton(admin, patients[1])).press();
+  await Promise.all(
+    patients.slice(1).map(patient => openDevice(patient, { kind: 'tv' })),
+  );
+  await pressButton(patients[1]);
   await expect(phone.getByTestId('waiting-call')).toBeVisible();
   await capture(phone, 'with-waiting-call');
   await getButton(phone, t('calls.controls.hangUp')).click();
   await expect(getButton(phone, t('calls.controls.answer'))).toBeVisible();
   await capture(phone, 'with-incoming-call');
+  await pressButton(patients[2]);
+  await expect(phone.getByTestId('waiting-call')).toBeVisible();
+  await capture(phone, 'with-two-incoming-calls');
 });
 
 test('patient notices', async ({ createGroup, openDevice, capture, t }) => {

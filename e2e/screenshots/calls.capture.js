@@ -12,7 +12,14 @@ import { expect, test } from '../support/capture';
 import { addButton } from '../support/gateway';
 import { getButton } from '../support/locators';
 import { expectMediaBetween } from '../support/media';
-import { goOffline, overrideStatistics } from '../support/states';
+import {
+  deferTimeouts,
+  goOffline,
+  overrideStatistics,
+} from '../support/states';
+
+// How long the app shows each of these states.
+const DURATIONS_MS = { autoAnswer: 2000, ended: 3000, answeredElsewhere: 6000 };
 
 test('direct call', async ({ createGroup, openDevice, capture, t }) => {
   const { phone, tv, patients } = await openPhoneAndTv({
@@ -48,7 +55,15 @@ test('direct call', async ({ createGroup, openDevice, capture, t }) => {
 });
 
 test('failing connection', async ({ createGroup, openDevice, capture, t }) => {
-  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+  const { phone, tv, admin, patients } = await establishCall({
+    createGroup,
+    openDevice,
+    t,
+  });
+  await admin.api.patch('/group', { phoneNumber: '202 555 0142' });
+  await admin.api.patch(`/members/${patients[0].id}`, {
+    phoneNumber: '202 555 0117',
+  });
 
   const restoreLatency = await overrideStatistics(phone, 'candidate-pair', {
     currentRoundTripTime: 1,
@@ -115,6 +130,7 @@ test('emergency call', async ({ createGroup, openDevice, capture, t }) => {
     capture(tv, 'patient-emergency'),
   ]);
 
+  await deferTimeouts(phone, DURATIONS_MS.answeredElsewhere);
   await answerAsStaff(secondPhone, t);
   await expect(phone.getByTestId('answered-icon')).toBeVisible();
   await capture(phone, 'staff-answered-elsewhere');
@@ -125,6 +141,7 @@ test('emergency call', async ({ createGroup, openDevice, capture, t }) => {
   await capture(secondPhone, 'staff-emergency-address');
   await getButton(secondPhone, t('common.close')).click();
 
+  await deferTimeouts(tv, DURATIONS_MS.ended);
   await getButton(secondPhone, t('calls.controls.hangUp')).click();
   await expect(tv.getByTestId('ended-icon')).toBeVisible();
   await capture(tv, 'patient-ended');
@@ -142,11 +159,13 @@ test('three parties', async ({ createGroup, openDevice, capture, t }) => {
   await capture(phone, 'staff-add-party');
   await getButton(phone, t('common.close')).click();
 
+  const runAutoAnswer = await deferTimeouts(secondTv, DURATIONS_MS.autoAnswer);
   await addParty(phone, patients[1], t);
   await Promise.all([
     capture(phone, 'staff-third-ringing'),
     capture(secondTv, 'patient-auto-answer'),
   ]);
+  await runAutoAnswer();
   await expectMediaBetween(phone, tv, secondTv);
   await Promise.all([
     capture(phone, 'staff-three-party'),

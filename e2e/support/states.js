@@ -55,6 +55,25 @@ export async function overrideStatistics(page, type, fields) {
     );
 }
 
+/** Defers new timeouts of exactly `delayMs`, so that a state which ends by itself stays. Undoing runs them. */
+export async function deferTimeouts(page, delayMs) {
+  const runDeferredCallbacks = await page.evaluateHandle(deferredDelayMs => {
+    const originalSetTimeout = window.setTimeout;
+    const callbacks = [];
+    window.setTimeout = (callback, timeoutMs, ...callbackArguments) => {
+      if (timeoutMs !== deferredDelayMs) {
+        return originalSetTimeout(callback, timeoutMs, ...callbackArguments);
+      }
+      return originalSetTimeout(() => callbacks.push(callback));
+    };
+    return () => {
+      window.setTimeout = originalSetTimeout;
+      callbacks.forEach(callback => callback());
+    };
+  }, delayMs);
+  return () => runDeferredCallbacks.evaluate(run => run());
+}
+
 /** Cuts the device's HTTP and socket connections. Established media keeps flowing. */
 export async function goOffline(page) {
   await page.context().setOffline(true);

@@ -1,6 +1,13 @@
 import { create } from 'zustand';
 
-export const useOverlayStore = create(() => ({ openLayers: [] }));
+export const useOverlayStore = create(() => ({
+  openLayers: [],
+  /** The height of the mounted CallBanner, or 0. */
+  callBannerHeight: 0,
+}));
+
+export const setCallBannerHeight = callBannerHeight =>
+  useOverlayStore.setState({ callBannerHeight });
 
 /** Records a full-screen overlay at `layer`. Returns the function that removes the record. */
 export const registerOverlay = layer => {

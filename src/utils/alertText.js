@@ -2,6 +2,7 @@ import { i18n } from '@i18n';
 import { getShortName } from './names';
 
 export const ALERT_ICONS = { emergency: 'alarm-light', nurseCall: 'bell-ring' };
+export const ALERT_TONES = { emergency: 'danger', nurseCall: 'warning' };
 
 /** "Haru needs help". */
 export const formatAlertHeadline = alert =>

@@ -2,10 +2,11 @@ import { AppState, Linking } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { applyPresenceChanges } from '@api/services/members';
 import AlertOverlay from '@screens/alerts/AlertOverlay';
+import CallFrame from '@screens/call/components/CallFrame';
 import { replaceAlerts, storeAlert } from '@store/alertStore';
 import { resetCallStore, useCallStore } from '@store/callStore';
 import { useConnectionStore } from '@store/connectionStore';
-import { buildAlert } from '../../support/alerts';
+import { buildAcknowledgedAlert, buildAlert } from '../../support/alerts';
 import { buildPatient, buildStaff } from '../../support/factories';
 import { renderElement } from '../../support/render';
 
@@ -23,11 +24,17 @@ const patient = buildPatient({
 const renderOverlay = async (...alerts) => {
   const controller = { acknowledgeAlert: jest.fn() };
   alerts.forEach(storeAlert);
-  renderElement(<AlertOverlay />, {
-    member: buildStaff({ id: 'staff-1' }),
-    api: { 'GET /members': [patient] },
-    controllers: { alert: controller },
-  });
+  renderElement(
+    <>
+      <CallFrame />
+      <AlertOverlay />
+    </>,
+    {
+      member: buildStaff({ id: 'staff-1' }),
+      api: { 'GET /members': [patient] },
+      controllers: { alert: controller },
+    },
+  );
   await act(async () => {});
   return controller;
 };
@@ -188,6 +195,20 @@ test('during a call it is a banner, and the alarm plays once', async () => {
   expect(screen.getByText('Haru needs help')).toBeOnTheScreen();
   expect(queryFullScreenAlert()).toBeNull();
   expect(screen.getByTestId('sound-alarm')).toHaveProp('isLooping', false);
+});
+
+test('the call starts below the banner until the alert is acknowledged', async () => {
+  const alert = buildAlert();
+  useCallStore.setState({ calls: [JOINED_CALL] });
+  await renderOverlay(alert);
+
+  fireEvent(screen.getByTestId('in-call-alert'), 'layout', {
+    nativeEvent: { layout: { height: 72 } },
+  });
+  expect(screen.getByTestId('call-frame')).toHaveStyle({ top: 72 });
+  act(() => storeAlert(buildAcknowledgedAlert(alert)));
+
+  expect(screen.getByTestId('call-frame')).toHaveStyle({ top: 0 });
 });
 
 test('an expanded banner collapses when another call rings', async () => {

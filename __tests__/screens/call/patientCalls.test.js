@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { queryClient } from '@api/queryClient';
 import { AUTO_ANSWER_DELAY_MS } from '@controllers/call/callTimers';
 import { REPEATED_PRESS_INTERVAL_MS } from '@screens/call/patient/PatientHangUpButton';
 import {
@@ -9,8 +10,10 @@ import {
   buildActiveCall,
   buildAutoAnswerCall,
   buildBroadcast,
+  buildCall,
   buildEndedCall,
   buildHeldCall,
+  buildJoinedLeg,
   buildRingingCall,
   haru,
   ken,
@@ -23,6 +26,7 @@ import {
   receiveCall,
   reconnectSocket,
 } from '../../support/callHarness';
+import { buildGroup } from '../../support/factories';
 
 jest.mock('@api/socket', () => require('../../support/stubSocket'));
 
@@ -140,6 +144,52 @@ it('says how to get help when it cannot call again', async () => {
 
   expect(screen.getByText(/use your telephone/)).toBeOnTheScreen();
 });
+
+it('gives the group’s phone number when it cannot call again', async () => {
+  queryClient.setQueryData(['group'], buildGroup({ phoneNumber: '5550142' }));
+  renderCallOverlay(haru);
+  await receiveCall(buildBroadcast(haru));
+  await receiveCall(buildEndedCall([haru], 'away'));
+
+  await disconnectSocket();
+
+  expect(screen.getByText(/phone 5550142/)).toBeOnTheScreen();
+});
+
+describe('a failed camera', () => {
+  it('leads to the settings if it is denied', async () => {
+    const { adapters } = renderCallOverlay(haru);
+    adapters.webrtc.captureFailures.video = 'denied';
+    await receiveCall(buildActiveCall([maria, haru]));
+
+    await pressButton(/They can’t see you/);
+
+    expect(adapters.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  it('adds no button if it is missing', async () => {
+    const { adapters } = renderCallOverlay(haru);
+    adapters.webrtc.captureFailures.video = 'unavailable';
+
+    await receiveCall(buildActiveCall([maria, haru]));
+
+    expect(screen.getByText('They can’t see you')).toBeOnTheScreen();
+    expect(screen.getByRole('button')).toHaveAccessibleName('Hang up');
+  });
+});
+
+it.each(['off', 'denied', 'unavailable'])(
+  'says only "No sound" when the caller’s audio is %s',
+  async audio => {
+    renderCallOverlay(haru);
+
+    await receiveCall(
+      buildCall([buildJoinedLeg(maria, { audio }), buildJoinedLeg(haru)]),
+    );
+
+    expect(screen.getByText('No sound')).toBeOnTheScreen();
+  },
+);
 
 it('leaves an unanswered emergency to the home screen', async () => {
   renderCallOverlay(haru);

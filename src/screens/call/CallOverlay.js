@@ -8,6 +8,7 @@ import {
   useCallStore,
 } from '@store/callStore';
 import { useCurrentMember } from '@store/sessionStore';
+import CallFrame from './components/CallFrame';
 import CallSounds from './components/CallSounds';
 import PatientCallView from './patient/PatientCallView';
 import StaffCallView from './staff/StaffCallView';
@@ -32,11 +33,15 @@ const CallOverlay = () => {
       {isCallShowing && <AudioSessionGuard />}
       <CallSounds />
       {isCallShowing && <WakeLock />}
-      <CallView
-        currentCall={currentCall}
-        incomingCalls={incomingCalls}
-        outcome={outcome}
-      />
+      {(isCallShowing || outcome) && (
+        <CallFrame>
+          <CallView
+            currentCall={currentCall}
+            incomingCalls={incomingCalls}
+            outcome={outcome}
+          />
+        </CallFrame>
+      )}
     </>
   );
 };

@@ -4,14 +4,17 @@ import { useCallMediaStore } from '@store/callMediaStore';
 import { showErrorToast } from '@store/toastStore';
 
 /**
- * Describes this device's failed camera or microphone as `{ icon, message, openSettings }`, or
- * returns null. `openSettings` is present only if a permission is the cause.
+ * Describes this device's failed camera or microphone as `{ icon, summary, message, openSettings }`,
+ * or returns null. `openSettings` is present only if a permission is the cause.
  */
 export function useCaptureFailure() {
   const { t } = useTranslation();
   const { permissions } = useAdapters();
-  const { videoFailure, audioFailure } = useCallMediaStore(
-    state => state.localMedia,
+  const videoFailure = useCallMediaStore(
+    state => state.localMedia.videoFailure,
+  );
+  const audioFailure = useCallMediaStore(
+    state => state.localMedia.audioFailure,
   );
   if (!videoFailure && !audioFailure) {
     return null;
@@ -22,6 +25,9 @@ export function useCaptureFailure() {
   const isDenied = [videoFailure, audioFailure].includes('denied');
   return {
     icon: audioFailure ? 'microphone-off' : 'video-off',
+    summary: t(
+      `calls.capture.summary.${videoFailure && audioFailure ? 'both' : device}`,
+    ),
     message: t(
       `calls.capture.${failure}.${videoFailure === audioFailure ? 'both' : device}`,
     ),

@@ -1,27 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import PatientNotice from '@components/PatientNotice';
+import { StyleSheet } from 'react-native';
+import { Icon, Typography } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
+import { useLayout } from '@hooks/useLayout';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
-import { usePatientLayout } from '@hooks/usePatientLayout';
+import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { setChimePlaying, useButtonFeedbackStore } from '@store/buttonStore';
-import {
-  selectCurrentCall,
-  selectIsCallRinging,
-  useCallStore,
-} from '@store/callStore';
+import { selectCurrentCall, useCallStore } from '@store/callStore';
+import { sizes, spacing } from '@theme';
+import CallBanner from './CallBanner';
 
 const InCallNotice = () => {
   const { t } = useTranslation();
-  const { paddingTop, paddingRight } = usePatientLayout().padding;
+  const { isCompact } = useLayout();
+  const title = t('alerts.patient.alertingInCall');
+  useVoiceOverAnnouncement(title);
   return (
-    <View style={[styles.notice, { right: paddingRight, top: paddingTop }]}>
-      <PatientNotice
-        icon="bell-ring"
-        tone="warning"
-        title={t('alerts.patient.alertingInCall')}
-      />
-    </View>
+    <CallBanner
+      tone="warning"
+      style={[styles.notice, !isCompact && styles.overscanNotice]}
+    >
+      <Icon name="bell-ring" size={isCompact ? 28 : 36} color="warning" />
+      <Typography variant={isCompact ? 'patientLabel' : 'patientHeading'}>
+        {title}
+      </Typography>
+    </CallBanner>
   );
 };
 
@@ -33,7 +36,6 @@ const PressFeedback = () => {
   const isInCall = useCallStore(
     state => selectCurrentCall(state)?.state === 'active',
   );
-  const hasWaitingCall = useCallStore(selectIsCallRinging);
 
   const handleChimeError = error => {
     setChimePlaying(false);
@@ -50,14 +52,23 @@ const PressFeedback = () => {
           onError={handleChimeError}
         />
       )}
-      {isInCall && isAlertingStaff && !hasWaitingCall && <InCallNotice />}
+      {isInCall && isAlertingStaff && <InCallNotice />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  // Leaves the left side to the self-view.
-  notice: { maxWidth: 420, position: 'absolute', width: '62%' },
+  notice: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+  },
+  overscanNotice: {
+    paddingBottom: spacing.lg,
+    paddingTop: sizes.overscanVertical,
+  },
 });
 
 export default PressFeedback;

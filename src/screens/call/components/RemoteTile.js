@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import OverlayLabel from '@components/OverlayLabel';
 import {
   Avatar,
   LIMITED_FONT_SCALE,
@@ -10,8 +9,8 @@ import {
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
 import { colors, spacing } from '@theme';
-import { getShortName } from '@utils/names';
 import FittedVideo from './FittedVideo';
+import TileLabel from './TileLabel';
 
 const MAX_AVATAR_SIZE = 120;
 
@@ -41,11 +40,13 @@ const RemoteTile = ({
   const peer = useCallMediaStore(state =>
     selectPeerStatus(state, call, participant),
   );
-  const [{ height }, onLayout] = useMeasuredSize();
+  const [tileSize, onLayout] = useMeasuredSize();
   const reason = getPlaceholderReason(participant, peer);
-  const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.round(height * 0.3));
+  const avatarSize = Math.min(
+    MAX_AVATAR_SIZE,
+    Math.round(tileSize.height * 0.3),
+  );
   const avatar = <Avatar member={participant} size={avatarSize} />;
-  const isMuted = participant.state === 'joined' && participant.audio !== 'on';
 
   return (
     <View testID="remote-tile" onLayout={onLayout} style={styles.tile}>
@@ -53,7 +54,7 @@ const RemoteTile = ({
         <FittedVideo memberId={participant.memberId} track={peer.videoTrack} />
       )}
       {reason &&
-        height > 0 &&
+        tileSize.height > 0 &&
         (reason === 'ringing' ? (
           <PulseRings size={avatarSize}>{avatar}</PulseRings>
         ) : (
@@ -73,28 +74,11 @@ const RemoteTile = ({
       )}
       {hasLabels && (
         <View style={[styles.labels, labelStyle]}>
-          {!reason && peer.isVideoStalled && (
-            <OverlayLabel
-              icon="timer-sand"
-              text={t('calls.tile.stalled')}
-              isLarge={isLarge}
-            />
-          )}
-          {isMuted && (
-            <OverlayLabel
-              icon="microphone-off"
-              text={t(`calls.tile.audio.${participant.audio}`)}
-              isLarge={isLarge}
-            />
-          )}
-          <OverlayLabel
-            text={
-              isLarge
-                ? getShortName(participant.displayName)
-                : participant.displayName
-            }
-            isLarge={isLarge}
-            numberOfLines={1}
+          <TileLabel
+            participant={participant}
+            isStalled={!reason && peer.isVideoStalled}
+            isForPatient={isLarge}
+            tileSize={tileSize}
           />
         </View>
       )}
@@ -114,7 +98,6 @@ const styles = StyleSheet.create({
   labels: {
     alignItems: 'flex-start',
     bottom: spacing.md,
-    gap: spacing.xs,
     left: spacing.md,
     pointerEvents: 'none',
     position: 'absolute',

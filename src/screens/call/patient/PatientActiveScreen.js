@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import OverlayLabel from '@components/OverlayLabel';
 import { FullScreenOverlay } from '@components/ui';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { useOpenSnapshot } from '@hooks/useOpenSnapshot';
@@ -8,18 +10,22 @@ import { colors, spacing } from '@theme';
 import RemoteTiles from '../components/RemoteTiles';
 import SelfView from '../components/SelfView';
 import SnapshotStage from '../components/SnapshotStage';
-import PatientCallNotices from './PatientCallNotices';
+import StatusBarBackdrop from '../components/StatusBarBackdrop';
+import { useCaptureFailure } from '../useCaptureFailure';
+import PatientCaptureNotice from './PatientCaptureNotice';
 import PatientHangUpButton from './PatientHangUpButton';
 
-/** Hang up floats over one landscape tile, and has its own panel beside two tiles or below portrait ones. */
+/** Hang up floats over a single landscape tile. A second tile, a notice or portrait gives it its own panel. */
 const VideoStage = ({ call }) => {
+  const { t } = useTranslation();
   const { padding, isLandscape } = usePatientLayout();
+  const captureFailure = useCaptureFailure();
   const isConnected = useIsConnected();
   const [panelSize, onPanelLayout] = useMeasuredSize();
   const { paddingTop, paddingRight, paddingBottom, paddingLeft } = padding;
   const hasTwoTiles = call.joinedOthers.length + call.ringingOthers.length > 1;
-  const hasSidePanel = isLandscape && hasTwoTiles;
-  const isPanelFloating = isLandscape && !hasTwoTiles;
+  const isPanelFloating = isLandscape && !hasTwoTiles && !captureFailure;
+  const hasSidePanel = isLandscape && !isPanelFloating;
   // In portrait, the "Reconnecting" notice needs the self view's width.
   const hasCornerSelfView = isLandscape ? !hasSidePanel : isConnected;
 
@@ -29,12 +35,13 @@ const VideoStage = ({ call }) => {
         <RemoteTiles
           isLarge
           call={call}
-          labelStyle={{ left: paddingLeft }}
+          labelStyle={{ left: paddingLeft, right: spacing.xl }}
           bottomLabelStyle={[
             isLandscape && { bottom: paddingBottom },
             isPanelFloating && { right: panelSize.width },
           ]}
         />
+        <StatusBarBackdrop />
         <View
           style={[
             styles.topRow,
@@ -42,9 +49,15 @@ const VideoStage = ({ call }) => {
           ]}
         >
           {hasCornerSelfView && <SelfView />}
-          <View style={styles.notices}>
-            <PatientCallNotices />
-          </View>
+          {!isConnected && (
+            <OverlayLabel
+              isLarge
+              aria-live="polite"
+              icon="wifi-sync"
+              iconColor="warningBright"
+              text={t('calls.tile.reconnecting')}
+            />
+          )}
         </View>
       </View>
       <View
@@ -52,10 +65,12 @@ const VideoStage = ({ call }) => {
         style={[
           styles.panel,
           isPanelFloating && styles.floatingPanel,
+          hasSidePanel && styles.sidePanel,
           { paddingBottom, paddingRight },
         ]}
       >
         {hasSidePanel && <SelfView style={styles.panelSelfView} />}
+        {captureFailure && <PatientCaptureNotice failure={captureFailure} />}
         <PatientHangUpButton
           isProtected={call.isEmergency}
           hintStyle={styles.hint}
@@ -102,14 +117,19 @@ const PatientActiveScreen = ({ call, waitingBadge }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  topRow: { flexDirection: 'row', gap: spacing.md, position: 'absolute' },
-  notices: { alignItems: 'flex-start', flex: 1 },
+  topRow: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: spacing.md,
+    position: 'absolute',
+  },
   panel: {
-    gap: spacing.xxl,
+    gap: spacing.lg,
     justifyContent: 'flex-end',
     paddingLeft: spacing.xl,
     paddingTop: spacing.lg,
   },
+  sidePanel: { maxWidth: '45%' },
   panelSelfView: { alignSelf: 'center' },
   floatingPanel: { bottom: 0, position: 'absolute', right: 0 },
   hint: { backgroundColor: colors.scrim, paddingVertical: spacing.xs },

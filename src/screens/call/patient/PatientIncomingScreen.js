@@ -18,7 +18,8 @@ const PatientIncomingScreen = ({ call }) => {
   return (
     <CallStatusLayout
       gradient="call"
-      picture={<CallAvatars members={[call.inviter]} />}
+      hasLargePicture
+      picture={<CallAvatars isLarge members={[call.inviter]} />}
       actions={
         isConnected &&
         !call.isAutoAnswering && (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
+import { useOfflineAdvice } from '@hooks/useOfflineAdvice';
 import { useIsConnected } from '@store/connectionStore';
 import { radii, spacing } from '@theme';
 import { formatShortNames } from '@utils/callText';
@@ -36,12 +37,10 @@ const PatientOutcomeScreen = ({ outcome }) => {
   const { t } = useTranslation();
   const { startBroadcast, dismissOutcome } = useControllers().call;
   const isConnected = useIsConnected();
+  const offlineAdvice = useOfflineAdvice();
   const { type, members } = outcome;
   const { badge, timeoutMs, canCall } = OUTCOMES[type];
   const hasButton = canCall && isConnected;
-  const messageKey = isConnected
-    ? `calls.patient.outcome.${type}.message`
-    : 'patient.home.offline';
   useOutcomeTimeout(outcome, timeoutMs);
 
   return (
@@ -60,7 +59,12 @@ const PatientOutcomeScreen = ({ outcome }) => {
         title={t(`calls.patient.outcome.${type}.title`, {
           name: formatShortNames(members),
         })}
-        message={canCall && t(messageKey)}
+        message={
+          canCall &&
+          (isConnected
+            ? t(`calls.patient.outcome.${type}.message`)
+            : offlineAdvice)
+        }
       />
     </CallStatusLayout>
   );

@@ -39,7 +39,7 @@ const PatientOutgoingScreen = ({ call, waitingBadge }) => {
   return (
     <CallStatusLayout
       gradient={call.isEmergency ? 'emergency' : 'call'}
-      corner={waitingBadge}
+      waitingBadge={waitingBadge}
       picture={<CallAvatars members={recipients} />}
       actions={<PatientHangUpButton isProtected variant="translucent" />}
     >

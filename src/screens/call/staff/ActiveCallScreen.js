@@ -3,11 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullScreenOverlay } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useOpenSnapshot } from '@hooks/useOpenSnapshot';
-import { colors, spacing } from '@theme';
+import { spacing } from '@theme';
 import RemoteTiles from '../components/RemoteTiles';
 import SelfView, { useSelfViewSize } from '../components/SelfView';
 import SnapshotStage from '../components/SnapshotStage';
-import CallBars from './CallBars';
+import StatusBarBackdrop from '../components/StatusBarBackdrop';
+import CallBars, { useHasCallBars } from './CallBars';
 import CallControls, { SIDE_PANEL_WIDTH } from './CallControls';
 import CallStatusLabel from './CallStatusLabel';
 import HangUpButton from './HangUpButton';
@@ -17,34 +18,39 @@ const VideoStage = ({ call }) => {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const selfViewSize = useSelfViewSize();
+  const hasBars = useHasCallBars(call);
   // In portrait the controls are below the stage and clear the home bar themselves.
-  const stageInsets = {
-    paddingLeft: insets.left,
-    paddingBottom: isLandscape ? insets.bottom : 0,
-  };
-  const statusBarShadow = {
-    boxShadow: `0 0 ${insets.top}px ${insets.top}px ${colors.backdrop}`,
-  };
+  const bottomInset = isLandscape ? insets.bottom : 0;
+  const videoBottomInset = hasBars ? 0 : bottomInset;
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
-      <View style={[styles.fill, stageInsets]}>
+      <View style={[styles.fill, hasBars && { paddingBottom: bottomInset }]}>
         <View style={styles.fill}>
           {call.state === 'held' ? (
             <HeldStage call={call} />
           ) : (
             <RemoteTiles
               call={call}
+              labelStyle={{ marginLeft: insets.left }}
               bottomLabelStyle={{
+                marginBottom: videoBottomInset,
                 marginRight: selfViewSize.width + spacing.sm,
               }}
             />
           )}
-          <View style={[styles.statusBarBackdrop, statusBarShadow]} />
-          <View style={[styles.status, { marginTop: insets.top }]}>
+          <StatusBarBackdrop />
+          <View
+            style={[
+              styles.status,
+              { marginLeft: insets.left, marginTop: insets.top },
+            ]}
+          >
             <CallStatusLabel call={call} />
           </View>
-          <SelfView style={styles.selfView} />
+          <SelfView
+            style={[styles.selfView, { marginBottom: videoBottomInset }]}
+          />
         </View>
         <CallBars call={call} />
       </View>
@@ -85,16 +91,15 @@ const ActiveCallScreen = ({ call, waitingBadge }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  statusBarBackdrop: {
-    height: 1,
-    position: 'absolute',
-    // A shadow is not drawn under its own view, so the view stays off screen.
-    top: -1,
-    width: '100%',
-  },
   status: { left: spacing.md, position: 'absolute', top: spacing.md },
   selfView: { bottom: spacing.md, position: 'absolute', right: spacing.md },
-  waitingBadge: { position: 'absolute', right: spacing.md, top: spacing.md },
+  waitingBadge: {
+    left: spacing.md,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.md,
+    top: spacing.md,
+  },
 });
 
 export default ActiveCallScreen;

@@ -24,6 +24,14 @@ const HeldCallBar = ({ call }) => {
   );
 };
 
+export function useHasCallBars(call) {
+  const hasBackgroundCall = useCallStore(state =>
+    Boolean(selectBackgroundCall(state)),
+  );
+  const captureFailure = useCaptureFailure();
+  return call.isEmergency || hasBackgroundCall || captureFailure !== null;
+}
+
 /** An emergency, the call that waits on hold, and a failed camera or microphone. */
 const CallBars = ({ call }) => {
   const { t } = useTranslation();

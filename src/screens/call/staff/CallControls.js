@@ -58,7 +58,7 @@ const CallControls = ({ call }) => {
         isLandscape ? styles.sidePanel : styles.bottomPanel,
         { marginBottom: insets.bottom, marginRight: insets.right },
       ]}
-      contentContainerStyle={styles.grid}
+      contentContainerStyle={[styles.grid, isLandscape && styles.sideGrid]}
     >
       <MediaToggles buttonStyle={buttonStyle} />
       <FlipOwnCameraButton style={buttonStyle} />
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     rowGap: spacing.sm,
   },
+  sideGrid: { paddingVertical: spacing.xxs, rowGap: spacing.xs },
   quarterWidth: { width: '25%' },
   halfWidth: { width: '50%' },
 });

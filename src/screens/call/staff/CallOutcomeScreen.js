@@ -73,7 +73,7 @@ const CallOutcomeScreen = ({ outcome }) => {
           <Button
             hasPreferredFocus
             label={t('common.close')}
-            variant="textOnDark"
+            variant={canRetry ? 'textOnDark' : 'translucent'}
             onPress={dismissOutcome}
           />
         </View>

@@ -53,7 +53,7 @@ const IncomingCallScreen = ({ call, waitingBadge }) => {
   return (
     <CallStatusLayout
       gradient={call.isEmergency ? 'emergency' : 'call'}
-      corner={waitingBadge}
+      waitingBadge={waitingBadge}
       picture={
         <>
           <OverlayLabel

@@ -21,7 +21,8 @@ const OutgoingCallScreen = ({ call, waitingBadge }) => {
   return (
     <CallStatusLayout
       gradient="call"
-      corner={waitingBadge ?? <SelfView />}
+      waitingBadge={waitingBadge}
+      selfView={<SelfView />}
       picture={<CallAvatars members={callees} />}
       actions={
         <View style={styles.actions}>

@@ -11,9 +11,10 @@ import {
   Typography,
 } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
+import { useLayout } from '@hooks/useLayout';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { useIsConnected } from '@store/connectionStore';
-import { colors, radii, shadows, spacing } from '@theme';
+import { colors, maxWidths, radii, shadows, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
 /** A second incoming call. A tap shows its actions; an emergency shows them at once. */
@@ -21,9 +22,12 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
   const { t } = useTranslation();
   const { answerCall, declineCall } = useControllers().call;
   const isConnected = useIsConnected();
+  const { isLandscape } = useLayout();
   const [isOpened, setIsOpened] = useState(false);
   const { isEmergency, inviter } = call;
   const isExpanded = isEmergency || isOpened;
+  // In portrait, stacked actions would reach down over the other person's face.
+  const isWide = isExpanded && !isLandscape;
   const textColor = isEmergency ? 'onDark' : 'text';
   const status = t(
     isEmergency ? 'calls.waiting.needsHelp' : 'calls.waiting.isCalling',
@@ -38,7 +42,11 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
         testID="waiting-call"
         role="alert"
         aria-live="assertive"
-        style={[styles.badge, isEmergency && styles.emergency]}
+        style={[
+          styles.badge,
+          isWide && styles.wideBadge,
+          isEmergency && styles.emergency,
+        ]}
       >
         <Touchable
           accessibilityLabel={label}
@@ -65,7 +73,7 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
           />
         </Touchable>
         {isExpanded && (
-          <View style={styles.actions}>
+          <View style={[styles.actions, isWide && styles.actionRow]}>
             <Button
               size="small"
               icon="video"
@@ -95,11 +103,13 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
 
 const styles = StyleSheet.create({
   badge: {
+    alignSelf: 'flex-end',
     backgroundColor: colors.surface,
     borderRadius: 28,
     maxWidth: 216,
     ...shadows.floating,
   },
+  wideBadge: { maxWidth: maxWidths.form, width: '100%' },
   emergency: {
     backgroundColor: colors.danger,
     borderColor: colors.dangerBorder,
@@ -114,7 +124,13 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   actions: { gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
-  action: { borderRadius: radii.xl },
+  actionRow: { flexDirection: 'row-reverse' },
+  action: {
+    borderRadius: radii.xl,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+  },
 });
 
 export default WaitingCallBadge;

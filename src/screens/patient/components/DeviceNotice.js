@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useGroup } from '@api/services/groups';
 import PatientNotice from '@components/PatientNotice';
+import { useOfflineAdvice } from '@hooks/useOfflineAdvice';
 import { usePermission } from '@hooks/usePermission';
 import { useButtonFeedbackStore } from '@store/buttonStore';
 import { useIsOffline } from '@store/connectionStore';
-import { preventLineBreaks } from '@utils/lineBreaks';
 
 /** Says what keeps this device from making a full call: its connection or a permission. */
 const DeviceNotice = ({ isDimmed }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const phoneNumber = useGroup().data?.phoneNumber;
+  const offlineAdvice = useOfflineAdvice();
   const camera = usePermission('camera');
   const microphone = usePermission('microphone');
   const hasUnsentPress = useButtonFeedbackStore(state => state.hasSendFailed);
@@ -26,13 +25,7 @@ const DeviceNotice = ({ isDimmed }) => {
         icon="cloud-off-outline"
         isDimmed={isDimmed}
         title={t('patient.home.offlineTitle')}
-        message={
-          phoneNumber
-            ? t('patient.home.offlineWithNumber', {
-                phoneNumber: preventLineBreaks(phoneNumber),
-              })
-            : t('patient.home.offline')
-        }
+        message={offlineAdvice}
       />
     );
   }
