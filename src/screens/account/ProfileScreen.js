@@ -19,18 +19,13 @@ const ProfileScreen = () => {
   const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <Screen
-      title={t('account.profile.title')}
-      width="form"
-      aside={
-        <View style={styles.picture}>
-          <AvatarPicker member={member} size={120} />
-          <Typography color="textMuted" align="center">
-            {t('account.profile.hint')}
-          </Typography>
-        </View>
-      }
-    >
+    <Screen title={t('account.profile.title')} width="form">
+      <View style={styles.picture}>
+        <AvatarPicker member={member} size={120} />
+        <Typography color="textMuted" align="center">
+          {t('account.profile.hint')}
+        </Typography>
+      </View>
       <ListGroup>
         <ListRow
           icon="account-edit"
