@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, TextInput } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { Screen, Typography } from '@components/ui';
 import { renderElement } from '../support/render';
-
-const resizeWindow = (width, height) =>
-  act(() =>
-    Dimensions.set({ window: { width, height, scale: 1, fontScale: 1 } }),
-  );
+import { resizeWindow } from '../support/window';
 
 beforeEach(() => {
   resizeWindow(390, 844);

@@ -25,11 +25,12 @@ const MemberOptions = ({ members, selectedIds, isMultiple, onSelect }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = filterByName(members, searchText).slice(0, MAX_ROW_COUNT);
+  const hasMixedRoles = members.some(({ role }) => role !== members[0].role);
 
   const renderRow = member => {
     const rowProps = {
       title: member.displayName,
-      subtitle: t(`people.role.${member.role}`),
+      subtitle: hasMixedRoles ? t(`people.role.${member.role}`) : undefined,
       leading: <Avatar member={member} size={40} />,
       onPress: () => onSelect(member),
     };
@@ -43,7 +44,7 @@ const MemberOptions = ({ members, selectedIds, isMultiple, onSelect }) => {
     ) : (
       <ListRow
         key={member.id}
-        accessory={<MemberStatusChip member={member} />}
+        statusChip={<MemberStatusChip member={member} />}
         {...rowProps}
       />
     );

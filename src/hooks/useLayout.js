@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+const NARROW_LIMIT = 380;
 const COMPACT_LIMIT = 500;
 const MIN_TWO_PANE_WIDTH = 700;
 const LARGE_FONT_SCALE = 1.4;
@@ -14,6 +15,7 @@ export const useLayout = () => {
     height,
     isLandscape,
     isCompact: Math.min(width, height) < COMPACT_LIMIT,
+    isNarrow: width < NARROW_LIMIT,
     isShort: height < COMPACT_LIMIT,
     hasLargeText,
     hasTwoPanes: isLandscape && width >= MIN_TWO_PANE_WIDTH && !hasLargeText,

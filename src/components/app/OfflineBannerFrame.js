@@ -1,10 +1,6 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '@store/connectionStore';
 import { useCurrentMember } from '@store/sessionStore';
 import { colors, spacing } from '@theme';
@@ -16,10 +12,11 @@ const OfflineBannerFrame = ({ children }) => {
   const insets = useSafeAreaInsets();
   const member = useCurrentMember();
   const isVisible = useIsOffline() && member?.role !== 'patient';
-  const remainingInsets = useMemo(
-    () => (isVisible ? { ...insets, top: 0 } : insets),
-    [insets, isVisible],
-  );
+  // The negative margin cancels the top inset that the screen below applies again.
+  const insetStyle = {
+    marginBottom: -insets.top,
+    paddingTop: insets.top + spacing.sm,
+  };
 
   return (
     <>
@@ -28,7 +25,7 @@ const OfflineBannerFrame = ({ children }) => {
           offset={-40}
           role="alert"
           aria-live="assertive"
-          style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}
+          style={[styles.banner, insetStyle]}
         >
           <Icon name="cloud-off-outline" size={18} />
           <Typography
@@ -40,9 +37,7 @@ const OfflineBannerFrame = ({ children }) => {
           </Typography>
         </SlideIn>
       )}
-      <SafeAreaInsetsContext value={remainingInsets}>
-        {children}
-      </SafeAreaInsetsContext>
+      {children}
     </>
   );
 };
@@ -56,6 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
+    zIndex: 1,
   },
   message: { flexShrink: 1 },
 });

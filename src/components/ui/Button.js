@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { colors, radii, sizes, spacing } from '@theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -69,6 +70,8 @@ const Button = ({
     isOnDark,
   } = VARIANTS[variant];
   const { textVariant, iconSize } = SIZES[size];
+  // Large text needs the icon's width. Patient text scales too little for that.
+  const hasRoomForIcon = !useLayout().hasLargeText || size === 'patient';
 
   return (
     <Touchable
@@ -86,7 +89,7 @@ const Button = ({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={foreground} />}
-      {!isLoading && icon && (
+      {!isLoading && icon && hasRoomForIcon && (
         <Icon name={icon} size={iconSize} color={foreground} />
       )}
       <Typography

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
+import { useScreenInsets } from '@hooks/useScreenInsets';
 import { colors, radii, shadows, spacing } from '@theme';
 import Button from './Button';
 import IconTile from './IconTile';
 import ModalFrame from './ModalFrame';
 import SlideIn from './SlideIn';
 import Typography from './Typography';
+
+// A larger title would split a long name in the dialog's narrow column.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 const ConfirmDialog = ({
   isVisible,
@@ -20,32 +25,49 @@ const ConfirmDialog = ({
   onCancel,
 }) => {
   const { t } = useTranslation();
+  const { hasLargeText, isShort } = useLayout();
+  const insets = useScreenInsets();
+  const safePadding = {
+    paddingBottom: insets.bottom + spacing.sm,
+    paddingTop: insets.top + spacing.sm,
+  };
+
   return (
-    <ModalFrame isVisible={isVisible} onClose={onCancel} style={styles.frame}>
-      <SlideIn style={styles.dialog}>
+    <ModalFrame
+      isVisible={isVisible}
+      onClose={onCancel}
+      style={[styles.frame, safePadding]}
+    >
+      <SlideIn style={[styles.dialog, isShort && styles.wideDialog]}>
         <ScrollView contentContainerStyle={styles.content}>
-          {icon && (
+          {icon && !isShort && !hasLargeText && (
             <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
           )}
-          <Typography role="heading" variant="heading">
+          <Typography
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Typography>
           {message ? (
             <Typography color="textMuted">{message}</Typography>
           ) : null}
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, isShort && styles.inlineActions]}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isLoading}
             onPress={onConfirm}
+            style={isShort && styles.inlineButton}
           />
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="text"
             hasPreferredFocus
             onPress={onCancel}
+            style={isShort && styles.inlineButton}
           />
         </View>
       </SlideIn>
@@ -59,10 +81,11 @@ const styles = StyleSheet.create({
     ...shadows.floating,
     backgroundColor: colors.surface,
     borderRadius: radii.xxl,
-    maxHeight: '92%',
+    flexShrink: 1,
     maxWidth: 400,
     width: '100%',
   },
+  wideDialog: { maxWidth: 520 },
   content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.md },
   actions: {
     gap: spacing.sm,
@@ -70,6 +93,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.sm,
   },
+  inlineActions: { flexDirection: 'row-reverse', paddingBottom: spacing.xxl },
+  inlineButton: { flex: 1 },
 });
 
 export default ConfirmDialog;

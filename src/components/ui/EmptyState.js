@@ -25,7 +25,11 @@ const EmptyState = ({
   return (
     <Container style={[styles.container, !isCompact && styles.fullScreen]}>
       {isCompact || isShort || hasLargeText ? (
-        <IconTile icon={icon} tone={tone} />
+        <IconTile
+          icon={icon}
+          tone={tone}
+          isFilled={!isCompact && tone === 'primary'}
+        />
       ) : (
         <View
           style={[
@@ -93,7 +97,7 @@ const styles = StyleSheet.create({
     width: 88,
   },
   message: { maxWidth: 340 },
-  action: { marginTop: spacing.md },
+  action: { marginTop: spacing.md, minWidth: 160 },
 });
 
 export default EmptyState;

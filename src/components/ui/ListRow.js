@@ -8,7 +8,8 @@ import Typography from './Typography';
 
 /**
  * `trailing` is a fixed-size icon or switch; `accessory` is a chip or captioned button. With large text,
- * `value` and `accessory` move below the subtitle, where children go.
+ * `value` and `accessory` move below the subtitle, where children go, and `icon` is left out.
+ * `statusChip` is an accessory that, on a narrow phone, shares the subtitle's line so that a name has the full width.
  */
 const ListRow = ({
   title,
@@ -18,7 +19,8 @@ const ListRow = ({
   tone = 'primary',
   leading,
   trailing,
-  accessory,
+  statusChip,
+  accessory = statusChip,
   onPress,
   isDestructive = false,
   hasChevron = Boolean(onPress) && !trailing && !accessory && !isDestructive,
@@ -26,7 +28,9 @@ const ListRow = ({
   children,
   ...containerProps
 }) => {
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
+  const isChipBesideSubtitle =
+    Boolean(statusChip && subtitle) && isNarrow && !hasLargeText;
   const valueText = value !== undefined && (
     <Typography
       variant="small"
@@ -45,7 +49,7 @@ const ListRow = ({
 
   const content = (
     <>
-      {icon ? (
+      {icon && !hasLargeText ? (
         <IconTile
           icon={icon}
           tone={isDestructive ? 'danger' : tone}
@@ -63,16 +67,19 @@ const ListRow = ({
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="small" color="textMuted">
-            {subtitle}
-          </Typography>
+          <View style={styles.subtitleLine}>
+            <Typography variant="small" color="textMuted" style={styles.texts}>
+              {subtitle}
+            </Typography>
+            {isChipBesideSubtitle && <View>{statusChip}</View>}
+          </View>
         ) : null}
         {hasLargeText && valueText}
         {hasLargeText && accessoryView}
         {children}
       </View>
       {!hasLargeText && valueText}
-      {!hasLargeText && accessoryView}
+      {!hasLargeText && !isChipBesideSubtitle && accessoryView}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (
         <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
@@ -108,6 +115,7 @@ const styles = StyleSheet.create({
   },
   focused: { outlineOffset: -4 },
   texts: { flex: 1 },
+  subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   value: { maxWidth: '38%', textAlign: 'right' },
   trailing: { maxWidth: '50%' },
   stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.xs },

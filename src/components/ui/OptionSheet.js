@@ -2,7 +2,7 @@ import BottomSheet from './BottomSheet';
 import CheckRow from './CheckRow';
 import ListGroup from './ListGroup';
 
-/** A sheet that picks one of `options` ({value, label, subtitle?, icon?}) and closes. */
+/** A sheet that picks one of `options` ({value, label, subtitle?, icon?, tone?}) and closes. */
 const OptionSheet = ({ options, value, onChange, onClose, ...sheetProps }) => {
   const selectOption = option => {
     onClose();
@@ -18,6 +18,7 @@ const OptionSheet = ({ options, value, onChange, onClose, ...sheetProps }) => {
             title={option.label}
             subtitle={option.subtitle}
             icon={option.icon}
+            tone={option.tone}
             isChecked={option.value === value}
             hasPreferredFocus={option.value === value}
             onPress={() => selectOption(option)}

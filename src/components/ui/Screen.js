@@ -12,7 +12,7 @@ import { useBottomPadding } from '@hooks/useBottomPadding';
 import { useLayout } from '@hooks/useLayout';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { colors, maxWidths, spacing } from '@theme';
-import ScreenHeader from './ScreenHeader';
+import ScreenHeader, { HEADER_HEIGHT } from './ScreenHeader';
 import ToastOutlet from './ToastOutlet';
 
 const useDefaultBackAction = () => {
@@ -46,10 +46,15 @@ const Screen = ({
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const defaultBackAction = useDefaultBackAction();
-  const isSplit = useLayout().hasTwoPanes && Boolean(aside);
+  const { hasTwoPanes, isShort } = useLayout();
+  const isSplit = hasTwoPanes && Boolean(aside);
   const backAction = onBack ?? defaultBackAction;
   const column = [styles.column, !isSplit && { maxWidth: maxWidths[width] }];
-  const contentStyle = [column, styles.content, isSplit && styles.splitContent];
+  const contentStyle = [
+    column,
+    styles.content,
+    isSplit && (title && !isShort ? styles.belowHeader : styles.besideHeader),
+  ];
   const content = (
     <>
       {!isSplit && aside}
@@ -136,9 +141,15 @@ const styles = StyleSheet.create({
   leftPane: { marginRight: -spacing.lg, width: '47%' },
   column: { alignSelf: 'center', paddingHorizontal: spacing.lg, width: '100%' },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
-  splitContent: { paddingTop: spacing.lg },
+  besideHeader: { paddingTop: spacing.lg },
+  belowHeader: { paddingTop: HEADER_HEIGHT + spacing.sm },
   fixedContent: { flexBasis: 0, flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  footer: {
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
 });
 
 export default Screen;

@@ -6,6 +6,9 @@ import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
+/** The height with a title of one line, in a window that is not short. */
+export const HEADER_HEIGHT = spacing.lg + sizes.touchTarget + spacing.sm;
+
 const ScreenHeader = ({ title, eyebrow, actions, onBack, style }) => {
   const { t } = useTranslation();
   const { isShort } = useLayout();

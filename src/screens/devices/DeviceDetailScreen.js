@@ -21,6 +21,10 @@ const DeviceDetailScreen = ({ navigation, route }) => {
     <Screen
       title={deviceQuery.data?.label ?? t('devices.list.title')}
       eyebrow={patient?.displayName}
+      aside={
+        isAdmin &&
+        deviceQuery.data && <DeviceSummary device={deviceQuery.data} />
+      }
       onRefresh={deviceQuery.refetch}
     >
       <QueryState
@@ -31,28 +35,28 @@ const DeviceDetailScreen = ({ navigation, route }) => {
             icon="access-point-off"
             tone="neutral"
             title={t('devices.detail.removedTitle')}
+            message={t('devices.detail.removedMessage')}
             actionLabel={t('common.close')}
             onAction={() => navigation.goBack()}
           />
         }
       >
-        {device => (
-          <>
+        {device =>
+          isAdmin ? (
+            <>
+              {DEVICE_TYPES[device.type].isButton && (
+                <ButtonTest device={device} />
+              )}
+              <DeviceSettings device={device} />
+              <RemoveDeviceRow
+                device={device}
+                onRemoved={() => navigation.goBack()}
+              />
+            </>
+          ) : (
             <DeviceSummary device={device} />
-            {isAdmin && (
-              <>
-                {DEVICE_TYPES[device.type].isButton && (
-                  <ButtonTest device={device} />
-                )}
-                <DeviceSettings device={device} />
-                <RemoveDeviceRow
-                  device={device}
-                  onRemoved={() => navigation.goBack()}
-                />
-              </>
-            )}
-          </>
-        )}
+          )
+        }
       </QueryState>
     </Screen>
   );

@@ -12,16 +12,17 @@ const TypeField = ({ control }) => {
   const buildOption = type => ({
     value: type,
     icon: DEVICE_TYPES[type].icon,
+    tone: DEVICE_TYPES[type].tone,
     label: t(`devices.type.${type}`),
     subtitle: t(`devices.typeHint.${type}`),
   });
-  const { icon, label, subtitle } = buildOption(field.value);
+  const { icon, tone, label, subtitle } = buildOption(field.value);
 
   return (
     <>
       <ListRow
         icon={icon}
-        tone={DEVICE_TYPES[field.value].tone}
+        tone={tone}
         title={label}
         subtitle={subtitle}
         onPress={() => setIsOpen(true)}

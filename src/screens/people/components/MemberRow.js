@@ -34,7 +34,7 @@ const MemberRow = ({
             )}
           </View>
         }
-        accessory={<MemberStatusChip member={member} />}
+        statusChip={<MemberStatusChip member={member} />}
         onPress={() => onSelect(member.id)}
         testID="member-row"
       />
