@@ -1,19 +1,12 @@
-import uuid from 'react-native-uuid';
 import { ApiError } from '@api/client';
 import { sendCommand, subscribeToEvent } from '@api/socket';
-import { MAX_STROKE_POINT_COUNT } from '@config/media';
-import { findCall, selectCurrentCall, useCallStore } from '@store/callStore';
+import { selectCurrentCall, useCallStore } from '@store/callStore';
 import { useSessionStore } from '@store/sessionStore';
-import { useSnapshotStore } from '@store/snapshotStore';
 import { showErrorToast } from '@store/toastStore';
-import { navigateTo } from '@utils/navigation';
 import { createFrameCapture } from './capture';
-import { createOutbox } from './outbox';
-import { applyChange } from './strokes';
-
-const getMember = () => useSessionStore.getState().member;
-
-const getSnapshot = () => useSnapshotStore.getState().snapshot;
+import { createDrawing } from './drawing';
+import { createReplica, getSnapshot } from './replica';
+import { createUnsavedSnapshots } from './unsavedSnapshots';
 
 /** A snapshot is hidden on hold, and when no staff member remains to close it. */
 const selectSharingCallId = state => {
@@ -27,13 +20,13 @@ const selectSharingCallId = state => {
 const selectIsUnanswered = ({ calls }, callId) =>
   calls.some(({ id, answeredAt }) => id === callId && !answeredAt);
 
-/** Shares a snapshot in a call. The store holds the server's state plus the unsent local changes. */
+/** Routes call changes and socket events to the shared snapshot of the current call. */
 export const createSnapshotController = ({ adapters }) => {
   const capture = createFrameCapture(adapters);
-  // The last snapshot of each call that stopped showing it, by call id.
-  const hiddenSnapshots = new Map();
+  const replica = createReplica({ onRefusal: error => handleRefusal(error) });
+  const drawing = createDrawing(replica);
+  const unsavedSnapshots = createUnsavedSnapshots();
   let unsubscribers = [];
-  let strokeId = null;
 
   // A refusal or a lost connection needs no report: the next connection synchronizes again.
   const reportUnexpectedError = error => {
@@ -42,60 +35,40 @@ export const createSnapshotController = ({ adapters }) => {
     }
   };
 
-  const synchronizeSnapshot = () => {
+  /** The server replies with a `snapshot:state` event. */
+  const requestState = () => {
     const callId = selectSharingCallId(useCallStore.getState());
     if (callId) {
       sendCommand('snapshot:sync', { callId }).catch(reportUnexpectedError);
     }
   };
 
-  const outbox = createOutbox({
-    onRefusal: error => {
-      strokeId = null;
-      synchronizeSnapshot();
-      if (error.code === 'stroke_limit') {
-        showErrorToast(error);
-      }
-    },
-  });
-
-  const storeSnapshot = snapshot =>
-    useSnapshotStore.setState({
-      snapshot: outbox.getChanges().reduce(applyChange, snapshot),
-    });
-
-  const submitChange = (event, fields) => {
-    const snapshot = getSnapshot();
-    if (snapshot) {
-      const payload = { snapshotId: snapshot.id, ...fields };
-      outbox.addChange({ event, payload });
-      storeSnapshot(snapshot);
+  const handleState = ({ callId, snapshot }) => {
+    if (callId === selectSharingCallId(useCallStore.getState())) {
+      unsavedSnapshots.discardSnapshot(callId);
+      replica.setSnapshot(snapshot);
     }
   };
 
-  const handleState = ({ callId, snapshot }) => {
-    if (callId === selectSharingCallId(useCallStore.getState())) {
-      hiddenSnapshots.delete(callId);
-      storeSnapshot(snapshot);
+  /** The refused change is still drawn, until the server's state replaces it. */
+  const handleRefusal = error => {
+    drawing.cancelStroke();
+    requestState();
+    if (error.code === 'stroke_limit') {
+      showErrorToast(error);
     }
+  };
+
+  const handleCaptureRequest = ({ callId }) => {
+    const patientId = useSessionStore.getState().member.id;
+    capture.shareFrame({ callId, patientId }).catch(reportUnexpectedError);
   };
 
   const hideSnapshot = () => {
     const snapshot = getSnapshot();
     if (snapshot) {
-      hiddenSnapshots.set(snapshot.callId, snapshot);
-    }
-    storeSnapshot(null);
-  };
-
-  const offerSnapshotsOfEndedCalls = () => {
-    for (const [callId, snapshot] of hiddenSnapshots) {
-      if (!findCall(callId)) {
-        hiddenSnapshots.delete(callId);
-        if (getMember()?.role === 'staff') {
-          navigateTo('UnsavedSnapshot', { snapshot });
-        }
-      }
+      unsavedSnapshots.keepSnapshot(snapshot);
+      replica.setSnapshot(null);
     }
   };
 
@@ -105,69 +78,40 @@ export const createSnapshotController = ({ adapters }) => {
       hideSnapshot();
       // A call that has just been answered has no snapshot yet.
       if (!selectIsUnanswered(previousState, callId)) {
-        synchronizeSnapshot();
+        requestState();
       }
     }
-    offerSnapshotsOfEndedCalls();
+    unsavedSnapshots.offerSnapshotsOfEndedCalls();
   };
 
-  /** `point` is `[x, y]`, as fractions of the image's width and height. */
-  const extendStroke = point => {
-    const snapshot = getSnapshot();
-    if (!snapshot || !strokeId) {
-      return;
-    }
-    const { points = [] } =
-      snapshot.strokes.find(({ id }) => id === strokeId) ?? {};
-    if (points.length === MAX_STROKE_POINT_COUNT) {
-      beginStroke(points.at(-1));
-      extendStroke(point);
-      return;
-    }
-    submitChange('stroke', {
-      strokeId,
-      authorId: getMember().id,
-      color: snapshot.strokeColors[getMember().role],
-      offset: points.length,
-      points: [point],
-    });
-  };
-
-  const beginStroke = point => {
-    strokeId = uuid.v4();
-    extendStroke(point);
-  };
+  const subscribeToChange = event =>
+    subscribeToEvent(event, payload =>
+      replica.applyRemoteChange(event, payload),
+    );
 
   return {
     start() {
       unsubscribers = [
         useCallStore.subscribe(handleCallChange),
-        subscribeToEvent('connect', synchronizeSnapshot),
+        subscribeToEvent('connect', requestState),
         subscribeToEvent('snapshot:state', handleState),
-        subscribeToEvent('snapshot:request', ({ callId }) =>
-          capture
-            .shareFrame({ callId, patientId: getMember().id })
-            .catch(reportUnexpectedError),
-        ),
-        ...['stroke', 'stroke:undo'].map(event =>
-          subscribeToEvent(event, payload =>
-            storeSnapshot(applyChange(getSnapshot(), { event, payload })),
-          ),
-        ),
+        subscribeToEvent('snapshot:request', handleCaptureRequest),
+        subscribeToChange('stroke'),
+        subscribeToChange('stroke:undo'),
       ];
     },
 
     stop() {
       unsubscribers.forEach(unsubscribe => unsubscribe());
-      outbox.clearChanges();
-      storeSnapshot(null);
+      replica.clearState();
     },
 
     registerSource: capture.registerSource,
     takeSnapshot: capture.takeSnapshot,
-    beginStroke,
-    extendStroke,
-    undoStroke: id => submitChange('stroke:undo', { strokeId: id }),
-    closeSnapshot: () => submitChange('snapshot:close'),
+    beginStroke: drawing.beginStroke,
+    extendStroke: drawing.extendStroke,
+    undoStroke: strokeId =>
+      replica.submitLocalChange('stroke:undo', { strokeId }),
+    closeSnapshot: () => replica.submitLocalChange('snapshot:close'),
   };
 };
