@@ -104,3 +104,11 @@ test('a handshake with a revoked token reports unauthorized', async () => {
 
   await waitFor(() => expect(onUnauthorized).toHaveBeenCalledTimes(1));
 });
+
+test('the socket reconnects after the server disconnects it', async () => {
+  socketServer.disconnectClients();
+
+  await waitForEvent('connect');
+
+  await expect(sendCommand('call:end')).resolves.toEqual({ state: 'ended' });
+});

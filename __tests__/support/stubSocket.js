@@ -2,7 +2,10 @@
 import { ApiError } from '@api/ApiError';
 import { useConnectionStore } from '@store/connectionStore';
 
-const subscriptions = new Set();
+export {
+  dispatchEvent as dispatchSocketEvent,
+  subscribeToEvent,
+} from '@api/socket/events';
 
 /** Each entry is `{ event, payload, resolve, reject }`. */
 export const sentCommands = [];
@@ -20,17 +23,6 @@ export const sendCommand = (event, payload) =>
       );
     }
   });
-
-export function subscribeToEvent(event, handler) {
-  const subscription = { event, handler };
-  subscriptions.add(subscription);
-  return () => subscriptions.delete(subscription);
-}
-
-export const dispatchSocketEvent = (event, payload) =>
-  [...subscriptions]
-    .filter(subscription => subscription.event === event)
-    .forEach(({ handler }) => handler(payload));
 
 export const reconnectNow = () => {};
 

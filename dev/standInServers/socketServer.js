@@ -50,6 +50,9 @@ export function startSocketServer(
     dropConnections: () =>
       io.of('/').sockets.forEach(socket => socket.conn.close()),
 
+    /** Ends each connection as the server does for a revoked session. */
+    disconnectClients: () => io.disconnectSockets(),
+
     /** Also closes the account server. */
     async close() {
       accountServer.close();

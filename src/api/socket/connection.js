@@ -1,24 +1,23 @@
+/**
+ * The session's socket. Socket.IO reconnects by itself after a network failure, but not after
+ * the server ends or refuses the connection; `scheduleReconnect` covers those two cases.
+ */
 import { io } from 'socket.io-client';
 import { useConnectionStore } from '@store/connectionStore';
 import { useSessionStore } from '@store/sessionStore';
-import { ApiError } from './ApiError';
-
-const COMMAND_TIMEOUT_MS = 10_000;
+import { dispatchEvent } from './events';
 
 // Idle clients spread over 15 s, so that a server restart does not delay an emergency.
 const IDLE_BACKOFF = { delayMs: 7_500, maxDelayMs: 15_000 };
 const FAST_BACKOFF = { delayMs: 500, maxDelayMs: 1_500 };
 const BACKOFF_JITTER = 0.95;
 
-const subscriptions = new Set();
 const fastReconnectRequests = new Set();
 let socket = null;
-let refusalRetryTimer;
+let reconnectTimer;
 
-const dispatchEvent = (event, payload) =>
-  [...subscriptions]
-    .filter(subscription => subscription.event === event)
-    .forEach(({ handler }) => handler(payload));
+/** Returns null while signed out. */
+export const getSocket = () => socket;
 
 const getBackoff = () =>
   fastReconnectRequests.size > 0 ? FAST_BACKOFF : IDLE_BACKOFF;
@@ -28,26 +27,18 @@ const applyBackoff = () => {
   socket?.io.reconnectionDelay(delayMs).reconnectionDelayMax(maxDelayMs);
 };
 
-/** Calls `handler` for a server event, or for `connect` or `disconnect`. Returns the unsubscribe function. */
-export const subscribeToEvent = (event, handler) => {
-  const subscription = { event, handler };
-  subscriptions.add(subscription);
-  return () => {
-    subscriptions.delete(subscription);
-  };
-};
-
 /** Skips the remaining backoff delay. Does nothing while connected. */
 export const reconnectNow = () => {
   if (socket && !socket.connected) {
-    clearTimeout(refusalRetryTimer);
+    clearTimeout(reconnectTimer);
+    // `connect` alone does nothing during a backoff delay; `disconnect` cancels the delay.
     socket.disconnect().connect();
   }
 };
 
 /** Retries about every second until the returned function is called. */
 export const requestFastReconnect = () => {
-  const request = {};
+  const request = Symbol('fast reconnect request');
   fastReconnectRequests.add(request);
   applyBackoff();
   reconnectNow();
@@ -57,27 +48,8 @@ export const requestFastReconnect = () => {
   };
 };
 
-/** Resolves to the command's result, or rejects with an ApiError. */
-export const sendCommand = async (event, payload = {}) => {
-  if (!socket?.connected) {
-    throw new ApiError({
-      code: 'offline',
-      message: `Cannot send ${event}: the socket is disconnected.`,
-    });
-  }
-  const acknowledgement = await socket
-    .timeout(COMMAND_TIMEOUT_MS)
-    .emitWithAck(event, payload)
-    .catch(error => {
-      throw new ApiError({
-        code: socket?.connected ? 'timeout' : 'offline',
-        message: `${event} was not acknowledged: ${error.message}`,
-      });
-    });
-  if (acknowledgement.error) {
-    throw new ApiError(acknowledgement.error);
-  }
-  return acknowledgement.result;
+const scheduleReconnect = delayMs => {
+  reconnectTimer = setTimeout(reconnectNow, delayMs);
 };
 
 const handleConnect = () => {
@@ -89,11 +61,21 @@ const handleDisconnect = reason => {
   // Socket.IO buffers a command sent after a missed ping; it must not run later.
   socket.sendBuffer = [];
   useConnectionStore.setState({ isConnected: false, hasSocketFailed: true });
-  // Socket.IO does not retry this reason. The next handshake tells whether the session was revoked.
   if (reason === 'io server disconnect') {
-    refusalRetryTimer = setTimeout(reconnectNow, FAST_BACKOFF.delayMs);
+    // The next handshake tells whether the session was revoked.
+    scheduleReconnect(FAST_BACKOFF.delayMs);
   }
   dispatchEvent('disconnect');
+};
+
+const handleConnectError = (error, onUnauthorized) => {
+  useConnectionStore.setState({ hasSocketFailed: true });
+  const isRefusedByServer = !socket.active;
+  if (error.message === 'unauthorized') {
+    onUnauthorized();
+  } else if (isRefusedByServer) {
+    scheduleReconnect(getBackoff().maxDelayMs * Math.random());
+  }
 };
 
 export const connectSocket = ({ serverUrl, onUnauthorized }) => {
@@ -107,21 +89,14 @@ export const connectSocket = ({ serverUrl, onUnauthorized }) => {
   socket.onAny(dispatchEvent);
   socket.on('connect', handleConnect);
   socket.on('disconnect', handleDisconnect);
-  socket.on('connect_error', error => {
-    useConnectionStore.setState({ hasSocketFailed: true });
-    if (error.message === 'unauthorized') {
-      onUnauthorized();
-    } else if (!socket.active) {
-      refusalRetryTimer = setTimeout(
-        reconnectNow,
-        getBackoff().maxDelayMs * Math.random(),
-      );
-    }
-  });
+  socket.on('connect_error', error =>
+    handleConnectError(error, onUnauthorized),
+  );
 };
 
 export const disconnectSocket = () => {
-  clearTimeout(refusalRetryTimer);
+  clearTimeout(reconnectTimer);
+  // The listeners go first, so that this does not count as a failure.
   socket?.off().offAny().disconnect();
   socket = null;
   useConnectionStore.setState({ isConnected: false, hasSocketFailed: false });
