@@ -1,5 +1,6 @@
+import { createRef } from 'react';
 import { Modal, Platform, Text } from 'react-native';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import StackableModal from '@components/ui/StackableModal';
 
 const Sheet = ({ dialogText }) => (
@@ -39,4 +40,17 @@ test('VoiceOver reaches the outer content only after the nested modal closes', (
   screen.rerender(<Sheet />);
 
   expect(screen.getByText('Sheet')).toBeOnTheScreen();
+});
+
+test('a dismissal resolves if the modal unmounts before iOS reports it', async () => {
+  const modalRef = createRef();
+  render(<StackableModal ref={modalRef} />);
+  let dismissal;
+  act(() => {
+    dismissal = modalRef.current.dismissOnIos();
+  });
+
+  screen.unmount();
+
+  await expect(dismissal).resolves.toBeUndefined();
 });

@@ -5,6 +5,7 @@ import {
   buildMediaUrl,
   buildUploadController,
 } from '../../support/mediaFactories';
+import { waitForModalDismissal } from '../../support/modals';
 import { renderElement } from '../../support/render';
 
 const member = buildPatient({ avatarUrl: buildMediaUrl('thumbnail') });
@@ -25,6 +26,9 @@ function chooseAction(title) {
 
 test('a chosen photo is queued as the member’s picture', async () => {
   const { upload } = chooseAction('Choose a photo');
+  const completeDismissal = await waitForModalDismissal();
+
+  await completeDismissal();
 
   await waitFor(() =>
     expect(upload.enqueueUpload).toHaveBeenCalledWith({
@@ -33,6 +37,14 @@ test('a chosen photo is queued as the member’s picture', async () => {
       uri: 'file:///tmp/photo.jpg',
     }),
   );
+});
+
+test('on iOS the picker does not open above the sheet', async () => {
+  const { upload } = chooseAction('Choose a photo');
+
+  await waitForModalDismissal();
+
+  expect(upload.enqueueUpload).not.toHaveBeenCalled();
 });
 
 test('the picture can be removed', async () => {

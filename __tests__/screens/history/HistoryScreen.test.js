@@ -3,6 +3,7 @@ import HistoryScreen from '@screens/history/HistoryScreen';
 import { buildAlert } from '../../support/alerts';
 import { buildAdmin, buildPage, buildPatient } from '../../support/factories';
 import { buildCallRecord } from '../../support/historyFactories';
+import { waitForModalDismissal } from '../../support/modals';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
@@ -139,6 +140,8 @@ test('sharing exports the filter on screen', async () => {
 
   await pressButton('Export CSV');
   await pressButton('Share');
+  const completeDismissal = await waitForModalDismissal();
+  await completeDismissal();
 
   await waitFor(() =>
     expect(adapters.fileSystem.sharedFiles).toMatchObject([
@@ -148,6 +151,16 @@ test('sharing exports the filter on screen', async () => {
   expect(adapters.fileSystem.downloads[0].url).toContain(
     `/export/calls.csv?days=7&memberId=${patient.id}`,
   );
+});
+
+test('on iOS the share sheet does not open above the export sheet', async () => {
+  const { adapters } = await renderHistory();
+
+  await pressButton('Export CSV');
+  await pressButton('Share');
+  await waitForModalDismissal();
+
+  expect(adapters.fileSystem.sharedFiles).toEqual([]);
 });
 
 test('export is disabled offline', async () => {

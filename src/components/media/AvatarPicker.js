@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRemoveAvatar } from '@api/services/media';
@@ -26,11 +26,18 @@ const AvatarPicker = ({ member, size = 96 }) => {
     ({ kind, target }) => kind === 'avatar' && target.memberId === member.id,
   );
   const [isOpen, setIsOpen] = useState(false);
+  const sheetRef = useRef(null);
   const closeSheet = () => setIsOpen(false);
 
   const takePhoto = () => {
     closeSheet();
     navigateTo('TakePhoto', { destination, title: member.displayName });
+  };
+
+  const choosePhoto = async () => {
+    await sheetRef.current.dismissOnIos();
+    closeSheet();
+    pickPhotos();
   };
 
   const removePhoto = () => {
@@ -55,6 +62,7 @@ const AvatarPicker = ({ member, size = 96 }) => {
         </View>
       </Touchable>
       <BottomSheet
+        ref={sheetRef}
         isVisible={isOpen}
         title={t('media.avatar.title')}
         subtitle={t('media.avatar.hint')}
@@ -72,8 +80,7 @@ const AvatarPicker = ({ member, size = 96 }) => {
           <ListRow
             icon="image-multiple"
             title={t('media.avatar.choose')}
-            // iOS dismisses a picker together with the sheet that presented it.
-            onPress={() => pickPhotos().then(closeSheet)}
+            onPress={choosePhoto}
           />
           {member.avatarUrl ? (
             <ListRow

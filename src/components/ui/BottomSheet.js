@@ -35,6 +35,7 @@ const Panel = ({ header, onDismiss, children }) => {
 
 /** With `isDirty`, the sheet asks before it closes over typed text. */
 const BottomSheet = ({
+  ref,
   isVisible,
   onClose,
   title,
@@ -90,6 +91,7 @@ const BottomSheet = ({
 
   return (
     <ModalFrame
+      ref={ref}
       isVisible={isVisible}
       onClose={requestClose}
       style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}

@@ -7,13 +7,13 @@ import StackableModal from './StackableModal';
  * The backdrop of sheets and dialogs. A native modal draws above every view, so it
  * withdraws while a call, an alert or another screen covers the one that opened it.
  */
-const ModalFrame = ({ isVisible, onClose, style, children }) => {
+const ModalFrame = ({ ref, isVisible, onClose, style, children }) => {
   const isHidden = useIsHidden();
   if (!isVisible || isHidden) {
     return null;
   }
   return (
-    <StackableModal onClose={onClose}>
+    <StackableModal ref={ref} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
         {children}
         <Pressable

@@ -1,8 +1,11 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useId,
+  useImperativeHandle,
   useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
@@ -11,7 +14,33 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 const SetNestedContentContext = createContext(null);
 
-const NativeModal = ({ onClose, children }) => {
+/**
+ * Gives `ref` a `dismissOnIos` method, to await before opening a picker or the share sheet. When a
+ * modal closes beneath one of those, iOS dismisses that instead, and the modal blocks all touches.
+ */
+const useDismissal = ref => {
+  const [isDismissed, setIsDismissed] = useState(false);
+  const resolveRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    async dismissOnIos() {
+      if (Platform.OS === 'ios') {
+        setIsDismissed(true);
+        await new Promise(resolve => {
+          resolveRef.current = resolve;
+        });
+      }
+    },
+  }));
+
+  // An unmounted Modal does not call `onDismiss`.
+  useEffect(() => () => resolveRef.current?.(), []);
+
+  return { isDismissed, handleDismiss: () => resolveRef.current?.() };
+};
+
+const NativeModal = ({ ref, onClose, children }) => {
+  const { isDismissed, handleDismiss } = useDismissal(ref);
   const [nestedContentById, setNestedContentById] = useState({});
   return (
     <Modal
@@ -19,6 +48,8 @@ const NativeModal = ({ onClose, children }) => {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
+      visible={!isDismissed}
+      onDismiss={handleDismiss}
       onRequestClose={onClose}
     >
       <SetNestedContentContext value={setNestedContentById}>

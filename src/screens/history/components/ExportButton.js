@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import moment from 'moment';
 import { useMember } from '@api/services/members';
@@ -17,7 +17,11 @@ const ExportButton = ({ resource, filter }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const memberName = useMember(filter.memberId).data?.displayName;
-  const { saveFile, shareFile, isSaving, isSharing } = useFileExport();
+  const sheetRef = useRef(null);
+  const { saveFile, shareFile, isSaving, isSharing } = useFileExport({
+    // The user may have closed the sheet during the download.
+    beforeExport: () => sheetRef.current?.dismissOnIos(),
+  });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const closeSheet = () => setIsSheetVisible(false);
@@ -46,6 +50,7 @@ const ExportButton = ({ resource, filter }) => {
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
+        ref={sheetRef}
         isVisible={isSheetVisible}
         onClose={closeSheet}
         leading={<IconTile icon="file-table" tone="success" />}
