@@ -11,7 +11,7 @@ import { establishCall, openPhoneAndTv } from '../support/calls';
 import { expect, test } from '../support/capture';
 import { addButton } from '../support/gateway';
 import { getButton, getField } from '../support/locators';
-import { failRequests, goOffline } from '../support/states';
+import { failRequests, goOffline, stallRequests } from '../support/states';
 
 const SAMPLES = {
   en: {
@@ -56,7 +56,10 @@ test('staff alerts', async ({
   await openTab(phone, t('common.tabs.Alerts'));
   await capture(phone, 'list-error');
   await restoreRequests();
+  const releaseRequests = await stallRequests(phone, '/nurse-calls');
   await getButton(phone, t('common.retry')).click();
+  await capture(phone, 'list-loading');
+  await releaseRequests();
   await capture(phone, 'list-empty');
 
   await button.press();

@@ -6,6 +6,7 @@ import {
   buildAlert,
   buildClosedAlert,
 } from '../../support/alerts';
+import { buildPatient } from '../../support/factories';
 import { renderScreen } from '../../support/render';
 import { refuseWith } from '../../support/stubApi';
 
@@ -81,4 +82,25 @@ test('shows times at the UTC offset that History passes', async () => {
   );
 
   expect(await screen.findByText(/, 6:45( AM)?$/)).toBeOnTheScreen();
+});
+
+test('names the colleague who is responding', async () => {
+  renderDetail();
+
+  expect(await screen.findByText('Ken is on it')).toBeOnTheScreen();
+});
+
+test('offers both a phone call and a video call to an offline patient', async () => {
+  const patient = buildPatient({
+    id: alert.patientId,
+    presence: 'offline',
+    phoneNumber: '202 555 0117',
+  });
+
+  renderDetail({ 'GET /members': [patient] });
+
+  expect(
+    await screen.findByRole('button', { name: 'Phone them' }),
+  ).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Call back' })).toBeEnabled();
 });

@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useServerNow } from '@hooks/useServerNow';
 import { spacing } from '@theme';
-import { ALERT_ICONS, formatAlertHeadline } from '@utils/alertText';
+import {
+  ALERT_ICONS,
+  ALERT_TONES,
+  formatAlertHeadline,
+} from '@utils/alertText';
 import { navigateTo } from '@utils/navigation';
 import { formatTimeAgo } from '@utils/time';
 
@@ -17,6 +21,7 @@ const AlertBanner = () => {
     return null;
   }
 
+  const tone = ALERT_TONES[alert.kind];
   const rowProps =
     otherAlerts.length > 0
       ? {
@@ -29,11 +34,11 @@ const AlertBanner = () => {
         };
 
   return (
-    <Card tone="danger" aria-live="polite" style={styles.banner}>
+    <Card tone={tone} aria-live="polite" style={styles.banner}>
       <ListRow
         title={formatAlertHeadline(alert)}
         leading={
-          <IconTile icon={ALERT_ICONS[alert.kind]} tone="danger" isFilled />
+          <IconTile icon={ALERT_ICONS[alert.kind]} tone={tone} isFilled />
         }
         {...rowProps}
       />

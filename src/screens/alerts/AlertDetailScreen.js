@@ -23,17 +23,17 @@ const AlertDetails = ({ alert, utcOffsetMinutes, onClosed }) => {
 
   return (
     <>
-      <AlertSummary alert={alert} />
       {alert.state !== 'closed' && <CareDetails patientId={alert.patientId} />}
       {hasCloseForm && (
-        <CloseAlertForm
-          alertId={alert.id}
-          noteDraft={noteDraft}
-          onClosed={onClosed}
-        />
+        <>
+          <SectionLabel>{t('alerts.detail.closeSection')}</SectionLabel>
+          <CloseAlertForm
+            alertId={alert.id}
+            noteDraft={noteDraft}
+            onClosed={onClosed}
+          />
+        </>
       )}
-      <SectionLabel>{t('alerts.detail.timeline')}</SectionLabel>
-      <AlertTimeline alert={alert} utcOffsetMinutes={utcOffsetMinutes} />
       {alert.note ? (
         <>
           <SectionLabel>{t('alerts.detail.note')}</SectionLabel>
@@ -42,6 +42,8 @@ const AlertDetails = ({ alert, utcOffsetMinutes, onClosed }) => {
           </Card>
         </>
       ) : null}
+      <SectionLabel>{t('alerts.detail.timeline')}</SectionLabel>
+      <AlertTimeline alert={alert} utcOffsetMinutes={utcOffsetMinutes} />
     </>
   );
 };
@@ -56,6 +58,7 @@ const AlertDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={alert ? t(`alerts.kind.${alert.kind}`) : t('alerts.detail.title')}
+      aside={alert && <AlertSummary key={alert.id} alert={alert} />}
       onRefresh={query.refetch}
       testID="alert-detail"
     >

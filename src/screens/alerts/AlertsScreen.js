@@ -43,7 +43,7 @@ const AlertsScreen = ({ navigation }) => {
       </>
     );
 
-  const renderCurrentAlerts = ({ open, acknowledged }) => (
+  const renderCurrentAlerts = ({ open, acknowledged, closed }) => (
     <>
       {isOffline && (
         <Notice
@@ -61,7 +61,7 @@ const AlertsScreen = ({ navigation }) => {
           message={t('alerts.list.empty')}
           actionLabel={t('alerts.list.checkPhone')}
           onAction={() => navigation.navigate('Reachability')}
-          isCompact
+          isCompact={closed.length > 0}
         />
       )}
       {open.length > 0 && (

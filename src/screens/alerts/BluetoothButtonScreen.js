@@ -18,6 +18,13 @@ const BluetoothButtonScreen = () => {
   const { platform } = useAdapters().deviceInfo;
   const { isLandscape } = useLayout();
   const columnStyle = [styles.column, isLandscape && styles.landscapeColumn];
+  const limitNotice = (
+    <Notice
+      tone="warning"
+      title={t('alerts.button.limitTitle')}
+      message={t('alerts.button.limit')}
+    />
+  );
 
   return (
     <Screen title={t('alerts.button.title')} width="wide">
@@ -26,20 +33,19 @@ const BluetoothButtonScreen = () => {
           {role === 'patient' ? (
             <ButtonSetupCard />
           ) : (
-            <EmptyState
-              icon="television"
-              title={t('alerts.button.staffTitle')}
-              message={t('alerts.button.staffMessage')}
-              isCompact
-            />
+            <>
+              <EmptyState
+                icon="television"
+                title={t('alerts.button.staffTitle')}
+                message={t('alerts.button.staffMessage')}
+                isCompact
+              />
+              {limitNotice}
+            </>
           )}
         </View>
         <View style={columnStyle}>
-          <Notice
-            tone="warning"
-            title={t('alerts.button.limitTitle')}
-            message={t('alerts.button.limit')}
-          />
+          {role === 'patient' && limitNotice}
           {role === 'patient' && platform === 'ios' && (
             <Notice icon="volume-high" message={t('alerts.button.iosLimit')} />
           )}

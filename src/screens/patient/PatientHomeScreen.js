@@ -73,7 +73,7 @@ const PatientHomeScreen = ({ navigation }) => {
         focusable={false}
         // Android focuses a ScrollView regardless; the gesture's timeout returns focus to Call.
         onFocus={gesture.handleFocus}
-        style={styles.notices}
+        style={[styles.notices, isLandscape && styles.landscapeNotices]}
         contentContainerStyle={styles.noticeContent}
       >
         <EmergencyNotice />
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
   },
   notices: { flexGrow: 0, maxHeight: '55%' },
+  landscapeNotices: { maxHeight: '58%' },
   noticeContent: { gap: spacing.md },
 });
 

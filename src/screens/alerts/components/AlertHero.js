@@ -36,7 +36,7 @@ const AlertHero = ({ alert, hasAvatar, style }) => {
         <View role="alert" aria-live="assertive" style={styles.texts}>
           <Typography
             role="heading"
-            variant="title"
+            variant={hasAvatar ? 'title' : 'titleSmall'}
             color="onDark"
             align="center"
           >

@@ -21,7 +21,7 @@ const AlertRow = ({ alert, onPress }) => {
       subtitle={`${t(`alerts.kind.${alert.kind}`)} · ${response}`}
       value={isToday ? formatTime(alert.pressedAt) : formatDay(alert.pressedAt)}
       icon={ALERT_ICONS[alert.kind]}
-      tone={alert.state === 'closed' ? 'neutral' : 'warning'}
+      tone={alert.state === 'closed' ? 'neutral' : 'primary'}
       hasChevron={false}
       onPress={onPress}
     />

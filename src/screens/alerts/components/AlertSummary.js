@@ -2,16 +2,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PhoneButton from '@components/alerts/PhoneButton';
 import { Card, StatusChip, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { usePhoneFallback } from '@hooks/usePhoneFallback';
-import { spacing } from '@theme';
+import { radii, spacing } from '@theme';
+import { ALERT_TONES } from '@utils/alertText';
+import { getShortName } from '@utils/names';
 import CallBackButton from './CallBackButton';
 import PatientAvatar from './PatientAvatar';
 import ResponseButtons from './ResponseButtons';
 import WaitingTime from './WaitingTime';
 
-const STATE_CHIPS = {
-  acknowledged: { icon: 'account-check', tone: 'warning' },
-  closed: { icon: 'check-circle', tone: 'success' },
+const StateChip = ({ alert }) => {
+  const { t } = useTranslation();
+  const chipProps =
+    alert.state === 'closed'
+      ? {
+          icon: 'check-circle',
+          tone: 'success',
+          label: t('alerts.state.closed'),
+        }
+      : {
+          icon: 'account-check',
+          tone: 'primary',
+          label: t('alerts.list.response.acknowledged', {
+            name: getShortName(alert.ackByName),
+          }),
+        };
+  return <StatusChip style={styles.chip} {...chipProps} />;
 };
 
 /** Call back stays available while the patient is offline, because a push can wake their device. */
@@ -33,13 +50,13 @@ const FollowUpButtons = ({ alert }) => {
 };
 
 const AlertSummary = ({ alert }) => {
-  const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const isOpen = alert.state === 'open';
 
   return (
-    <Card tone={isOpen ? 'danger' : undefined}>
+    <Card tone={isOpen ? ALERT_TONES[alert.kind] : undefined}>
       <View style={styles.header}>
-        <PatientAvatar alert={alert} size={64} />
+        {!hasLargeText && <PatientAvatar alert={alert} size={56} />}
         <View style={styles.texts}>
           <Typography variant="heading">{alert.patientName}</Typography>
           <Typography variant="small" color="textMuted">
@@ -48,11 +65,7 @@ const AlertSummary = ({ alert }) => {
           {isOpen ? (
             <WaitingTime alert={alert} variant="bodyStrong" color="danger" />
           ) : (
-            <StatusChip
-              label={t(`alerts.state.${alert.state}`)}
-              style={styles.chip}
-              {...STATE_CHIPS[alert.state]}
-            />
+            <StateChip alert={alert} />
           )}
         </View>
       </View>
@@ -63,11 +76,11 @@ const AlertSummary = ({ alert }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
-  chip: { marginTop: spacing.xxs },
+  chip: { borderRadius: radii.lg, marginTop: spacing.xxs },
 });
 
 export default AlertSummary;

@@ -1,8 +1,36 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '@components/ui';
-import { spacing } from '@theme';
+import { Icon, Touchable, Typography } from '@components/ui';
+import { colors, radii, sizes, spacing } from '@theme';
 import { ALERT_ICONS } from '@utils/alertText';
 import { getShortName } from '@utils/names';
+
+// Two tabs fit a small phone, and the edge of a third shows that the row scrolls.
+const MIN_TAB_WIDTH = 140;
+
+const AlertTab = ({ alert, isSelected, onPress }) => {
+  const color = isSelected ? 'text' : 'onDark';
+  const name = getShortName(alert.patientName);
+  return (
+    <Touchable
+      isOnDark
+      role="tab"
+      accessibilityLabel={name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={ALERT_ICONS[alert.kind]} size={20} color={color} />
+      <Typography
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </Typography>
+    </Touchable>
+  );
+};
 
 /** One tab for each alert that is sounding. */
 const AlertSwitcher = ({ alerts, selectedId, onSelect }) => (
@@ -14,16 +42,11 @@ const AlertSwitcher = ({ alerts, selectedId, onSelect }) => (
     contentContainerStyle={styles.tabs}
   >
     {alerts.map(alert => (
-      <Button
+      <AlertTab
         key={alert.id}
-        role="tab"
-        aria-selected={alert.id === selectedId}
-        label={getShortName(alert.patientName)}
-        icon={ALERT_ICONS[alert.kind]}
-        variant={alert.id === selectedId ? 'light' : 'translucent'}
-        size="small"
+        alert={alert}
+        isSelected={alert.id === selectedId}
         onPress={() => onSelect(alert.id)}
-        style={styles.tab}
       />
     ))}
   </ScrollView>
@@ -32,7 +55,20 @@ const AlertSwitcher = ({ alerts, selectedId, onSelect }) => (
 const styles = StyleSheet.create({
   switcher: { flexGrow: 0, flexShrink: 0 },
   tabs: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tab: { flexGrow: 1 },
+  tab: {
+    alignItems: 'center',
+    backgroundColor: colors.darkControl,
+    borderRadius: radii.md,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    width: MIN_TAB_WIDTH,
+  },
+  selectedTab: { backgroundColor: colors.surface },
+  name: { flexShrink: 1 },
 });
 
 export default AlertSwitcher;

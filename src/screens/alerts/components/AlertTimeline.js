@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import moment from 'moment';
 import TimeZoneHint from '@components/history/TimeZoneHint';
 import { ListGroup, ListRow } from '@components/ui';
-import { ALERT_ICONS, formatCallStatus } from '@utils/alertText';
+import { ALERT_ICONS, ALERT_TONES, formatCallStatus } from '@utils/alertText';
 import { formatDateTime, formatDuration } from '@utils/time';
 
 const MIN_REPORTED_DELAY_SECONDS = 60;
@@ -25,7 +25,7 @@ const AlertTimeline = ({ alert, utcOffsetMinutes }) => {
       <ListGroup>
         <ListRow
           icon={ALERT_ICONS[alert.kind]}
-          tone="danger"
+          tone={ALERT_TONES[alert.kind]}
           title={t('alerts.detail.pressed', { count: alert.pressCount })}
           subtitle={formatDateTime(applyOffset(alert.pressedAt))}
         />

@@ -26,6 +26,7 @@ const CloseAlertForm = ({ alertId, noteDraft, onClosed }) => {
         control={form.control}
         name="note"
         label={t('alerts.detail.noteLabel')}
+        placeholder={t('alerts.detail.notePlaceholder')}
         hint={t('alerts.detail.noteHint')}
         multiline
         rules={{

@@ -20,6 +20,8 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
   const [selectedId, setSelectedId] = useState(null);
   const alert = alerts.find(({ id }) => id === selectedId) ?? alerts[0];
   const orientation = isLandscape ? 'landscape' : 'portrait';
+  const hasAvatar =
+    height >= MIN_HEIGHT_FOR_AVATAR[orientation] && !hasLargeText;
   const columnStyle = isLandscape && styles.column;
   useWakeLock();
 
@@ -34,7 +36,7 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
       aria-label={t(`alerts.kind.${alert.kind}`)}
       testID="full-screen-alert"
     >
-      <SafeAreaView style={styles.frame}>
+      <SafeAreaView style={[styles.frame, !hasAvatar && styles.denseFrame]}>
         {alerts.length > 1 && (
           <FontScaleLimit>
             <AlertSwitcher
@@ -49,9 +51,7 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
         >
           <AlertHero
             alert={alert}
-            hasAvatar={
-              height >= MIN_HEIGHT_FOR_AVATAR[orientation] && !hasLargeText
-            }
+            hasAvatar={hasAvatar}
             style={[styles.hero, columnStyle]}
           />
           <View style={columnStyle}>
@@ -64,13 +64,14 @@ const FullScreenAlert = ({ alerts, dismissLabel, onDismiss }) => {
         >
           <FontScaleLimit>
             <ResponseButtons alert={alert} isOnDark style={columnStyle} />
-            <Button
-              label={dismissLabel}
-              variant="textOnDark"
-              size="small"
-              onPress={onDismiss}
-              style={columnStyle}
-            />
+            <View style={columnStyle}>
+              <Button
+                label={dismissLabel}
+                variant="textOnDark"
+                size="small"
+                onPress={onDismiss}
+              />
+            </View>
           </FontScaleLimit>
         </View>
       </SafeAreaView>
@@ -84,13 +85,17 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.lg,
     maxWidth: maxWidths.wide,
-    paddingBottom: spacing.sm,
-    paddingTop: spacing.lg,
+    paddingVertical: spacing.lg,
     width: '100%',
   },
+  denseFrame: { gap: spacing.sm, paddingVertical: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
   hero: { flexGrow: 1 },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  actions: {
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    rowGap: spacing.sm,
+  },
   row: { alignItems: 'center', flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { Card, IconTile, ListRow, Typography } from '@components/ui';
 import { spacing } from '@theme';
 import {
   ALERT_ICONS,
+  ALERT_TONES,
   formatAlertSource,
   formatCallStatus,
 } from '@utils/alertText';
@@ -10,18 +11,26 @@ import ResponseButtons from './ResponseButtons';
 import WaitingTime from './WaitingTime';
 
 const OpenAlertCard = ({ alert, onPress }) => (
-  <Card tone="danger">
+  <Card tone={ALERT_TONES[alert.kind]}>
     <ListRow
       title={alert.patientName}
       subtitle={formatAlertSource(alert)}
       leading={
-        <IconTile icon={ALERT_ICONS[alert.kind]} tone="danger" isFilled />
+        <IconTile
+          icon={ALERT_ICONS[alert.kind]}
+          tone={ALERT_TONES[alert.kind]}
+          isFilled
+        />
       }
       onPress={onPress}
       style={styles.header}
     />
     <View style={styles.status}>
-      <WaitingTime alert={alert} variant="label" color="danger" />
+      <WaitingTime
+        alert={alert}
+        variant="label"
+        color={ALERT_TONES[alert.kind]}
+      />
       <Typography variant="small" style={styles.callStatus}>
         {formatCallStatus(alert)}
       </Typography>

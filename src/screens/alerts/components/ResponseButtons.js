@@ -6,6 +6,8 @@ import { colors, spacing } from '@theme';
 import AcknowledgeButton from './AcknowledgeButton';
 import CallBackButton from './CallBackButton';
 
+const PRIMARY_VARIANTS = { emergency: 'danger', nurseCall: 'primary' };
+
 /**
  * The two responses to an open alert. The primary one is the first that can work: a video call,
  * a phone call, or acknowledging. They stack when their labels do not fit side by side.
@@ -14,7 +16,7 @@ const ResponseButtons = ({ alert, size, isOnDark = false, style }) => {
   const { acknowledgeAlert } = useControllers().alert;
   const { isOffline, phoneNumber } = usePhoneFallback(alert.patientId);
   const primaryProps = {
-    variant: isOnDark ? 'light' : 'danger',
+    variant: isOnDark ? 'light' : PRIMARY_VARIANTS[alert.kind],
     hasPreferredFocus: isOnDark,
     size,
     style: styles.button,
@@ -49,7 +51,7 @@ const ResponseButtons = ({ alert, size, isOnDark = false, style }) => {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   outlinedOnDark: { borderColor: colors.onDark },
 });
 

@@ -9,11 +9,15 @@ import {
   ListGroup,
   SwitchRow,
 } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { showToast } from '@store/toastStore';
 import { createSubmitHandler } from '@utils/forms';
 
 const RouteSheet = ({ nurseRoute, routeCount, onClose }) => {
   const { t } = useTranslation();
+  const { isShort, hasLargeText } = useLayout();
+  // The footer does not scroll, so it must leave room for the list.
+  const hasTallFooter = !isShort && !hasLargeText;
   const setNurseRoute = useSetNurseRoute(nurseRoute.deviceId);
   const form = useForm({
     defaultValues: { staffIds: nurseRoute.staffIds, appliesToAll: false },
@@ -34,6 +38,25 @@ const RouteSheet = ({ nurseRoute, routeCount, onClose }) => {
     onClose();
   });
 
+  const applyToAllSwitch = routeCount > 1 && (
+    <Controller
+      control={form.control}
+      name="appliesToAll"
+      render={({ field: { value, onChange } }) => (
+        <ListGroup>
+          <SwitchRow
+            title={t('alerts.routing.applyToAll', {
+              total: routeCount,
+            })}
+            subtitle={t('alerts.routing.applyToAllHint')}
+            isOn={value}
+            onChange={onChange}
+          />
+        </ListGroup>
+      )}
+    />
+  );
+
   return (
     <MemberPickerSheet
       isVisible
@@ -46,24 +69,7 @@ const RouteSheet = ({ nurseRoute, routeCount, onClose }) => {
       onClose={onClose}
       footer={
         <>
-          {routeCount > 1 && (
-            <Controller
-              control={form.control}
-              name="appliesToAll"
-              render={({ field: { value, onChange } }) => (
-                <ListGroup>
-                  <SwitchRow
-                    title={t('alerts.routing.applyToAll', {
-                      total: routeCount,
-                    })}
-                    subtitle={t('alerts.routing.applyToAllHint')}
-                    isOn={value}
-                    onChange={onChange}
-                  />
-                </ListGroup>
-              )}
-            />
-          )}
+          {hasTallFooter && applyToAllSwitch}
           <FormError control={form.control} />
           <Button
             label={t('common.save')}
@@ -73,6 +79,7 @@ const RouteSheet = ({ nurseRoute, routeCount, onClose }) => {
         </>
       }
     >
+      {!hasTallFooter && applyToAllSwitch}
       <ListGroup>
         <CheckRow
           title={t('alerts.routing.everyone')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, EmptyState, ListRow } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
+import { useLayout } from '@hooks/useLayout';
 import { usePermission } from '@hooks/usePermission';
 import { showErrorToast } from '@store/toastStore';
 import { colors } from '@theme';
@@ -13,6 +14,7 @@ const CameraAimRow = () => {
   const { CameraPreview, useCameraCount } = useAdapters().camera;
   const hasCamera = useCameraCount() > 0;
   const { status, isRefused, requestPermission } = usePermission('camera');
+  const { isShort } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
 
@@ -37,7 +39,7 @@ const CameraAimRow = () => {
         }
       >
         {status === 'granted' && hasCamera ? (
-          <View style={styles.preview}>
+          <View style={[styles.preview, isShort && styles.shortPreview]}>
             <CameraPreview
               onError={showErrorToast}
               style={StyleSheet.absoluteFill}
@@ -61,6 +63,7 @@ const CameraAimRow = () => {
 
 const styles = StyleSheet.create({
   preview: { aspectRatio: 16 / 10, backgroundColor: colors.darkSurface },
+  shortPreview: { alignSelf: 'center', height: 160 },
 });
 
 export default CameraAimRow;
