@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@hooks/useLayout';
+import { spacing } from '@theme';
 import { Card, Skeleton, Typography } from './ui';
 
 export const MISSING_FIGURE = '–';
@@ -11,7 +12,11 @@ const FigureCard = ({ figures }) => {
   return (
     <Card tone="primary" style={!hasLargeText && styles.row}>
       {figures.map(({ label, value, color = 'primary' }) => (
-        <View key={label} accessible style={!hasLargeText && styles.column}>
+        <View
+          key={label}
+          accessible
+          style={hasLargeText ? styles.inlineFigure : styles.column}
+        >
           {value === undefined ? (
             <Skeleton width={48} height={34} />
           ) : (
@@ -31,6 +36,12 @@ const FigureCard = ({ figures }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
+  inlineFigure: {
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
 });
 
 export default FigureCard;

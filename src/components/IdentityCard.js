@@ -1,26 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { spacing } from '@theme';
 import { Card, Typography } from './ui';
 
 /** The first card of a detail screen. Children go below the subtitle. */
-const IdentityCard = ({ leading, title, subtitle, children }) => (
-  <Card style={styles.card}>
-    {leading}
-    <View style={styles.texts}>
-      <Typography variant="heading">{title}</Typography>
-      {subtitle && (
-        <Typography variant="small" color="textMuted">
-          {subtitle}
-        </Typography>
-      )}
-      {children}
-    </View>
-  </Card>
-);
+const IdentityCard = ({ leading, title, subtitle, children }) => {
+  const { hasLargeText } = useLayout();
+  return (
+    <Card style={hasLargeText ? styles.column : styles.row}>
+      <View>{leading}</View>
+      <View style={[styles.texts, !hasLargeText && styles.fill]}>
+        <Typography variant="heading">{title}</Typography>
+        {subtitle && (
+          <Typography variant="small" color="textMuted">
+            {subtitle}
+          </Typography>
+        )}
+        {children}
+      </View>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xs },
+  column: { alignItems: 'flex-start' },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  texts: { gap: spacing.xs, maxWidth: '100%' },
+  fill: { flex: 1 },
 });
 
 export default IdentityCard;

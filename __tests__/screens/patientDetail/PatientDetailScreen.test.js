@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import PatientDetailScreen from '@screens/patientDetail/PatientDetailScreen';
 import { buildPage, buildPatient, buildStaff } from '../../support/factories';
 import { buildCallRecord } from '../../support/historyFactories';
+import { buildMessage } from '../../support/mediaFactories';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
 
@@ -45,8 +46,8 @@ test('a recent call opens its details', async () => {
 test('an expired message is not listed', async () => {
   renderPatient({
     'GET /messages': buildPage([
-      { id: 'message-1', text: 'Showing', showUntil: '2999-01-01T00:00:00Z' },
-      { id: 'message-2', text: 'Expired', showUntil: '2020-01-01T00:00:00Z' },
+      buildMessage({ text: 'Showing', showUntil: '2999-01-01T00:00:00Z' }),
+      buildMessage({ text: 'Expired', showUntil: '2020-01-01T00:00:00Z' }),
     ]),
   });
 

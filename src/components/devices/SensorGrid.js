@@ -2,18 +2,20 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@hooks/useLayout';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { spacing } from '@theme';
 
-const WIDE_WINDOW_WIDTH = 700;
+const MIN_FOUR_COLUMN_WIDTH = 660;
 const CELL_PADDING = spacing.md / 2;
 
 const SensorGrid = ({ children, ...viewProps }) => {
-  const { width, hasLargeText } = useLayout();
+  const { hasLargeText } = useLayout();
+  const [{ width }, onLayout] = useMeasuredSize();
   const columnCount =
-    (width >= WIDE_WINDOW_WIDTH ? 4 : 2) / (hasLargeText ? 2 : 1);
+    (width >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2) / (hasLargeText ? 2 : 1);
 
   return (
-    <View style={styles.grid} {...viewProps}>
+    <View onLayout={onLayout} style={styles.grid} {...viewProps}>
       {Children.map(children, child => (
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           {child}

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RoundButton from '@components/RoundButton';
-import { FontScaleLimit, IconButton, Typography } from '@components/ui';
+import {
+  FontScaleLimit,
+  IconButton,
+  ToastOutlet,
+  Typography,
+} from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { colors, spacing } from '@theme';
 
@@ -69,6 +74,7 @@ const ViewerFrame = ({
           {isLandscape && accessory}
         </View>
         {children}
+        <ToastOutlet />
         {!isLandscape && accessory && (
           <View style={styles.accessory}>{accessory}</View>
         )}

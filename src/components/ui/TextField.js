@@ -47,7 +47,7 @@ const TextField = ({
             name={icon}
             size={22}
             color={isFocused ? focusColor : 'textMuted'}
-            style={styles.icon}
+            style={[styles.icon, inputProps.multiline && styles.multilineIcon]}
           />
         )}
         <TextInput
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
   },
   invalidBox: { borderColor: colors.danger, outlineColor: colors.danger },
   icon: { marginLeft: 14 },
+  multilineIcon: { alignSelf: 'flex-start', marginTop: spacing.md },
   input: {
     color: colors.text,
     flex: 1,

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import MemberPickerSheet from '@components/MemberPickerSheet';
 import { IconButton, Screen, SegmentedControl } from '@components/ui';
-import { useLayout } from '@hooks/useLayout';
-import { spacing } from '@theme';
+import DateRangeSheet from './components/DateRangeSheet';
 import ExportButton from './components/ExportButton';
 import FilterChips from './components/FilterChips';
 import HistoryList from './components/HistoryList';
@@ -14,10 +12,10 @@ const RESOURCES = ['calls', 'nurseCalls'];
 
 const HistoryScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
   const [resource, setResource] = useState(route.params?.resource ?? 'calls');
   const [dateRange, setDateRange] = useState(DEFAULT_DATE_RANGE);
   const [isPickingMember, setIsPickingMember] = useState(false);
+  const [isPickingDates, setIsPickingDates] = useState(false);
   const memberId = route.params?.memberId;
   const filter = { ...dateRange, memberId };
   const isFiltered = Object.values(filter).some(Boolean);
@@ -47,23 +45,25 @@ const HistoryScreen = ({ navigation, route }) => {
           <ExportButton resource={resource} filter={filter} />
         </>
       }
+      aside={
+        <>
+          <SegmentedControl
+            options={RESOURCES.map(value => ({
+              value,
+              label: t(`history.resource.${value}`),
+            }))}
+            value={resource}
+            onChange={setResource}
+          />
+          <FilterChips
+            filter={filter}
+            onDateRangeChange={setDateRange}
+            onPickDates={() => setIsPickingDates(true)}
+            onClearMember={clearMember}
+          />
+        </>
+      }
     >
-      <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
-        <SegmentedControl
-          options={RESOURCES.map(value => ({
-            value,
-            label: t(`history.resource.${value}`),
-          }))}
-          value={resource}
-          onChange={setResource}
-          style={isLandscape && styles.landscapeSegments}
-        />
-        <FilterChips
-          filter={filter}
-          onDateRangeChange={setDateRange}
-          onClearMember={clearMember}
-        />
-      </View>
       <HistoryList
         // A new key resets the scroll position.
         key={JSON.stringify([resource, filter])}
@@ -78,14 +78,15 @@ const HistoryScreen = ({ navigation, route }) => {
         selectedIds={[memberId]}
         onSelect={selectMember}
       />
+      {isPickingDates && (
+        <DateRangeSheet
+          initialRange={dateRange}
+          onChange={setDateRange}
+          onClose={() => setIsPickingDates(false)}
+        />
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.md },
-  landscapeControls: { alignItems: 'center', flexDirection: 'row' },
-  landscapeSegments: { width: '42%' },
-});
 
 export default HistoryScreen;

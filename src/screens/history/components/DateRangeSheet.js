@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import moment from 'moment';
 import { BottomSheet, Button, ListGroup, ListRow } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
+import { spacing } from '@theme';
 import { formatDate } from '@utils/time';
 import { ALL_DATES, setRangeBound } from '../dateRanges';
 
@@ -42,10 +44,19 @@ const DateRangeSheet = ({ initialRange, onChange, onClose }) => {
       onClose={onClose}
       title={t('history.filter.chooseDates')}
       footer={
-        <Button
-          label={t('history.filter.apply')}
-          onPress={() => applyRange(range)}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={t('history.filter.allDates')}
+            variant="tinted"
+            onPress={() => applyRange(ALL_DATES)}
+            style={styles.button}
+          />
+          <Button
+            label={t('history.filter.apply')}
+            onPress={() => applyRange(range)}
+            style={styles.button}
+          />
+        </View>
       }
     >
       <ListGroup>
@@ -72,14 +83,13 @@ const DateRangeSheet = ({ initialRange, onChange, onClose }) => {
           onDismiss={closePicker}
         />
       )}
-      <Button
-        label={t('history.filter.allDates')}
-        variant="text"
-        size="small"
-        onPress={() => applyRange(ALL_DATES)}
-      />
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
 
 export default DateRangeSheet;

@@ -1,15 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '@api/services/members';
 import { FilterChip } from '@components/ui';
 import { spacing } from '@theme';
 import { formatDateRange, PRESET_DAY_COUNTS } from '../dateRanges';
-import DateRangeSheet from './DateRangeSheet';
 
-const FilterChips = ({ filter, onDateRangeChange, onClearMember }) => {
+const FilterChips = ({
+  filter,
+  onDateRangeChange,
+  onPickDates,
+  onClearMember,
+}) => {
   const { t } = useTranslation();
-  const [isPickingDates, setIsPickingDates] = useState(false);
   const name =
     useMember(filter.memberId).data?.displayName ??
     t('history.filter.formerMember');
@@ -31,7 +33,7 @@ const FilterChips = ({ filter, onDateRangeChange, onClearMember }) => {
           isCustomRange ? formatDateRange(filter) : t('history.filter.dates')
         }
         isSelected={isCustomRange}
-        onPress={() => setIsPickingDates(true)}
+        onPress={onPickDates}
       />
       {filter.memberId && (
         <FilterChip
@@ -42,13 +44,6 @@ const FilterChips = ({ filter, onDateRangeChange, onClearMember }) => {
           onPress={onClearMember}
         />
       )}
-      {isPickingDates && (
-        <DateRangeSheet
-          initialRange={filter}
-          onChange={onDateRangeChange}
-          onClose={() => setIsPickingDates(false)}
-        />
-      )}
     </View>
   );
 };
@@ -57,7 +52,6 @@ const styles = StyleSheet.create({
   chips: {
     columnGap: 6,
     flexDirection: 'row',
-    flexShrink: 1,
     flexWrap: 'wrap',
     rowGap: spacing.md,
   },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUpdateMember } from '@api/services/members';
 import CareDetails from '@components/alerts/CareDetails';
 import FormSheet from '@components/FormSheet';
@@ -15,20 +16,27 @@ const CareSection = ({ patient }) => {
   );
 
   const fields = [
-    buildNameField({ label: t('people.invite.name') }),
+    buildNameField({ label: t('people.invite.name'), icon: 'account-outline' }),
     {
       name: 'address',
       label: t('alerts.care.address'),
+      icon: 'map-marker-outline',
       maxLength: 300,
       multiline: true,
+      inputStyle: styles.shortInput,
     },
-    buildPhoneNumberField({ label: t('alerts.care.phoneNumber') }),
+    buildPhoneNumberField({
+      label: t('alerts.care.phoneNumber'),
+      icon: 'phone-outline',
+    }),
     {
       name: 'entryNotes',
       label: t('alerts.care.entryNotes'),
       hint: t('admin.patient.entryNotesHint'),
+      icon: 'key-outline',
       maxLength: 500,
       multiline: true,
+      inputStyle: styles.shortInput,
     },
   ];
 
@@ -67,5 +75,9 @@ const CareSection = ({ patient }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  shortInput: { minHeight: 68 },
+});
 
 export default CareSection;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { useMessageList } from '@api/services/messages';
-import { ListGroup, ListRow, SectionLabel } from '@components/ui';
+import { Avatar, ListGroup, ListRow, SectionLabel } from '@components/ui';
 import { useServerNow } from '@hooks/useServerNow';
 import { formatDateTime } from '@utils/time';
 
@@ -23,8 +23,7 @@ const MessageSection = ({ patientId }) => {
         {messages.map(message => (
           <ListRow
             key={message.id}
-            icon={message.video ? 'message-video' : 'message-text'}
-            tone="danger"
+            leading={<Avatar member={message.sender} size={40} />}
             title={message.text || t('admin.patient.videoMessage')}
             subtitle={t('admin.patient.showingUntil', {
               time: formatDateTime(message.showUntil),

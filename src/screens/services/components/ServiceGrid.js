@@ -29,13 +29,17 @@ const SERVICES = [
   },
 ];
 const BASIS_BY_COLUMN_COUNT = { 1: '100%', 2: '40%', 3: '30%' };
+// In a shorter window, smaller tiles keep all six services in view.
+const MIN_FULL_TILE_WINDOW_HEIGHT = 760;
 
 /** A tile without an entry in `figures` describes its service instead. */
 const ServiceGrid = ({ figures }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLandscape, hasLargeText } = useLayout();
+  const { height, isLandscape, isShort, hasLargeText } = useLayout();
   const columnCount = (isLandscape ? 3 : 2) - (hasLargeText ? 1 : 0);
+  const isDense = height < MIN_FULL_TILE_WINDOW_HEIGHT;
+  const hasInlineIcon = isShort || hasLargeText;
 
   return (
     <View style={styles.grid}>
@@ -45,12 +49,14 @@ const ServiceGrid = ({ figures }) => {
           onPress={() => navigation.navigate(routeName)}
           style={[
             styles.tile,
+            isDense && styles.denseTile,
+            hasInlineIcon && styles.inlineTile,
             { flexBasis: BASIS_BY_COLUMN_COUNT[columnCount] },
           ]}
           testID={`service-${name}`}
         >
-          <IconTile icon={icon} tone={tone} />
-          <View>
+          <IconTile icon={icon} tone={tone} size={isDense ? 36 : 48} />
+          <View style={styles.texts}>
             <Typography variant="heading">
               {t(`history.services.${name}.title`)}
             </Typography>
@@ -67,6 +73,14 @@ const ServiceGrid = ({ figures }) => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, gap: spacing.lg },
+  denseTile: { gap: spacing.xs, paddingVertical: 10 },
+  inlineTile: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+  texts: { flexShrink: 1 },
 });
 
 export default ServiceGrid;

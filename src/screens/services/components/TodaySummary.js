@@ -3,7 +3,6 @@ import FigureCard, { MISSING_FIGURE } from '@components/FigureCard';
 import { Notice } from '@components/ui';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useIsOffline } from '@store/connectionStore';
-import { getErrorMessage } from '@utils/errors';
 import { formatDuration } from '@utils/time';
 
 const formatAnswerTime = seconds =>
@@ -43,7 +42,6 @@ const TodaySummary = ({ query }) => {
         <Notice
           tone="warning"
           title={t('history.hub.loadFailed')}
-          message={getErrorMessage(query.error)}
           actionLabel={t('common.retry')}
           onAction={() => query.refetch()}
         />
