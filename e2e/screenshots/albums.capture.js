@@ -9,6 +9,7 @@ import { answerAsPatient, establishCall, startCall } from '../support/calls';
 import { expect, test } from '../support/capture';
 import { chooseFiles, createAlbum } from '../support/files';
 import { getButton } from '../support/locators';
+import { openService } from '../support/services';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
 const TITLES = {
@@ -69,6 +70,42 @@ test('album list states', async ({ createGroup, openDevice, capture, t }) => {
   await capture(page, 'camera-denied');
 });
 
+test('albums of an agency', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 8 });
+  const titles = TITLES[language];
+  const album = await createAlbum(admin, patients[0], titles[0], ['pill_box']);
+  await createAlbum(admin, patients[1], titles[1], ['cake']);
+  await createAlbum(admin, patients[2], titles[2], ['mountain']);
+  const page = await openDevice(admin);
+
+  await openService(page, 'albums', t);
+  await expect(page.locator('img')).toHaveCount(3);
+  await capture(page, 'agency');
+  await getButton(page, t('media.choosePatient')).click();
+  await capture(page, 'agency-picker');
+  await page.getByRole('radio', { name: patients[0].displayName }).click();
+  await expect(page.locator('img')).toHaveCount(1);
+  await capture(page, 'agency-filtered');
+
+  await failRequests(page, /\/photos$/);
+  await page.getByRole('button', { name: album.title }).click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'album-error');
+  await getButton(page, t('media.albums.options')).click();
+  await page.getByText(t('media.albums.delete')).click();
+  await capture(page, 'album-delete');
+  await getButton(page, t('common.cancel')).click();
+  await admin.api.delete(`/albums/${album.id}`);
+  await expect(page.getByText(t('media.albums.deletedTitle'))).toBeVisible();
+  await capture(page, 'album-deleted');
+});
+
 test('albums with photos', async ({
   createGroup,
   openDevice,
@@ -98,12 +135,15 @@ test('albums with photos', async ({
   await getButton(page, t('media.photos.take')).click();
   await capture(page, 'camera');
   await getButton(page, t('media.camera.shutter')).click();
+  await expect(getButton(page, t('media.camera.use'))).toBeVisible();
   await capture(page, 'camera-review');
   await closeTopView();
 
   const addButton = getButton(page, t('media.photos.choose'));
   await chooseFiles(addButton, Buffer.from('not an image'));
-  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await expect(
+    page.getByText(t('media.errors.unsupported_file')).last(),
+  ).toBeVisible();
   const stopStalling = await stallRequests(page, /^\/media$/);
   await chooseFiles(addButton, 'tea', 'cake');
   await capture(page, 'uploading');

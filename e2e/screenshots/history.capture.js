@@ -7,7 +7,20 @@ import { getButton } from '../support/locators';
 import { openMemberSheet } from '../support/people';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
-async function createActiveGroup(createGroup, t) {
+const TEXTS = {
+  en: {
+    message: 'We are coming at three, Mum.',
+    note: 'Felt dizzy getting up. Fine now.',
+    address: '12 Maple Lane, Flat 3',
+  },
+  ja: {
+    message: 'お母さん、3時に会いに行くね。',
+    note: '立ちくらみ。今は落ち着いています。',
+    address: '横浜市青葉区もみじ台3-12 かえで荘203',
+  },
+};
+
+async function createActiveGroup(createGroup, language) {
   const { admin, staff, patients } = await createGroup({
     staffCount: 2,
     patientCount: 3,
@@ -16,7 +29,7 @@ async function createActiveGroup(createGroup, t) {
     conferenceUrl: 'https://meet.example.org/maple',
   });
   await postMessage(admin, patients[0], {
-    text: t('history.services.calls.description'),
+    text: TEXTS[language].message,
   });
   await logCall(patients[1], [staff[1]], 'call:answer');
   await logCall(admin, [patients[2]], 'call:reject');
@@ -27,13 +40,19 @@ async function createActiveGroup(createGroup, t) {
   const [{ id }] = (await admin.api.get('/nurse-calls')).items;
   await admin.api.post(`/nurse-calls/${id}/acknowledge`);
   await admin.api.post(`/nurse-calls/${id}/close`, {
-    note: t('alerts.button.steps.testPassed.title'),
+    note: TEXTS[language].note,
   });
   return { admin, patients };
 }
 
-test('hub and history', async ({ capture, createGroup, openDevice, t }) => {
-  const { admin } = await createActiveGroup(createGroup, t);
+test('hub and history', async ({
+  capture,
+  createGroup,
+  openDevice,
+  language,
+  t,
+}) => {
+  const { admin } = await createActiveGroup(createGroup, language);
   const page = await openDevice(admin);
   const closeSheet = () => getButton(page, t('common.close')).click();
   const rows = page.getByTestId('call-row');
@@ -43,6 +62,9 @@ test('hub and history', async ({ capture, createGroup, openDevice, t }) => {
   await page.getByTestId('service-history').click();
   await expect(rows.first()).toBeVisible();
   await capture(page, 'calls');
+  await rows.first().click();
+  await capture(page, 'detail-missed');
+  await getButton(page, t('common.back')).click();
   await rows.nth(2).click();
   await capture(page, 'detail');
   await getButton(page, t('common.back')).click();
@@ -69,6 +91,7 @@ test('history states', async ({ capture, createGroup, openDevice, t }) => {
   await capture(page, 'loading');
   await resumeRequests();
   await getButton(page, t('history.filter.person')).click();
+  await capture(page, 'person');
   await page.getByRole('radio').first().click();
   await capture(page, 'empty');
   await failRequests(page, '/nurse-calls');
@@ -78,10 +101,16 @@ test('history states', async ({ capture, createGroup, openDevice, t }) => {
   await capture(page, 'hub-error');
 });
 
-test('patient page', async ({ capture, createGroup, openDevice, t }) => {
-  const { admin, patients } = await createActiveGroup(createGroup, t);
+test('patient page', async ({
+  capture,
+  createGroup,
+  openDevice,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createActiveGroup(createGroup, language);
   await admin.api.patch(`/members/${patients[0].id}`, {
-    address: '12 Maple Lane, Flat 3',
+    address: TEXTS[language].address,
     phoneNumber: '555-0142',
   });
   const page = await openDevice(admin);
@@ -94,4 +123,5 @@ test('patient page', async ({ capture, createGroup, openDevice, t }) => {
   await getButton(page, t('common.close')).click();
   await page.getByText(t('admin.patient.recentCalls')).scrollIntoViewIfNeeded();
   await capture(page, 'patient-calls');
+  await capture(page, 'patient-settings', { isScrolledToEnd: true });
 });

@@ -1,6 +1,8 @@
 import { expect, test } from '../support/capture';
 import { chooseFiles, postMessage, uploadSample } from '../support/files';
 import { getButton, getField } from '../support/locators';
+import { openService } from '../support/services';
+import { failRequests, goOffline, stallRequests } from '../support/states';
 
 const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 const TRANSCODING = { timeout: 90_000 };
@@ -33,8 +35,7 @@ test('staff messages', async ({
   });
   const texts = TEXTS[language];
   const page = await openDevice(admin);
-  await page.getByRole('tab', { name: t('common.tabs.Services') }).click();
-  await page.getByTestId('service-messages').click();
+  await openService(page, 'messages', t);
   await capture(page, 'empty');
   await postMessage(admin, patients[1], { text: texts.long, durationMs: 3000 });
 
@@ -54,6 +55,39 @@ test('staff messages', async ({
   await capture(page, 'list');
   await playButton.click();
   await capture(page, 'player');
+});
+
+test('message states', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 8 });
+  await postMessage(admin, patients[1], { text: TEXTS[language].short });
+  const page = await openDevice(admin, { deniedPermissions: ['camera'] });
+
+  const stopFailing = await failRequests(page, '/messages');
+  await openService(page, 'messages', t);
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'error');
+  await stopFailing();
+  const stopStalling = await stallRequests(page, '/messages');
+  await getButton(page, t('common.retry')).click();
+  await capture(page, 'loading');
+  await stopStalling();
+
+  await getButton(page, t('media.messages.create')).click();
+  await capture(page, 'recipient');
+  await page.getByRole('dialog').getByText(patients[0].displayName).click();
+  await getField(page, t('media.compose.textLabel')).fill(TEXTS[language].long);
+  await getButton(page, t('media.compose.recordVideo')).click();
+  await capture(page, 'compose-denied');
+  await goOffline(page);
+  await getButton(page, t('media.compose.submit')).click();
+  await expect(page.getByText(t('media.uploads.waiting'))).toBeVisible();
+  await capture(page, 'offline');
 });
 
 test('profile picture', async ({ createGroup, openDevice, capture, t }) => {

@@ -10,6 +10,7 @@ import {
   startRecording,
   watchCamera,
 } from '../support/monitoring';
+import { openService } from '../support/services';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
 const pressText = (page, text) =>
@@ -84,6 +85,39 @@ test('watching and recording', async ({
   await getButton(phone, t('monitor.retention.confirm', { days: 30 })).click();
   await pressText(phone, t('monitor.log.summary'));
   await capture(phone, 'access-log');
+});
+
+test('cameras of an agency', async ({
+  capture,
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 8 });
+  const phone = await openDevice(admin);
+  const stopStalling = await stallRequests(phone, '/cameras');
+  await openService(phone, 'cameras', t);
+  await capture(phone, 'cameras-loading');
+  await stopStalling();
+  await pressText(phone, t('monitor.admin.summary'));
+  await pressText(phone, t('monitor.log.summary'));
+  await capture(phone, 'access-log-empty');
+  await getButton(phone, t('monitor.log.chooseDevices')).click();
+  await getButton(phone, t('common.back')).click();
+
+  for (const patient of patients.slice(0, 4)) {
+    await setCameraEnabled(admin, patient);
+  }
+  for (const patient of patients.slice(0, 3)) {
+    await openDevice(patient, { kind: 'tv', deniedPermissions: ['camera'] });
+  }
+  await expect(phone.getByTestId('camera-card')).toHaveCount(3);
+  await phone.mouse.move(180, 400);
+  await phone.mouse.wheel(0, -2000);
+  await capture(phone, 'cameras-agency');
+  await phone.getByText(t('monitor.list.watch')).first().click();
+  await expect(getButton(phone, t('monitor.live.watchAgain'))).toBeVisible();
+  await capture(phone, 'live-denied');
 });
 
 test('camera mode', async ({ capture, createGroup, openDevice, t }) => {

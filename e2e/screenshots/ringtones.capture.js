@@ -1,6 +1,7 @@
 import { expect, test } from '../support/capture';
 import { addRingtone } from '../support/files';
 import { getButton } from '../support/locators';
+import { failRequests, goOffline, stallRequests } from '../support/states';
 
 const NAMES = {
   en: [
@@ -28,15 +29,28 @@ test('ringtones', async ({ createGroup, openDevice, capture, language, t }) => {
       await expect(page.getByRole('radio', { name })).toBeVisible();
     }
   };
+  const ringtonesPath = `/members/${admin.id}/ringtones`;
+  const stopFailing = await failRequests(page, ringtonesPath);
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
   await page
     .getByRole('button', { name: t('settings.rows.ringtones') })
     .click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'error');
+  await stopFailing();
+  const stopStalling = await stallRequests(page, ringtonesPath);
+  await getButton(page, t('common.retry')).click();
+  await capture(page, 'loading');
+  await stopStalling();
   await capture(page, 'empty');
 
   await addRingtones(NAMES[language].slice(0, 2));
   await page.getByRole('radio', { name: NAMES[language][0] }).click();
   await capture(page, 'filled');
+
+  const goOnline = await goOffline(page);
+  await capture(page, 'offline');
+  await goOnline();
 
   await addRingtones(NAMES[language].slice(2));
   await getButton(page, t('media.ringtones.add')).click();

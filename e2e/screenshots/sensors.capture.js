@@ -109,6 +109,35 @@ test('sensors', async ({ createGroup, openDevice, capture, language, t }) => {
   await capture(phone, 'thresholds-offline');
 });
 
+test('sensor states', async ({
+  createGroup,
+  openDevice,
+  capture,
+  language,
+  t,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 8 });
+  const phone = await openDevice(admin);
+  await openSensors(phone, t);
+  await capture(phone, 'empty');
+
+  const device = await addDevice(admin, patients[0], {
+    type: 'motion',
+    label: LABELS[language].motion,
+  });
+  await device.postEvent({ readings: [{ kind: 'motion', value: 1 }] });
+  await failRequests(phone, /^\/sensors\/.+\/series/);
+  await getButton(phone, new RegExp(`^${t('sensors.kind.motion')},`)).click();
+  await expect(getButton(phone, t('common.retry'))).toBeVisible();
+  await capture(phone, 'detail-error');
+  await getVisibleText(phone, t('sensors.inactivity.title')).click();
+  await capture(phone, 'inactivity');
+  await getButton(phone, t('common.close')).click();
+  await getButton(phone, t('common.back')).click();
+  await goOffline(phone);
+  await capture(phone, 'offline');
+});
+
 test('notices', async ({ createGroup, openDevice, capture, language, t }) => {
   const { admin, patients } = await createGroup({ patientCount: 2 });
   const addLabelledDevice = (patient, type) =>

@@ -1,5 +1,5 @@
-import { openTab } from './alerts';
 import { getRow, openAdmin } from './history';
+import { openService } from './services';
 
 export const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
@@ -9,7 +9,4 @@ export async function openDevices(page, t) {
   await getRow(page, t('devices.list.title')).click();
 }
 
-export async function openSensors(page, t) {
-  await openTab(page, t('common.tabs.Services'));
-  await page.getByTestId('service-sensors').click();
-}
+export const openSensors = (page, t) => openService(page, 'sensors', t);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { io } from 'socket.io-client';
 import { getButton } from './locators';
+import { openService } from './services';
 
 const CSV_FIELD_PATTERN = /(?<=^|,)(?:"((?:[^"]|"")*)"|([^,]*))/g;
 
@@ -46,10 +47,7 @@ export async function logCall(caller, callees, response) {
   return callId;
 }
 
-export async function openHistory(page, t) {
-  await page.getByRole('tab', { name: t('common.tabs.Services') }).click();
-  await page.getByTestId('service-history').click();
-}
+export const openHistory = (page, t) => openService(page, 'history', t);
 
 export const getRow = (page, title) =>
   page

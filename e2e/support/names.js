@@ -19,6 +19,10 @@ export const LONG_NAMES = {
       'Haru Sato',
       'Walter Maximilian Brandt',
       'George Okafor',
+      'Agnes Lindqvist',
+      'Edith Moore',
+      'Ravi Subramanian',
+      'Rosa Alvarez',
     ],
   },
   ja: {
@@ -34,6 +38,10 @@ export const LONG_NAMES = {
       '佐藤 ハル',
       '五十嵐 権左衛門',
       '岡本 譲二',
+      '青木 トメ',
+      '小林 茂',
+      '田中 文子',
+      '渡辺 清',
     ],
   },
 };
