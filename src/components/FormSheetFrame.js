@@ -18,16 +18,18 @@ const FormSheetFrame = ({
       isVisible
       isDirty={isDirty}
       footer={
-        <Button
-          label={submitLabel ?? t('common.save')}
-          isLoading={isSubmitting}
-          onPress={onSubmit}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            isLoading={isSubmitting}
+            onPress={onSubmit}
+          />
+        </>
       }
       {...sheetProps}
     >
       {children}
-      <FormError control={form.control} />
     </BottomSheet>
   );
 };
