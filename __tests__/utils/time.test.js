@@ -2,6 +2,7 @@ import { applyLanguage } from '@i18n';
 import {
   formatDay,
   formatDuration,
+  formatHour,
   formatTime,
   formatTimeAgo,
   formatTimer,
@@ -26,6 +27,21 @@ test.each([
     setUses24HourClock(uses24HourClock);
 
     expect(formatTime(NOW)).toBe(expected);
+  },
+);
+
+test.each([
+  ['en', false, '9 PM'],
+  ['en', true, '21:00'],
+  ['ja', false, '午後9時'],
+  ['ja', true, '21時'],
+])(
+  'in %s with uses24HourClock=%s the hour reads %s',
+  (language, uses24HourClock, expected) => {
+    applyLanguage(language);
+    setUses24HourClock(uses24HourClock);
+
+    expect(formatHour(NOW)).toBe(expected);
   },
 );
 

@@ -4,8 +4,9 @@ import { formatMeasurement } from './sensors';
 export const formatNotice = (notice, t) => {
   const { kind, details, patientName: name, deviceLabel: device } = notice;
   if (kind === 'excursion') {
+    const titleKey = notice.resolvedAt ? 'pastExcursion' : 'excursion';
     return {
-      title: t(`sensors.notice.excursion.${details.level}`, {
+      title: t(`sensors.notice.${titleKey}.${details.level}`, {
         kind: t(`sensors.kind.${details.sensorKind}`),
         value: formatMeasurement(details.sensorKind, details.value),
       }),

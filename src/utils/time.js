@@ -14,6 +14,10 @@ const formatWithPattern = (time, patternKey) =>
 export const formatTime = time =>
   formatWithPattern(time, uses24HourClock ? 'format.time24' : 'format.time12');
 
+/** "9 AM", or "9:00" on a 24-hour device. */
+export const formatHour = time =>
+  formatWithPattern(time, uses24HourClock ? 'format.hour24' : 'format.hour12');
+
 /** "9:40", without AM or PM. */
 export const formatClockDigits = time =>
   moment(time).format(uses24HourClock ? 'H:mm' : 'h:mm');

@@ -23,6 +23,14 @@ test.each([
       details: { sensorKind: 'co2', level: 'high', value: 1620 },
     },
   ],
+  [
+    'CO₂ was high: 1,620 ppm',
+    {
+      kind: 'excursion',
+      details: { sensorKind: 'co2', level: 'high', value: 1620 },
+      resolvedAt: '2027-01-09T09:00:00Z',
+    },
+  ],
   ['Haru Sato may need help', { kind: 'fault' }],
   [
     'Haru Sato’s device is offline',

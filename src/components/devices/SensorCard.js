@@ -45,7 +45,7 @@ const SensorCard = ({ sensor, hasDeviceLabel, onPress }) => {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: 14 },
-  header: { flexDirection: 'row', gap: 6 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   title: { flex: 1 },
   // Uses some of the card's padding, so that the chip stays on one line at 360 dp.
   status: { marginRight: -10 },

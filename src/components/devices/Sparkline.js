@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
+import { colors } from '@theme';
 import {
   createScale,
   getValueDomain,
@@ -23,14 +24,24 @@ const Sparkline = ({ sensor, now, color }) => {
     buckets.map(({ mean }) => mean),
     SENSOR_KINDS[sensor.kind].minimumSpan,
   );
+  const scaleY = createScale(valueDomain, [HEIGHT - INSET, INSET]);
 
   return (
     <View onLayout={onLayout} style={styles.sparkline}>
       <Svg width={width} height={HEIGHT}>
+        {buckets.length === 1 && (
+          <Line
+            x2={width}
+            y1={scaleY(buckets[0].mean)}
+            y2={scaleY(buckets[0].mean)}
+            stroke={colors.inputBorder}
+            strokeDasharray="2 4"
+          />
+        )}
         <SeriesLine
           buckets={buckets}
           scaleX={createScale(timeDomain, [INSET, width - INSET])}
-          scaleY={createScale(valueDomain, [HEIGHT - INSET, INSET])}
+          scaleY={scaleY}
           color={color}
         />
       </Svg>

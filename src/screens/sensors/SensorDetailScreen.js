@@ -11,8 +11,9 @@ import {
   SectionLabel,
 } from '@components/ui';
 
+import DaySummary from './components/DaySummary';
 import InactivitySetting from './components/InactivitySetting';
-import SensorOverview from './components/SensorOverview';
+import LatestReading from './components/LatestReading';
 import ThresholdSettings from './components/ThresholdSettings';
 
 const SensorDetailScreen = ({ navigation, route }) => {
@@ -26,6 +27,7 @@ const SensorDetailScreen = ({ navigation, route }) => {
     <Screen
       title={t(kind ? `sensors.kind.${kind}` : 'sensors.title')}
       eyebrow={patient?.displayName}
+      aside={sensorQuery.data && <LatestReading sensor={sensorQuery.data} />}
       onRefresh={() =>
         Promise.all([sensorQuery.refetch(), seriesQuery.refetch()])
       }
@@ -45,7 +47,7 @@ const SensorDetailScreen = ({ navigation, route }) => {
       >
         {sensor => (
           <>
-            <SensorOverview sensor={sensor} seriesQuery={seriesQuery} />
+            <DaySummary sensor={sensor} seriesQuery={seriesQuery} />
             <SectionLabel>{t('sensors.detail.alerts')}</SectionLabel>
             {kind === 'motion' ? (
               <InactivitySetting patientId={patientId} />

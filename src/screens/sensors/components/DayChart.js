@@ -14,7 +14,7 @@ import {
   selectVisibleBuckets,
 } from '@utils/charts';
 import { formatSensorValue, SENSOR_KINDS } from '@utils/sensors';
-import { formatTime } from '@utils/time';
+import { formatHour } from '@utils/time';
 
 import { MotionBars, RangeBand, ThresholdZone } from './chartLayers';
 
@@ -125,7 +125,7 @@ const DayChart = ({ sensor, series, now }) => {
           align="center"
           style={[styles.timeLabel, { left: scaleX(time) }]}
         >
-          {formatTime(time)}
+          {formatHour(time)}
         </AxisLabel>
       ))}
     </View>

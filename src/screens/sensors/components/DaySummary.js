@@ -1,21 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import ReadingValue from '@components/devices/ReadingValue';
 import StatisticRow from '@components/devices/StatisticRow';
-import { useSensorDisplay } from '@components/devices/useSensorDisplay';
 import {
   Card,
   EmptyState,
   QueryState,
   SectionLabel,
   Skeleton,
-  StatusChip,
   Typography,
 } from '@components/ui';
-import { radii, spacing } from '@theme';
+import { useServerNow } from '@hooks/useServerNow';
+import { radii } from '@theme';
 import { formatSensorValue } from '@utils/sensors';
-import { formatDateTime } from '@utils/time';
 
 import DayChart from './DayChart';
 
@@ -25,10 +21,10 @@ const computeStatistics = buckets => ({
   maximum: Math.max(...buckets.map(({ maximum }) => maximum)),
 });
 
-/** The latest reading, and the chart of the last 24 hours. */
-const SensorOverview = ({ sensor, seriesQuery }) => {
+/** The chart of the last 24 hours, with its statistics. */
+const DaySummary = ({ sensor, seriesQuery }) => {
   const { t } = useTranslation();
-  const { now, reading, chip } = useSensorDisplay(sensor);
+  const now = useServerNow();
 
   const renderLegend = buckets =>
     sensor.kind === 'motion' ? (
@@ -48,17 +44,6 @@ const SensorOverview = ({ sensor, seriesQuery }) => {
 
   return (
     <>
-      <Card style={styles.latest}>
-        <View style={styles.reading}>
-          <ReadingValue {...reading} />
-          <StatusChip {...chip} style={styles.chip} />
-        </View>
-        <Typography variant="small" color="textMuted">
-          {t('sensors.detail.measuredAt', {
-            time: formatDateTime(sensor.measuredAt, now),
-          })}
-        </Typography>
-      </Card>
       <SectionLabel>{t('sensors.detail.chart')}</SectionLabel>
       <QueryState
         isCompact
@@ -85,15 +70,4 @@ const SensorOverview = ({ sensor, seriesQuery }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  latest: { gap: spacing.xs },
-  reading: {
-    columnGap: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
-  chip: { alignSelf: 'center' },
-});
-
-export default SensorOverview;
+export default DaySummary;

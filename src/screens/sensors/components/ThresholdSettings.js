@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@components/ui';
 import { formatMeasurement } from '@utils/sensors';
 
+import { THRESHOLD_ICONS } from './thresholdIcons';
 import ThresholdSheet from './ThresholdSheet';
-
-const ICONS = {
-  highThreshold: 'arrow-collapse-up',
-  lowThreshold: 'arrow-collapse-down',
-};
 
 const ThresholdSettings = ({ sensor }) => {
   const { t } = useTranslation();
@@ -18,7 +14,7 @@ const ThresholdSettings = ({ sensor }) => {
   return (
     <>
       <ListGroup>
-        {Object.entries(ICONS).map(([name, icon]) => (
+        {Object.entries(THRESHOLD_ICONS).map(([name, icon]) => (
           <ListRow
             key={name}
             icon={icon}

@@ -1,12 +1,17 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useSetThresholds } from '@api/services/sensors';
 import FormSheetFrame from '@components/FormSheetFrame';
 import { FormField } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { showToast } from '@store/toastStore';
+import { spacing } from '@theme';
 import { createSubmitHandler } from '@utils/forms';
 import { parseThreshold } from '@utils/sensors';
+
+import { THRESHOLD_ICONS } from './thresholdIcons';
 
 const parseThresholds = values => ({
   highThreshold: parseThreshold(values.highThreshold),
@@ -15,6 +20,7 @@ const parseThresholds = values => ({
 
 const ThresholdSheet = ({ sensor, onClose }) => {
   const { t } = useTranslation();
+  const { hasTwoPanes } = useLayout();
   const update = useSetThresholds(sensor.id);
   const form = useForm({
     defaultValues: {
@@ -42,9 +48,11 @@ const ThresholdSheet = ({ sensor, onClose }) => {
       name={name}
       rules={{ validate }}
       label={`${t(`sensors.thresholds.${name}`)} (${t(`sensors.unit.${sensor.kind}`)})`}
-      placeholder={t('sensors.thresholds.off')}
+      icon={THRESHOLD_ICONS[name]}
+      placeholder={t('sensors.thresholds.noLimit')}
       inputMode="decimal"
       onSubmitEditing={submit}
+      style={hasTwoPanes && styles.column}
     />
   );
 
@@ -56,10 +64,18 @@ const ThresholdSheet = ({ sensor, onClose }) => {
       subtitle={t('sensors.thresholds.hint')}
       onSubmit={submit}
     >
-      {renderField('highThreshold', { validateNumber, validateOrder })}
-      {renderField('lowThreshold', validateNumber)}
+      <View style={[styles.fields, hasTwoPanes && styles.row]}>
+        {renderField('highThreshold', { validateNumber, validateOrder })}
+        {renderField('lowThreshold', validateNumber)}
+      </View>
     </FormSheetFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
 
 export default ThresholdSheet;

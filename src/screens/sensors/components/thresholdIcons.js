@@ -1,0 +1,4 @@
+export const THRESHOLD_ICONS = {
+  highThreshold: 'arrow-collapse-up',
+  lowThreshold: 'arrow-collapse-down',
+};
