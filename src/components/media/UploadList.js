@@ -8,6 +8,7 @@ import {
   ListGroup,
   ListRow,
   ProgressBar,
+  Typography,
 } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
 import { useUploadProgress } from '@store/uploadStore';
@@ -28,8 +29,15 @@ const PERMANENT_ERROR_CODES = [
 
 const useUploadTitle = ({ kind, target }) => {
   const { t } = useTranslation();
-  return target.name || target.text || t(`media.uploads.kinds.${kind}`);
+  return target.name || t(`media.uploads.kinds.${kind}`);
 };
+
+const MessageText = ({ text }) =>
+  text ? (
+    <Typography variant="small" numberOfLines={2}>
+      {text}
+    </Typography>
+  ) : null;
 
 const DiscardButton = ({ uploadId }) => {
   const { t } = useTranslation();
@@ -82,7 +90,9 @@ const PendingRow = ({ upload, pendingCount }) => {
         }
         trailing={<DiscardButton uploadId={upload.id} />}
         style={styles.row}
-      />
+      >
+        <MessageText text={upload.target.text} />
+      </ListRow>
       {isSending && (
         <ProgressBar
           progress={progress}
@@ -106,6 +116,7 @@ const RefusedRow = ({ upload }) => {
       trailing={<DiscardButton uploadId={upload.id} />}
       style={styles.row}
     >
+      <MessageText text={upload.target.text} />
       {!PERMANENT_ERROR_CODES.includes(upload.errorCode) && (
         <Button
           label={t('common.retry')}

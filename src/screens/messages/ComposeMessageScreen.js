@@ -68,43 +68,49 @@ const ComposeMessageScreen = ({ navigation, route }) => {
     <Screen
       title={t('media.messages.create')}
       width="form"
+      aside={
+        <>
+          {patient && (
+            <ListGroup tone="primary">
+              <ListRow
+                leading={<Avatar member={patient} />}
+                title={t('media.messages.to', { name: patient.displayName })}
+                subtitle={t('media.compose.recipientHint')}
+              />
+            </ListGroup>
+          )}
+          <FormField
+            control={form.control}
+            name="text"
+            rules={{ validate: validateText }}
+            label={t('media.compose.textLabel')}
+            placeholder={t('media.compose.textPlaceholder')}
+            hint={t('media.compose.textCount', {
+              length: countCharacters(draft.text),
+              limit: MAX_MESSAGE_LENGTH,
+            })}
+            multiline
+          />
+        </>
+      }
       footer={
-        <Button
-          icon="send"
-          label={t('media.compose.submit')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            icon="send"
+            label={t('media.compose.submit')}
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      {patient && (
-        <ListGroup tone="primary">
-          <ListRow
-            leading={<Avatar member={patient} />}
-            title={t('media.messages.to', { name: patient.displayName })}
-            subtitle={t('media.compose.recipientHint')}
-          />
-        </ListGroup>
-      )}
-      <FormField
-        control={form.control}
-        name="text"
-        rules={{ validate: validateText }}
-        label={t('media.compose.textLabel')}
-        placeholder={t('media.compose.textPlaceholder')}
-        hint={t('media.compose.textCount', {
-          length: countCharacters(draft.text),
-          limit: MAX_MESSAGE_LENGTH,
-        })}
-        multiline
-      />
       <VideoField
         control={form.control}
         name="video"
         rules={{ deps: ['text'] }}
       />
       <ShowUntilField control={form.control} name="period" />
-      <FormError control={form.control} />
     </Screen>
   );
 };

@@ -3,6 +3,7 @@ import { useMember } from '@api/services/members';
 import { useRingtoneList } from '@api/services/ringtones';
 import UploadList from '@components/media/UploadList';
 import { QueryState, Screen, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { useCurrentMember } from '@store/sessionStore';
 import { useQueuedUploads } from '@store/uploadStore';
 import AddRingtoneButton from './components/AddRingtoneButton';
@@ -10,6 +11,7 @@ import RingtoneList from './components/RingtoneList';
 
 const RingtonesScreen = ({ route }) => {
   const { t } = useTranslation();
+  const { isLandscape } = useLayout();
   const currentMember = useCurrentMember();
   const { data: otherMember } = useMember(route.params?.memberId);
   const memberId = route.params?.memberId ?? currentMember.id;
@@ -18,20 +20,21 @@ const RingtonesScreen = ({ route }) => {
     ({ kind, target }) => kind === 'ringtone' && target.memberId === memberId,
   );
   const pendingCount = uploads.filter(({ errorCode }) => !errorCode).length;
+  const addButton = ringtonesQuery.data && (
+    <AddRingtoneButton
+      memberId={memberId}
+      usedSlotCount={ringtonesQuery.data.length + pendingCount}
+      isInHeader={isLandscape}
+    />
+  );
 
   return (
     <Screen
       title={t('media.ringtones.title')}
       eyebrow={otherMember?.displayName}
       onRefresh={ringtonesQuery.refetch}
-      footer={
-        ringtonesQuery.data && (
-          <AddRingtoneButton
-            memberId={memberId}
-            usedSlotCount={ringtonesQuery.data.length + pendingCount}
-          />
-        )
-      }
+      actions={isLandscape && addButton}
+      footer={!isLandscape && addButton}
     >
       <UploadList uploads={uploads} />
       <QueryState query={ringtonesQuery}>

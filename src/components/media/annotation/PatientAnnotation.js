@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable, Typography } from '@components/ui';
+import { FontScaleLimitContext } from '@components/ui/FontScaleLimit';
 import { useAdapters } from '@hooks/useAdapters';
 import { usePatientLayout } from '@hooks/usePatientLayout';
 import { colors, radii, sizes, spacing } from '@theme';
 import AnnotationCanvas from './AnnotationCanvas';
 import { useUndoStroke } from './useUndoStroke';
+
+// Beside Undo, a larger caption wraps on a 360 dp phone.
+const MAX_HANG_UP_FONT_SCALE = 1.15;
 
 const PatientAnnotation = ({ snapshot, video, hangUpButton }) => {
   const { t } = useTranslation();
@@ -38,7 +42,11 @@ const PatientAnnotation = ({ snapshot, video, hangUpButton }) => {
           </Typography>
         </Touchable>
       )}
-      <View style={styles.hangUp}>{hangUpButton}</View>
+      <View style={styles.hangUp}>
+        <FontScaleLimitContext value={MAX_HANG_UP_FONT_SCALE}>
+          {hangUpButton}
+        </FontScaleLimitContext>
+      </View>
     </View>
   );
 

@@ -49,14 +49,14 @@ const MessageCard = ({ message, isShowing, now, onPlay, onRemove }) => {
       <View style={styles.header}>
         <Avatar member={message.sender} size={40} />
         <View style={styles.titles}>
-          <Typography variant="subheading" numberOfLines={2}>
-            {t('media.messages.fromTo', {
-              sender: getShortName(message.sender.displayName),
-              patient: getShortName(message.patientName),
-            })}
+          <Typography variant="subheading" numberOfLines={3}>
+            {t('media.messages.to', { name: message.patientName })}
           </Typography>
           <Typography variant="small" color="textMuted">
-            {formatTimeAgo(message.createdAt, now)}
+            {t('media.messages.from', {
+              name: getShortName(message.sender.displayName),
+              age: formatTimeAgo(message.createdAt, now),
+            })}
           </Typography>
         </View>
         <IconButton

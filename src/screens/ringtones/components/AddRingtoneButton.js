@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@components/ui';
+import { Button, HeaderButton } from '@components/ui';
 import { RINGTONE_SLOT_COUNT } from '@config/media';
 import { useAdapters } from '@hooks/useAdapters';
 import { useControllers } from '@hooks/useControllers';
@@ -12,7 +12,7 @@ const deriveName = fileName =>
   [...fileName.replace(/\.\w+$/, '').trim()].slice(0, MAX_NAME_LENGTH).join('');
 
 /** `usedSlotCount` includes the ringtones that are still in the upload queue. */
-const AddRingtoneButton = ({ memberId, usedSlotCount }) => {
+const AddRingtoneButton = ({ memberId, usedSlotCount, isInHeader }) => {
   const { t } = useTranslation();
   const { mediaPicker } = useAdapters();
   const { upload } = useControllers();
@@ -38,8 +38,9 @@ const AddRingtoneButton = ({ memberId, usedSlotCount }) => {
     onError: showErrorToast,
   });
 
+  const ButtonComponent = isInHeader ? HeaderButton : Button;
   return (
-    <Button
+    <ButtonComponent
       icon="music-note-plus"
       label={t('media.ringtones.add')}
       isLoading={addition.isPending}
