@@ -18,6 +18,7 @@ class Album(GroupRecord):
     __table_args__ = (
         Index(None, "group_id", "updated_at", "id"),
         Index(None, "patient_id", "updated_at", "id"),
+        Index(None, "group_id", "photo_count"),
     )
 
     patient_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))

@@ -5,8 +5,13 @@ from flask_smorest import Blueprint
 
 from kinbell.calls import auto_answer, endings
 from kinbell.calls.models import AutoAnswerRule
-from kinbell.calls.schemas import AutoAnswerRuleSchema, AutoAnswerUpdateSchema
+from kinbell.calls.schemas import (
+    AutoAnswerQuerySchema,
+    AutoAnswerRuleSchema,
+    AutoAnswerUpdateSchema,
+)
 from kinbell.groups.access import Access, Actor, require_access
+from kinbell.paging import ROSTER_HEADERS, Headers
 
 blueprint = Blueprint("calls", __name__)
 
@@ -21,10 +26,23 @@ def reject_call(actor: Actor, call_id: UUID) -> None:
 
 @blueprint.get("/patients/<uuid:patient_id>/auto-answer-rules")
 @require_access(Access.STAFF)
-@blueprint.response(200, AutoAnswerRuleSchema(many=True))
-def list_auto_answer_rules(actor: Actor, patient_id: UUID) -> list[AutoAnswerRule]:
-    """List the patient's auto-answer rule for each staff member."""
-    return auto_answer.list_rules(actor.group_id, patient_id)
+@blueprint.arguments(AutoAnswerQuerySchema, location="query")
+@blueprint.response(200, AutoAnswerRuleSchema(many=True), headers=ROSTER_HEADERS)
+def list_auto_answer_rules(
+    query: dict[str, Any], actor: Actor, patient_id: UUID
+) -> tuple[list[AutoAnswerRule], Headers]:
+    """List the patient's auto-answer rule for each staff member, by name."""
+    page = auto_answer.list_rules(actor.group_id, patient_id, **query)
+    return page.items, page.headers
+
+
+@blueprint.put("/patients/<uuid:patient_id>/auto-answer-rules")
+@require_access(Access.ADMIN)
+@blueprint.arguments(AutoAnswerUpdateSchema, as_kwargs=True)
+@blueprint.response(204)
+def set_all_auto_answer_rules(actor: Actor, patient_id: UUID, enabled: bool) -> None:
+    """Switch the rule of every current staff member."""
+    auto_answer.set_all_rules(actor.group_id, patient_id, enabled)
 
 
 @blueprint.put("/patients/<uuid:patient_id>/auto-answer-rules/<uuid:staff_id>")

@@ -11,6 +11,7 @@ from kinbell.calls.models import (
 from kinbell.clock import get_current_time
 from kinbell.groups.models import Role
 from kinbell.groups.schemas import MemberProfileSchema
+from kinbell.paging import RosterQuerySchema
 from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField, validate_json_value
 
 # Every recipient is sent the payload, so a full list would make a ring's cost quadratic.
@@ -104,6 +105,11 @@ class CallConnectionSchema(CallCommandSchema):
 class CallSignalSchema(CallCommandSchema):
     to_session_id = fields.UUID(required=True)
     data = fields.Dict(required=True, validate=validate_json_value)
+
+
+class AutoAnswerQuerySchema(RosterQuerySchema):
+    staff_id = fields.UUID(load_default=None)
+    enabled = fields.Boolean(load_default=None)
 
 
 class AutoAnswerUpdateSchema(CamelCaseSchema):

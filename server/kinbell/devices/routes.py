@@ -4,11 +4,12 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from kinbell.devices import gateway_keys, reassignment, service, unknown_devices
+from kinbell.devices import gateway_keys, queries, reassignment, service, unknown_devices
 from kinbell.devices.models import Device, GatewayKey, UnknownDevice
 from kinbell.devices.schemas import (
     DeviceCreationSchema,
     DeviceSchema,
+    DeviceSummarySchema,
     DeviceUpdateSchema,
     GatewayKeyCreationSchema,
     GatewayKeySchema,
@@ -16,16 +17,37 @@ from kinbell.devices.schemas import (
     UnknownDeviceSchema,
 )
 from kinbell.groups.access import Access, Actor, require_access
+from kinbell.groups.queries import get_group_record
+from kinbell.groups.schemas import PatientRosterQuerySchema
+from kinbell.paging import ROSTER_HEADERS, Headers
 
 blueprint = Blueprint("devices", __name__)
 
 
 @blueprint.get("/devices")
 @require_access(Access.STAFF)
-@blueprint.response(200, DeviceSchema(many=True))
-def list_devices(actor: Actor) -> Sequence[Device]:
-    """List the group's buttons, sensors and TVs."""
-    return service.list_devices(actor.group_id)
+@blueprint.arguments(PatientRosterQuerySchema, location="query")
+@blueprint.response(200, DeviceSchema(many=True), headers=ROSTER_HEADERS)
+def list_devices(query: dict[str, Any], actor: Actor) -> tuple[list[Device], Headers]:
+    """List the group's buttons, sensors and TVs by patient name."""
+    page = queries.list_devices(actor.group_id, **query)
+    return page.items, page.headers
+
+
+@blueprint.get("/devices/summary")
+@require_access(Access.STAFF)
+@blueprint.response(200, DeviceSummarySchema)
+def get_device_summary(actor: Actor) -> queries.DeviceSummary:
+    """Count the group's devices, and report how far the setup of a first button has come."""
+    return queries.summarize_devices(actor.group_id)
+
+
+@blueprint.get("/devices/<uuid:device_id>")
+@require_access(Access.STAFF)
+@blueprint.response(200, DeviceSchema)
+def get_device(actor: Actor, device_id: UUID) -> Device:
+    """Return one device."""
+    return get_group_record(Device, actor.group_id, device_id)
 
 
 @blueprint.post("/devices")

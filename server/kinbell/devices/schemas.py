@@ -52,6 +52,19 @@ class DeviceSchema(CamelCaseSchema):
     tested_at = TimestampField(required=True, allow_none=True)
 
 
+class DeviceSummarySchema(CamelCaseSchema):
+    device_count = fields.Integer(required=True)
+    gateway_device_count = fields.Integer(required=True)
+    push_button_id = fields.UUID(
+        required=True, allow_none=True, metadata={"description": "The oldest push button."}
+    )
+    tested_patient_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The patient of the oldest button that is known to work."},
+    )
+
+
 class DeviceUpdateSchema(CamelCaseSchema):
     label = TextField(MAX_LABEL_LENGTH)
     external_id = ExternalIdField()

@@ -1,6 +1,5 @@
 """Adding, editing, testing and removing devices."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -31,12 +30,6 @@ _SELECT_DEVICE = (
     .options(joinedload(Device.patient, innerjoin=True))
 )
 _device_schema = DeviceSchema()
-
-
-def list_devices(group_id: UUID) -> Sequence[Device]:
-    return db.session.scalars(
-        select(Device).where(Device.group_id == group_id).order_by(Device.created_at)
-    ).all()
 
 
 def find_device(group_id: UUID, external_id: str) -> Device | None:
@@ -122,6 +115,7 @@ def consume_test_press(device: Device, pressed_at: datetime) -> bool:
         return False
     device.test_expires_at = None
     device.tested_at = now
+    emit_device_change(device.group_id)
     return True
 
 

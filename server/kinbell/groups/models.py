@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Uuid
+from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Text, Uuid, column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinbell.auth.models import Account
+from kinbell.groups.names import NAME_COLLATION, build_search_key
 from kinbell.models import Record
 
 
@@ -56,13 +57,17 @@ class Member(GroupRecord):
     """A person in a group. A removed member's row is kept, so that history can name them."""
 
     __tablename__ = "members"
+    __table_args__ = (Index(None, "group_id", "role", "display_name", "id"),)
 
     account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="SET NULL"), index=True
     )
     role: Mapped[Role]
     is_admin: Mapped[bool] = mapped_column(default=False)
-    display_name: Mapped[str]
+    display_name: Mapped[str] = mapped_column(Text(collation=NAME_COLLATION))
+    search_key: Mapped[str] = mapped_column(
+        Computed(build_search_key(column("display_name")), persisted=True), deferred=True
+    )
     clock_style: Mapped[ClockStyle] = mapped_column(default=ClockStyle.DIGITAL_DATE)
     address: Mapped[str] = mapped_column(default="")
     phone_number: Mapped[str] = mapped_column(default="")

@@ -14,6 +14,7 @@ from kinbell.auth.schemas import (
 )
 from kinbell.groups.models import ClockStyle, Member, MemberStatus, Presence, Role
 from kinbell.mail.service import Language
+from kinbell.paging import RosterQuerySchema
 from kinbell.schemas import (
     CamelCaseSchema,
     EmailField,
@@ -24,6 +25,8 @@ from kinbell.schemas import (
     TimestampField,
 )
 from kinbell.signing import build_media_url
+
+MAX_SEARCH_LENGTH = 200
 
 _get_time_zone_names = cache(available_timezones)
 
@@ -88,6 +91,23 @@ class MemberSchema(MemberProfileSchema):
     missed_at = TimestampField(allow_none=True)
     last_spoke_at = TimestampField(allow_none=True)
     call_partner_ids = fields.List(fields.UUID())
+
+
+class MemberQuerySchema(RosterQuerySchema):
+    member_id = fields.UUID(load_default=None)
+
+
+class SearchQuerySchema(RosterQuerySchema):
+    search = TextField(
+        MAX_SEARCH_LENGTH,
+        min_length=0,
+        load_default="",
+        metadata={"description": "A part of the member's name."},
+    )
+
+
+class PatientRosterQuerySchema(SearchQuerySchema):
+    patient_id = fields.UUID(load_default=None)
 
 
 class MemberUpdateSchema(CamelCaseSchema):

@@ -7,7 +7,7 @@ from kinbell.calls.models import Call, CallKind, CallState, EndReason
 from kinbell.history.filters import MAX_DATE, MIN_DATE
 from kinbell.history.time_zones import get_utc_offset_minutes
 from kinbell.nurse_calls.models import NurseCall
-from kinbell.nurse_calls.schemas import NurseCallSchema
+from kinbell.nurse_calls.schemas import ListedNurseCallSchema
 from kinbell.paging import PageQuerySchema, PageSchema
 from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField
 
@@ -68,11 +68,7 @@ class CallRecordSchema(CamelCaseSchema):
         return get_utc_offset_minutes(call.created_at, ZoneInfo(call.caller.group.time_zone))
 
 
-class NurseCallRecordSchema(NurseCallSchema):
-    class Meta:
-        # An emergency is addressed to all staff, so a page would grow with the group.
-        exclude = ("recipients",)
-
+class NurseCallRecordSchema(ListedNurseCallSchema):
     utc_offset_minutes = fields.Method("get_offset", required=True, metadata=_UTC_OFFSET_METADATA)
 
     def get_offset(self, nurse_call: NurseCall) -> int:

@@ -2,24 +2,25 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import Select, case, delete, func, select
 
 from kinbell.auth.models import DeviceSession
 from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
-from kinbell.groups.models import Member
+from kinbell.groups.models import Member, MemberStatus, Role
 from kinbell.groups.queries import lock_group
+from kinbell.groups.rosters import MEMBER_SORT_KEY, build_member_condition
 from kinbell.monitoring.access_log import log_access
 from kinbell.monitoring.models import AccessAction, EnabledCamera, EndReason, Stream, StreamKind
 from kinbell.monitoring.streams import emit_camera_change, end_streams, list_active_streams
+from kinbell.paging import RosterPage, SortKey, fetch_roster_page
 from kinbell.presence.queries import IS_SESSION_ONLINE
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_session_room
-
-MAX_LISTED_CAMERA_COUNT = 1000
 
 
 class Availability(StrEnum):
@@ -27,6 +28,31 @@ class Availability(StrEnum):
     DISABLED = "disabled"
     OFFLINE = "offline"
     NOT_IN_CAMERA_MODE = "notInCameraMode"
+
+
+class CameraOrder(StrEnum):
+    AVAILABILITY = "availability"
+    MEMBER = "member"
+
+
+_AVAILABILITY = case(
+    (EnabledCamera.session_id.is_(None), Availability.DISABLED.value),
+    (~IS_SESSION_ONLINE, Availability.OFFLINE.value),
+    (
+        (Member.role == Role.STAFF) & ~EnabledCamera.is_in_camera_mode,
+        Availability.NOT_IN_CAMERA_MODE.value,
+    ),
+    else_=Availability.AVAILABLE.value,
+)
+_AVAILABILITY_RANK = case(
+    {Availability.AVAILABLE.value: 0, Availability.DISABLED.value: 2}, value=_AVAILABILITY, else_=1
+)
+_SESSION_SORT_KEY = (*MEMBER_SORT_KEY, DeviceSession.created_at, DeviceSession.id)
+_SORT_KEYS: dict[CameraOrder, SortKey] = {
+    CameraOrder.AVAILABILITY: (_AVAILABILITY_RANK, *_SESSION_SORT_KEY),
+    CameraOrder.MEMBER: _SESSION_SORT_KEY,
+}
+_CALL_STATUSES = (MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL)
 
 
 class CameraDisabledError(ApiError):
@@ -38,20 +64,13 @@ class CameraDisabledError(ApiError):
 class Camera:
     session: DeviceSession
     member: Member
-    is_enabled: bool
+    availability: Availability
     is_online: bool
-    is_in_camera_mode: bool
     streams: list[Stream]
 
     @property
-    def availability(self) -> Availability:
-        if not self.is_enabled:
-            return Availability.DISABLED
-        if not self.is_online:
-            return Availability.OFFLINE
-        if self.member.is_staff and not self.is_in_camera_mode:
-            return Availability.NOT_IN_CAMERA_MODE
-        return Availability.AVAILABLE
+    def is_enabled(self) -> bool:
+        return self.availability != Availability.DISABLED
 
     @property
     def live_views(self) -> list[Stream]:
@@ -64,30 +83,45 @@ class Camera:
         )
 
 
-def list_cameras(group_id: UUID, *conditions: ColumnElement[bool]) -> list[Camera]:
-    """Return the group's signed-in devices: enabled ones first, then patients', then by name."""
-    is_enabled = EnabledCamera.session_id.is_not(None)
-    is_in_camera_mode = EnabledCamera.is_in_camera_mode.is_(True)
-    rows = db.session.execute(
-        select(DeviceSession, Member, is_enabled, IS_SESSION_ONLINE, is_in_camera_mode)
-        .join(Member, Member.id == DeviceSession.member_id)
-        .outerjoin(EnabledCamera, EnabledCamera.session_id == DeviceSession.id)
-        .where(Member.group_id == group_id, DeviceSession.revoked_at.is_(None), *conditions)
-        .order_by(is_enabled.desc(), Member.role, Member.display_name, DeviceSession.created_at)
-        .limit(MAX_LISTED_CAMERA_COUNT)
-    ).all()
-    streams = list_active_streams(group_id)
-    return [
-        Camera(*row, [stream for stream in streams if stream.camera_id == row.DeviceSession.id])
-        for row in rows
-    ]
+@dataclass(frozen=True)
+class CameraSummary:
+    available_count: int
+    recording_count: int
+
+
+def list_cameras(
+    group_id: UUID,
+    member_id: UUID | None,
+    search: str,
+    order: CameraOrder,
+    cursor: str | None,
+    limit: int | None,
+) -> RosterPage[Camera]:
+    # No index serves the order by availability, so only ids are sorted, and not whole rows.
+    statement = _select_cameras(group_id, member_id, search).with_only_columns(DeviceSession.id)
+    page: RosterPage[UUID] = fetch_roster_page(statement, _SORT_KEYS[order], cursor, limit)
+    return RosterPage(_load_cameras(group_id, page.items), page.next_cursor)
 
 
 def get_camera(group_id: UUID, camera_id: UUID) -> Camera:
-    cameras = list_cameras(group_id, DeviceSession.id == camera_id)
+    cameras = _load_cameras(group_id, [camera_id])
     if not cameras:
         raise NotFoundError("Camera")
     return cameras[0]
+
+
+def summarize_cameras(group_id: UUID) -> CameraSummary:
+    """The camera of a member who is in a call does not count as available."""
+    available_count = db.session.execute(
+        _select_cameras(group_id)
+        .where(
+            _AVAILABILITY.in_([Availability.AVAILABLE.value]), Member.status.not_in(_CALL_STATUSES)
+        )
+        .with_only_columns(func.count())
+    ).scalar_one()
+    streams = list_active_streams(group_id)
+    recording_count = sum(stream.kind == StreamKind.RECORDING for stream in streams)
+    return CameraSummary(available_count, recording_count)
 
 
 def set_camera_enabled(actor: Actor, camera_id: UUID, is_enabled: bool) -> Camera:
@@ -125,3 +159,36 @@ def set_camera_mode(actor: Actor, is_on: bool) -> None:
             actor.group_id, lambda stream: stream.camera_id == actor.session_id, EndReason.TOUCHED
         )
     db.session.commit()
+
+
+def _select_cameras(
+    group_id: UUID, member_id: UUID | None = None, search: str = ""
+) -> Select[DeviceSession, Member, Any, bool]:
+    return (
+        select(DeviceSession, Member, _AVAILABILITY, IS_SESSION_ONLINE)
+        .join_from(DeviceSession, Member, Member.id == DeviceSession.member_id)
+        .outerjoin(EnabledCamera, EnabledCamera.session_id == DeviceSession.id)
+        .where(
+            build_member_condition(group_id, member_id=member_id, search=search),
+            DeviceSession.revoked_at.is_(None),
+        )
+    )
+
+
+def _load_cameras(group_id: UUID, camera_ids: list[UUID]) -> list[Camera]:
+    """Return the cameras that are signed in, in the order of `camera_ids`."""
+    rows = db.session.execute(
+        _select_cameras(group_id).where(DeviceSession.id.in_(camera_ids))
+    ).all()
+    streams = list_active_streams(group_id)
+    cameras = [
+        Camera(
+            session,
+            member,
+            Availability(availability),
+            is_online,
+            [stream for stream in streams if stream.camera_id == session.id],
+        )
+        for session, member, availability, is_online in rows
+    ]
+    return sorted(cameras, key=lambda camera: camera_ids.index(camera.session.id))

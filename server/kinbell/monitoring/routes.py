@@ -11,24 +11,44 @@ from kinbell.monitoring.cameras import Camera
 from kinbell.monitoring.models import AccessLogEntry, Recording
 from kinbell.monitoring.schemas import (
     AccessLogPageSchema,
+    CameraQuerySchema,
     CameraSchema,
+    CameraSummarySchema,
     CameraUpdateSchema,
     RecordingFileQuerySchema,
     RecordingPageSchema,
     RecordingQuerySchema,
     RetentionPolicySchema,
 )
-from kinbell.paging import Page, PageQuerySchema
+from kinbell.paging import ROSTER_HEADERS, Headers, Page, PageQuerySchema
 
 blueprint = Blueprint("monitoring", __name__)
 
 
 @blueprint.get("/cameras")
 @require_access(Access.STAFF)
-@blueprint.response(200, CameraSchema(many=True))
-def list_cameras(actor: Actor) -> list[Camera]:
+@blueprint.arguments(CameraQuerySchema, location="query")
+@blueprint.response(200, CameraSchema(many=True), headers=ROSTER_HEADERS)
+def list_cameras(query: dict[str, Any], actor: Actor) -> tuple[list[Camera], Headers]:
     """List the group's signed-in devices with their monitoring state."""
-    return cameras.list_cameras(actor.group_id)
+    page = cameras.list_cameras(actor.group_id, **query)
+    return page.items, page.headers
+
+
+@blueprint.get("/cameras/summary")
+@require_access(Access.STAFF)
+@blueprint.response(200, CameraSummarySchema)
+def get_camera_summary(actor: Actor) -> cameras.CameraSummary:
+    """Count the cameras that can be watched, and those that are recording."""
+    return cameras.summarize_cameras(actor.group_id)
+
+
+@blueprint.get("/cameras/<uuid:camera_id>")
+@require_access(Access.STAFF)
+@blueprint.response(200, CameraSchema)
+def get_camera(actor: Actor, camera_id: UUID) -> Camera:
+    """Return the monitoring state of one device session."""
+    return cameras.get_camera(actor.group_id, camera_id)
 
 
 @blueprint.put("/cameras/<uuid:camera_id>")

@@ -5,9 +5,9 @@ from flask import g
 from marshmallow import ValidationError, fields, validate
 
 from kinbell.auth.models import DeviceKind
-from kinbell.groups.schemas import MemberProfileSchema
+from kinbell.groups.schemas import MemberProfileSchema, MemberQuerySchema, SearchQuerySchema
 from kinbell.media.schemas import ThumbnailUrlField
-from kinbell.monitoring.cameras import Availability
+from kinbell.monitoring.cameras import Availability, CameraOrder
 from kinbell.monitoring.models import AccessAction, EndReason, Recording
 from kinbell.monitoring.recordings import build_file_url
 from kinbell.paging import PageQuerySchema, PageSchema
@@ -37,6 +37,19 @@ class CameraSchema(CamelCaseSchema):
     availability = EnumField(Availability, required=True)
     live_views = fields.List(fields.Nested(StreamSchema), required=True)
     recording = fields.Nested(StreamSchema, required=True, allow_none=True)
+
+
+class CameraQuerySchema(MemberQuerySchema, SearchQuerySchema):
+    order = EnumField(
+        CameraOrder,
+        load_default=CameraOrder.AVAILABILITY,
+        metadata={"description": "`availability` lists available cameras first, disabled last."},
+    )
+
+
+class CameraSummarySchema(CamelCaseSchema):
+    available_count = fields.Integer(required=True)
+    recording_count = fields.Integer(required=True)
 
 
 class CameraUpdateSchema(CamelCaseSchema):

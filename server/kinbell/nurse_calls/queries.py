@@ -2,7 +2,7 @@ from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, bindparam, select, union_all
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import defer, selectinload
 
 from kinbell.extensions import db
 from kinbell.groups.models import Member
@@ -39,7 +39,9 @@ def _select_newest_nurse_calls(row_limits: RowLimits) -> Select[NurseCall]:
 
 
 SELECT_CURRENT_NURSE_CALLS = _select_newest_nurse_calls(CURRENT_ROW_LIMITS)
-SELECT_RECENT_NURSE_CALLS = _select_newest_nurse_calls(RECENT_ROW_LIMITS)
+SELECT_RECENT_NURSE_CALLS = _select_newest_nurse_calls(RECENT_ROW_LIMITS).options(
+    defer(NurseCall.recipient_ids), defer(NurseCall.mailed_staff_ids)
+)
 
 
 def select_open_nurse_calls(group_id: UUID) -> Select[NurseCall]:

@@ -3,16 +3,19 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import contains_eager
 
 from kinbell.devices.models import Device, DeviceType
+from kinbell.devices.queries import select_devices
 from kinbell.errors import NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.models import Member
 from kinbell.groups.queries import get_group_record, lock_group
+from kinbell.groups.rosters import MEMBER_SORT_KEY
 from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.models import NurseRoute
+from kinbell.paging import RosterPage, fetch_roster_page
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_staff_room
 
@@ -23,17 +26,39 @@ class RoutedDevice:
     route: NurseRoute
 
 
-def list_routed_devices(group_id: UUID) -> list[RoutedDevice]:
-    rows = db.session.execute(
-        select(Device, NurseRoute)
-        .join(Device.patient)
+@dataclass(frozen=True)
+class RouteSummary:
+    route_count: int
+    needs_review_count: int
+
+
+def list_routed_devices(
+    group_id: UUID, search: str, cursor: str | None, limit: int | None
+) -> RosterPage[RoutedDevice]:
+    statement = (
+        select_devices(group_id, search=search)
+        .add_columns(NurseRoute)
         .outerjoin(NurseRoute, NurseRoute.device_id == Device.id)
-        .where(Device.group_id == group_id, Device.type == DeviceType.NURSE_CALL)
-        .order_by(Member.display_name, Device.label)
+        .where(Device.type == DeviceType.NURSE_CALL)
         .options(contains_eager(Device.patient))
     )
     empty_route = NurseRoute(staff_ids=[], needs_review=False)
-    return [RoutedDevice(device, route or empty_route) for device, route in rows]
+    return fetch_roster_page(
+        statement,
+        (*MEMBER_SORT_KEY, Device.label, Device.id),
+        cursor,
+        limit,
+        lambda device, route: RoutedDevice(device, route or empty_route),
+    )
+
+
+def summarize_routes(group_id: UUID) -> RouteSummary:
+    statement = (
+        select(func.count(), func.count().filter(NurseRoute.needs_review))
+        .outerjoin_from(Device, NurseRoute)
+        .where(Device.group_id == group_id, Device.type == DeviceType.NURSE_CALL)
+    )
+    return RouteSummary(*db.session.execute(statement).one())
 
 
 def set_route(group_id: UUID, device_id: UUID, staff_ids: list[UUID]) -> RoutedDevice:
@@ -47,8 +72,8 @@ def set_route(group_id: UUID, device_id: UUID, staff_ids: list[UUID]) -> RoutedD
 
 def set_all_routes(group_id: UUID, staff_ids: list[UUID]) -> None:
     lock_group(group_id)
-    routed_devices = list_routed_devices(group_id)
-    _save_routes(group_id, [row.device.id for row in routed_devices], staff_ids)
+    statement = select(Device.id).filter_by(group_id=group_id, type=DeviceType.NURSE_CALL)
+    _save_routes(group_id, list(db.session.scalars(statement)), staff_ids)
 
 
 def remove_from_routes(staff: Member) -> None:

@@ -39,6 +39,12 @@ class NurseCallSchema(CamelCaseSchema):
     note = fields.String(metadata={"description": "Absent from socket events."})
 
 
+class ListedNurseCallSchema(NurseCallSchema):
+    class Meta:
+        # An emergency is addressed to all staff, so a list would grow with the group.
+        exclude = ("recipients",)
+
+
 class NurseCallClosureSchema(CamelCaseSchema):
     note = TextField(MAX_NOTE_LENGTH, min_length=0, multiline=True, load_default="")
 
@@ -56,3 +62,8 @@ class NurseRouteSchema(CamelCaseSchema):
     patient_name = fields.String(attribute="device.patient.display_name", required=True)
     staff_ids = fields.List(fields.UUID(), attribute="route.staff_ids", required=True)
     needs_review = fields.Boolean(attribute="route.needs_review", required=True)
+
+
+class NurseRouteSummarySchema(CamelCaseSchema):
+    route_count = fields.Integer(required=True)
+    needs_review_count = fields.Integer(required=True)

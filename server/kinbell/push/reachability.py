@@ -1,18 +1,18 @@
 """Whether each staff member can be woken while their app is closed."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, case, func, select
 
 from kinbell.auth.models import DeviceSession, Platform
 from kinbell.clock import get_current_time
 from kinbell.extensions import db
 from kinbell.groups.models import Member, Role
-from kinbell.groups.queries import list_members
+from kinbell.groups.rosters import MEMBER_SORT_KEY, build_member_condition
+from kinbell.paging import RosterPage, fetch_roster_page
 from kinbell.push.models import PushRegistration
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_staff_room
@@ -34,56 +34,67 @@ class ReachabilityStatus(StrEnum):
     SIGNED_OUT = "signedOut"
 
 
+_STATUSES_BY_RANK = list(ReachabilityStatus)
+_RANKS = {status: rank for rank, status in enumerate(_STATUSES_BY_RANK)}
+
+
 @dataclass(frozen=True)
 class StaffReachability:
     member: Member
     status: ReachabilityStatus
 
 
-def list_staff_reachability(group_id: UUID) -> list[StaffReachability]:
-    devices = db.session.execute(
-        select(DeviceSession, PushRegistration)
-        .join(Member, Member.id == DeviceSession.member_id)
-        .outerjoin(PushRegistration)
-        .where(
-            Member.group_id == group_id,
-            Member.role == Role.STAFF,
-            DeviceSession.revoked_at.is_(None),
-        )
+def list_staff_reachability(
+    group_id: UUID, is_wakeable: bool | None, cursor: str | None, limit: int | None
+) -> RosterPage[StaffReachability]:
+    member_rank = func.min(_build_device_rank())
+    is_signed_in = (DeviceSession.member_id == Member.id) & DeviceSession.revoked_at.is_(None)
+    statement = (
+        select(Member, member_rank)
+        .outerjoin_from(Member, DeviceSession, is_signed_in)
+        .outerjoin(PushRegistration, PushRegistration.session_id == DeviceSession.id)
+        .where(build_member_condition(group_id, Role.STAFF))
+        .group_by(*MEMBER_SORT_KEY)
     )
-    device_statuses = defaultdict(set)
-    for session, registration in devices:
-        device_statuses[session.member_id].add(_get_device_status(session, registration))
-    return [
-        StaffReachability(member, _get_best_status(device_statuses[member.id]))
-        for member in list_members(group_id, Role.STAFF)
-    ]
+    if is_wakeable is not None:
+        can_be_woken = member_rank <= _RANKS[ReachabilityStatus.RESTRICTED]
+        statement = statement.having(can_be_woken == is_wakeable)
+    return fetch_roster_page(
+        statement,
+        MEMBER_SORT_KEY,
+        cursor,
+        limit,
+        lambda member, rank: StaffReachability(member, _STATUSES_BY_RANK[rank]),
+    )
 
 
 def is_listening(registration: PushRegistration) -> bool:
-    """Return whether the device's next stream is not yet overdue."""
-    opened_at = registration.stream_opened_at
-    next_stream_due_at = opened_at + STREAM_LIFETIME if opened_at else registration.created_at
-    return get_current_time() < next_stream_due_at + RECONNECT_GRACE_PERIOD
+    statement = select(_build_listening_condition()).where(
+        PushRegistration.session_id == registration.session_id
+    )
+    return bool(db.session.scalar(statement))
 
 
 def emit_reachability_change(group_id: UUID) -> None:
     emit_resource_change("reachability", [get_staff_room(group_id)])
 
 
-def _get_device_status(
-    session: DeviceSession, registration: PushRegistration | None
-) -> ReachabilityStatus:
-    if session.platform == Platform.IOS:
-        return ReachabilityStatus.EMAIL_ONLY
-    if registration is None or not is_listening(registration):
-        return ReachabilityStatus.DISCONNECTED
-    if not registration.can_notify:
-        return ReachabilityStatus.NOTIFICATIONS_OFF
-    if not (registration.can_use_full_screen and registration.is_battery_exempt):
-        return ReachabilityStatus.RESTRICTED
-    return ReachabilityStatus.REACHABLE
+def _build_listening_condition() -> ColumnElement[bool]:
+    """Match a registration whose next stream is not yet overdue."""
+    next_stream_due_at = func.coalesce(
+        PushRegistration.stream_opened_at + STREAM_LIFETIME, PushRegistration.created_at
+    )
+    return next_stream_due_at > get_current_time() - RECONNECT_GRACE_PERIOD
 
 
-def _get_best_status(statuses: set[ReachabilityStatus]) -> ReachabilityStatus:
-    return min(statuses, key=list(ReachabilityStatus).index, default=ReachabilityStatus.SIGNED_OUT)
+def _build_device_rank() -> ColumnElement[int]:
+    is_unrestricted = PushRegistration.can_use_full_screen & PushRegistration.is_battery_exempt
+    return case(
+        (DeviceSession.id.is_(None), _RANKS[ReachabilityStatus.SIGNED_OUT]),
+        (DeviceSession.platform == Platform.IOS, _RANKS[ReachabilityStatus.EMAIL_ONLY]),
+        # The condition is null for a device without a registration.
+        (_build_listening_condition().is_not(True), _RANKS[ReachabilityStatus.DISCONNECTED]),
+        (~PushRegistration.can_notify, _RANKS[ReachabilityStatus.NOTIFICATIONS_OFF]),
+        (~is_unrestricted, _RANKS[ReachabilityStatus.RESTRICTED]),
+        else_=_RANKS[ReachabilityStatus.REACHABLE],
+    )

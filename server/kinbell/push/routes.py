@@ -7,12 +7,14 @@ from flask_smorest import Blueprint
 from kinbell.auth.models import DeviceSession
 from kinbell.errors import NotFoundError
 from kinbell.groups.access import Access, Actor, require_access
+from kinbell.paging import ROSTER_HEADERS, Headers
 from kinbell.push.reachability import StaffReachability, list_staff_reachability
 from kinbell.push.registration import WakeSettings, register_device
 from kinbell.push.schemas import (
     PushRequestSchema,
     PushStreamQuerySchema,
     PushTokenSchema,
+    ReachabilityQuerySchema,
     StaffReachabilitySchema,
     WakeSettingsSchema,
 )
@@ -57,7 +59,11 @@ def create_push(_body: dict[str, Any], actor: Actor, member_id: UUID) -> None:
 
 @blueprint.get("/push/reachability")
 @require_access(Access.ADMIN)
-@blueprint.response(200, StaffReachabilitySchema(many=True))
-def list_reachability(actor: Actor) -> list[StaffReachability]:
+@blueprint.arguments(ReachabilityQuerySchema, location="query")
+@blueprint.response(200, StaffReachabilitySchema(many=True), headers=ROSTER_HEADERS)
+def list_reachability(
+    query: dict[str, Any], actor: Actor
+) -> tuple[list[StaffReachability], Headers]:
     """List whether each staff member can be woken while their app is closed."""
-    return list_staff_reachability(actor.group_id)
+    page = list_staff_reachability(actor.group_id, **query)
+    return page.items, page.headers

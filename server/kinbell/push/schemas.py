@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 
 from kinbell.groups.schemas import MemberSchema
+from kinbell.paging import RosterQuerySchema
 from kinbell.push.reachability import ReachabilityStatus
 from kinbell.schemas import CamelCaseSchema, EnumField
 
@@ -24,6 +25,12 @@ class PushStreamQuerySchema(CamelCaseSchema):
 class PushRequestSchema(CamelCaseSchema):
     # Calls and alerts are pushed by the server alone, so that no client can forge one.
     kind = fields.String(required=True, validate=validate.OneOf(["test"]))
+
+
+class ReachabilityQuerySchema(RosterQuerySchema):
+    is_wakeable = fields.Boolean(
+        load_default=None, metadata={"description": "The status is `reachable` or `restricted`."}
+    )
 
 
 class StaffReachabilitySchema(CamelCaseSchema):

@@ -17,7 +17,7 @@ from kinbell.sensors.buckets import add_to_buckets
 from kinbell.sensors.excursions import update_excursion
 from kinbell.sensors.kinds import QUANTITIES, SensorKind
 from kinbell.sensors.models import Sensor, SensorReading
-from kinbell.sensors.service import serialize_sensors
+from kinbell.sensors.service import emit_sensor_change, serialize_sensors
 
 
 @dataclass(frozen=True)
@@ -66,6 +66,8 @@ def _get_or_create_sensors(device: Device, readings: Sequence[Reading]) -> dict[
         Sensor.device_id == device.id, Sensor.kind.in_({reading.kind for reading in readings})
     )
     sensors = {sensor.kind: sensor for sensor in db.session.scalars(statement)}
+    if any(reading.kind not in sensors for reading in readings):
+        emit_sensor_change(device.group_id)
     for reading in readings:
         if reading.kind not in sensors:
             low_threshold, high_threshold = QUANTITIES[reading.kind].default_thresholds
@@ -87,6 +89,9 @@ def _apply_reading(sensor: Sensor, reading: Reading) -> None:
             reading.measured_at, sensor.last_motion_at or reading.measured_at
         )
     if reading.measured_at >= sensor.measured_at:
+        previous_level = sensor.level
         sensor.value = reading.value
         sensor.measured_at = reading.measured_at
         update_excursion(sensor)
+        if sensor.level != previous_level:
+            emit_sensor_change(sensor.group_id)

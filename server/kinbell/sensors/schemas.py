@@ -1,4 +1,4 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from kinbell.schemas import CamelCaseSchema, EnumField, TimestampField
 from kinbell.sensors.kinds import SensorKind
@@ -34,3 +34,14 @@ class SensorSchema(SensorThresholdsSchema):
         required=True,
         metadata={"description": "The last two hours."},
     )
+
+
+class SensorSummaryQuerySchema(CamelCaseSchema):
+    stale_after_minutes = fields.Integer(required=True, validate=validate.Range(1, 24 * 60))
+
+
+class SensorSummarySchema(CamelCaseSchema):
+    sensor_count = fields.Integer(required=True)
+    high_count = fields.Integer(required=True)
+    low_count = fields.Integer(required=True)
+    stale_count = fields.Integer(required=True)

@@ -6,9 +6,6 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
-
 from kinbell.errors import InvalidInputError
 from kinbell.extensions import db
 from kinbell.groups.queries import get_group_record, lock_group
@@ -24,15 +21,6 @@ SPARKLINE_PERIOD = timedelta(hours=2)
 
 _sensor_schema = SensorSchema(exclude=["recent_buckets"])
 _bucket_schema = SensorBucketSchema()
-
-
-def list_sensors(group_id: UUID) -> Sequence[Sensor]:
-    return db.session.scalars(
-        select(Sensor)
-        .options(joinedload(Sensor.device))
-        .filter_by(group_id=group_id)
-        .order_by(Sensor.created_at)
-    ).all()
 
 
 def serialize_sensors(sensors: Sequence[Sensor]) -> list[dict[str, Any]]:
@@ -62,8 +50,13 @@ def set_thresholds(
         end_excursion(sensor)
     else:
         update_excursion(sensor)
-    emit_resource_change("sensors", [get_staff_room(group_id)])
+    emit_sensor_change(group_id)
     db.session.commit()
+
+
+def emit_sensor_change(group_id: UUID) -> None:
+    """Invalidate the lists and counts, which a `sensor:reading` event does not update."""
+    emit_resource_change("sensors", [get_staff_room(group_id)])
 
 
 def _validate_thresholds(kind: SensorKind, low: float | None, high: float | None) -> None:

@@ -11,8 +11,8 @@ def set_rule(client, patient, staff, enabled=True):
     return client.put(path, {"enabled": enabled})
 
 
-def fetch_rules(client, patient):
-    rules = client.get(f"/patients/{patient.member_id}/auto-answer-rules").json
+def fetch_rules(client, patient, **query):
+    rules = client.get(f"/patients/{patient.member_id}/auto-answer-rules", query_string=query).json
     return {rule["staffId"]: rule["enabled"] for rule in rules}
 
 
@@ -33,6 +33,25 @@ def test_rules_are_off_by_default(admin, staff, patient):
 def test_staff_switch_their_own_rule(admin, staff, patient):
     assert set_rule(staff, patient, staff).json["enabled"] is True
     assert fetch_rules(staff, patient) == {admin.member_id: False, staff.member_id: True}
+
+
+def test_rules_are_filtered_by_staff_member(staff, patient):
+    assert fetch_rules(staff, patient, staffId=staff.member_id) == {staff.member_id: False}
+
+
+def test_rules_are_filtered_by_state(admin, staff, patient):
+    set_rule(staff, patient, staff)
+
+    assert fetch_rules(staff, patient, enabled=False) == {admin.member_id: False}
+
+
+@pytest.mark.parametrize("enabled", [True, False])
+def test_admin_switches_all_rules_at_once(admin, staff, patient, enabled):
+    set_rule(staff, patient, staff, not enabled)
+
+    admin.put(f"/patients/{patient.member_id}/auto-answer-rules", {"enabled": enabled})
+
+    assert fetch_rules(admin, patient) == {admin.member_id: enabled, staff.member_id: enabled}
 
 
 def test_admin_switches_any_rule(admin, allowed_caller, patient):

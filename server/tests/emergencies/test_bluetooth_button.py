@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.calls import connect_device, get_participant
 from tests.support.clients import get_error
-from tests.support.nurse_calls import close_nurse_call, fetch_nurse_call, list_nurse_calls
+from tests.support.nurse_calls import close_nurse_call, fetch_nurse_call
 
 LABEL = "AB Shutter3"
 
@@ -49,7 +49,7 @@ def test_retry_changes_nothing_even_after_the_emergency_is_closed(patient, admin
     response = send_press(patient, pressId=press_id)
 
     assert response.status_code == 204
-    assert list_nurse_calls(admin) == [closed_emergency]
+    assert fetch_nurse_call(admin) == closed_emergency
 
 
 def test_stored_press_keeps_its_original_time(patient, admin):

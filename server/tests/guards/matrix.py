@@ -95,6 +95,8 @@ ROUTES = [
     Operation("POST /members/{admin_id}/pushes", PARTY, {"kind": "test"}),
     # Devices and sensors
     Operation("GET /devices", STAFF),
+    Operation("GET /devices/summary", STAFF),
+    Operation("GET /devices/{device_id}", STAFF),
     Operation(
         "POST /devices", ADMIN, {"type": "co2", "label": "Hall", "externalId": "A1", **PATIENT_ID}
     ),
@@ -113,6 +115,9 @@ ROUTES = [
     Operation("POST /ingest/chirpstack", OWN_CREDENTIAL, {}),
     Operation("POST /ingest/enocean", OWN_CREDENTIAL, {}),
     Operation("GET /sensors", STAFF),
+    Operation("GET /sensors/pending-devices", STAFF),
+    Operation("GET /sensors/summary?staleAfterMinutes=15", STAFF),
+    Operation("GET /sensors/{sensor_id}", STAFF),
     Operation("GET /sensors/{sensor_id}/series", STAFF),
     Operation(
         "PUT /sensors/{sensor_id}/thresholds", STAFF, {"lowThreshold": None, "highThreshold": 900}
@@ -130,11 +135,13 @@ ROUTES = [
     Operation("POST /nurse-calls/{nurse_call_id}/acknowledge", STAFF),
     Operation("POST /nurse-calls/{nurse_call_id}/close", STAFF, {"note": "Checked"}),
     Operation("GET /nurse-routes", ADMIN),
+    Operation("GET /nurse-routes/summary", ADMIN),
     Operation("PUT /nurse-routes", ADMIN, {"staffIds": ["{admin_id}"]}),
     Operation("PUT /nurse-routes/{device_id}", ADMIN, {"staffIds": ["{admin_id}"]}),
     # Calls and history
     Operation("POST /calls/{call_id}/reject", PARTY),
     Operation("GET /patients/{patient_id}/auto-answer-rules", STAFF),
+    Operation("PUT /patients/{patient_id}/auto-answer-rules", ADMIN, {"enabled": False}),
     Operation("PUT /patients/{patient_id}/auto-answer-rules/{admin_id}", ADMIN, {"enabled": True}),
     Operation("GET /calls", STAFF),
     Operation("GET /calls?memberId={patient_id}", STAFF),
@@ -148,6 +155,8 @@ ROUTES = [
     Operation("GET /summary", STAFF),
     # Monitoring
     Operation("GET /cameras", STAFF),
+    Operation("GET /cameras/summary", STAFF),
+    Operation("GET /cameras/{camera_id}", STAFF),
     Operation("PUT /cameras/{camera_id}", ADMIN, {"isEnabled": False}),
     Operation("GET /camera-access-log", ADMIN),
     Operation("GET /recordings", STAFF),

@@ -93,3 +93,13 @@ def test_only_a_changed_report_is_announced(admin, staff):
     register_push(staff, canNotify=False)
 
     assert socket.receive_events("resource:change").count({"resource": "reachability"}) == 2
+
+
+def test_wakeable_filter_finds_a_member_beyond_the_first_page(group, admin, staff):
+    register_push(staff, canNotify=False)
+    zoe = group.add_staff("Zoe")
+    register_push(zoe, isBatteryExempt=False)
+
+    [row] = admin.get("/push/reachability?isWakeable=true&limit=1").json
+
+    assert row["member"]["id"] == zoe.member_id

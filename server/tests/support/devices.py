@@ -16,7 +16,7 @@ def add_device(admin, patient, type="pushButton", **fields):
 
 
 def fetch_device(staff, device):
-    return next(row for row in staff.get("/devices").json if row["id"] == device["id"])
+    return staff.get(f"/devices/{device['id']}").json
 
 
 class Gateway(Client):

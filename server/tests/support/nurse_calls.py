@@ -21,7 +21,7 @@ def list_nurse_calls(staff):
 def fetch_nurse_call(staff):
     """Return the group's only nurse call."""
     [nurse_call] = list_nurse_calls(staff)
-    return nurse_call
+    return staff.get(f"/nurse-calls/{nurse_call['id']}").json
 
 
 def receive_nurse_call(socket):
