@@ -15,6 +15,15 @@ body,
   display: flex;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The web stack sets `display: none` on it, so a
+ * FlashList there would measure every row as 0 high, mount all of them and load every page.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Phones overlay their scroll indicators, and the app draws its own focus rings. */
 * {
   outline: none;
