@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { queryClient, refreshQueries } from '@api/queryClient';
-import { applyPresenceChanges } from '@api/services/members';
+import { updateCachedMembers } from '@api/services/members';
 import { buildPatient } from '../support/factories';
 
 test('a presence change survives an older member list that arrives after it', async () => {
@@ -11,7 +11,7 @@ test('a presence change survives an older member list that arrives after it', as
     queryFn: () => new Promise(resolve => (sendResponse = resolve)),
   });
 
-  const update = applyPresenceChanges([{ id: patient.id, presence: 'online' }]);
+  const update = updateCachedMembers([{ id: patient.id, presence: 'online' }]);
   sendResponse([patient]);
   await update;
 

@@ -11,6 +11,26 @@ class Refusal {
 export const refuseWith = (status, code, fields) =>
   new Refusal(status, { code, message: code, fields });
 
+class RosterPage {
+  constructor(items, nextCursor) {
+    this.items = items;
+    this.headers = { 'next-cursor': nextCursor };
+  }
+}
+
+/** Returns a handler that pages the `rows` for which `matchesParams(row, params)` is true. */
+export const serveRoster =
+  (rows, matchesParams = () => true) =>
+  ({ params }) => {
+    const matches = rows.filter(row => matchesParams(row, params));
+    const startIndex = Number(params.cursor ?? 0);
+    const endIndex = startIndex + (params.limit ?? matches.length);
+    return new RosterPage(
+      matches.slice(startIndex, endIndex),
+      endIndex < matches.length ? String(endIndex) : undefined,
+    );
+  };
+
 const networkAdapter = apiClient.defaults.adapter;
 
 afterEach(() => {
@@ -45,7 +65,9 @@ export const stubApi = routes => {
         { status: data.status, data: data.body },
       );
     }
-    return { status: 200, data, headers: {}, config };
+    return data instanceof RosterPage
+      ? { status: 200, data: data.items, headers: data.headers, config }
+      : { status: 200, data, headers: {}, config };
   };
   return requests;
 };

@@ -3,6 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 const OFFLINE_COPY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+// Increase this when the shape of a saved query changes, to discard the older copy.
+const OFFLINE_COPY_VERSION = '2';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -22,6 +24,7 @@ export const restoreQueryCache = storage => {
   const [, restoration] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    buster: OFFLINE_COPY_VERSION,
     maxAge: OFFLINE_COPY_LIFETIME_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: query =>

@@ -1,24 +1,32 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { useEffect, useState } from 'react';
+import { fetchPage, selectItems } from './pages';
 
-const selectItems = ({ pages }) => pages.flatMap(page => page.items);
-
-/**
- * Queries a route that returns `{items, nextCursor}`. The query's data is the items loaded so
- * far, and `loadMore` suits a list's `onEndReached`.
- */
+/** Queries a paged route. Its data is the items loaded so far, and `loadMore` suits `onEndReached`. */
 export const usePagedQuery = ({ path, params, ...queryOptions }) => {
   const query = useInfiniteQuery({
-    queryFn: async ({ pageParam: cursor }) =>
-      (await apiClient.get(path, { params: { ...params, cursor } })).data,
+    queryFn: ({ pageParam: cursor }) => fetchPage(path, { ...params, cursor }),
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
     select: selectItems,
     ...queryOptions,
   });
+  const { data, fetchNextPage, hasNextPage, isError, isFetching } = query;
+  const canFetchNextPage = hasNextPage && !isFetching;
+
+  // A list reports its end only once, so the next page stays due through a refetch in progress.
+  const [itemsAtEnd, setItemsAtEnd] = useState(null);
+  const isNextPageDue = itemsAtEnd === data && canFetchNextPage && !isError;
+  useEffect(() => {
+    if (isNextPageDue) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, isNextPageDue]);
+
   const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
+    setItemsAtEnd(data);
+    if (canFetchNextPage) {
+      fetchNextPage();
     }
   };
   return { ...query, loadMore };

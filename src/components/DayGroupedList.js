@@ -1,5 +1,6 @@
 import { formatDay } from '@utils/time';
-import { GroupedRow, ScreenList, SectionLabel } from './ui';
+import PagedList from './PagedList';
+import { GroupedRow, SectionLabel } from './ui';
 
 /** Lists the items of a paged `query` in one card for each day. `getTime` returns an item's timestamp. */
 const DayGroupedList = ({ query, getTime, renderRow, ...listProps }) => {
@@ -20,12 +21,10 @@ const DayGroupedList = ({ query, getTime, renderRow, ...listProps }) => {
   };
 
   return (
-    <ScreenList
-      data={items}
+    <PagedList
+      query={query}
       keyExtractor={item => item.id}
       renderItem={renderItem}
-      onEndReached={query.loadMore}
-      onRefresh={query.refetch}
       {...listProps}
     />
   );

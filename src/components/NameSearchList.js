@@ -1,34 +1,59 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterByName, MIN_SEARCHABLE_COUNT } from '@utils/names';
-import { EmptyState, ScreenList, SearchField } from './ui';
+import { MIN_SEARCHABLE_COUNT } from '@utils/names';
+import PagedList from './PagedList';
+import { EmptyState, QueryState, SearchField } from './ui';
 
-/** A ScreenList that, once it is long, can be filtered by each item's `getName(item)`. */
-const NameSearchList = ({ data, getName, ...listProps }) => {
+/**
+ * The states of a roster `query`, with a search field once it is long. `data` is the rows to render,
+ * and `empty` is shown if there are none without a search.
+ */
+const NameSearchList = ({
+  query,
+  data = query.data ?? [],
+  searchText,
+  onSearch,
+  skeleton,
+  empty,
+  ...listProps
+}) => {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
+  const isLong = data.length >= MIN_SEARCHABLE_COUNT || query.hasNextPage;
+
+  const noMatch = (
+    <EmptyState
+      isCompact
+      icon="account-search"
+      title={t('common.memberSearch.emptyTitle')}
+      message={t('common.memberSearch.noMatch')}
+    />
+  );
 
   return (
     <>
-      {(data.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+      {(isLong || isSearching) && (
         <SearchField
           placeholder={t('common.memberSearch.placeholder')}
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={onSearch}
         />
       )}
-      <ScreenList
-        data={filterByName(data, searchText, getName)}
-        ListEmptyComponent={
-          <EmptyState
-            isCompact
-            icon="account-search"
-            title={t('common.memberSearch.emptyTitle')}
-            message={t('common.memberSearch.noMatch')}
+      <QueryState
+        query={query}
+        skeleton={skeleton}
+        isEmpty={() => data.length === 0 && !query.isPlaceholderData}
+        empty={isSearching ? noMatch : empty}
+      >
+        {/* The key returns each search result to its top. */}
+        {() => (
+          <PagedList
+            key={searchText}
+            query={query}
+            data={data}
+            {...listProps}
           />
-        }
-        {...listProps}
-      />
+        )}
+      </QueryState>
     </>
   );
 };

@@ -57,3 +57,10 @@ export const buildHourOptions = (presetHours, currentHours) =>
       ? formatDuration(hours * 3600)
       : i18n.t('sensors.thresholds.off'),
   }));
+
+/** Returns the `patients` that own `rows` (devices or sensors), in the order of the rows. */
+export const listRowOwners = (rows, patients) => {
+  const patientById = new Map(patients.map(patient => [patient.id, patient]));
+  const ownerIds = new Set(rows.map(row => row.patientId));
+  return [...ownerIds].flatMap(id => patientById.get(id) ?? []);
+};

@@ -1,6 +1,7 @@
 import { i18n } from '@i18n';
 
-const STALE_AFTER_MS = 15 * 60_000;
+export const STALE_AFTER_MINUTES = 15;
+const STALE_AFTER_MS = STALE_AFTER_MINUTES * 60_000;
 
 /** `minimumSpan` is the smallest range that a chart shows, so that noise does not look like a trend. */
 export const SENSOR_KINDS = {
@@ -27,17 +28,6 @@ export const formatMeasurement = (kind, value) =>
 /** Returns `stale`, or the level of the latest reading: `low`, `normal` or `high`. */
 export const getSensorStatus = (sensor, now) =>
   now - Date.parse(sensor.measuredAt) > STALE_AFTER_MS ? 'stale' : sensor.level;
-
-export const summarizeSensors = (sensors, now) => {
-  const countStatus = status =>
-    sensors.filter(sensor => getSensorStatus(sensor, now) === status).length;
-  return {
-    sensorCount: sensors.length,
-    highCount: countStatus('high'),
-    lowCount: countStatus('low'),
-    staleCount: countStatus('stale'),
-  };
-};
 
 /** Returns the patient's sensors in the order of SENSOR_KINDS. */
 export const selectPatientSensors = (sensors, patientId) => {

@@ -4,6 +4,7 @@ import { useIphoneNoticeStore, usePushStore } from '@store/pushStore';
 import { buildStaff } from '../../support/factories';
 import { createFakeAdapters } from '../../support/fakes';
 import { renderScreen } from '../../support/render';
+import { serveRoster } from '../../support/stubApi';
 
 const renderWarning = ({
   settings,
@@ -19,7 +20,12 @@ const renderWarning = ({
   return renderScreen(ReachabilityWarning, {
     adapters,
     member,
-    api: { 'GET /push/reachability': staff },
+    api: {
+      'GET /push/reachability': serveRoster(
+        staff,
+        ({ status }, { isWakeable }) => isWakeable === (status === 'reachable'),
+      ),
+    },
   });
 };
 

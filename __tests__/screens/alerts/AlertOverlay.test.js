@@ -1,6 +1,6 @@
 import { AppState, Linking } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { applyPresenceChanges } from '@api/services/members';
+import { updateCachedMembers } from '@api/services/members';
 import AlertOverlay from '@screens/alerts/AlertOverlay';
 import CallFrame from '@screens/call/components/CallFrame';
 import { replaceAlerts, storeAlert } from '@store/alertStore';
@@ -86,7 +86,7 @@ describe('phoning instead of calling back', () => {
     screen.findByRole('button', { name: 'Phone them' });
   const setPatientPresence = async presence => {
     await screen.findByText(patient.address);
-    await act(() => applyPresenceChanges([{ id: patient.id, presence }]));
+    await act(() => updateCachedMembers([{ id: patient.id, presence }]));
   };
 
   test('dials an offline patient and acknowledges the alert', async () => {

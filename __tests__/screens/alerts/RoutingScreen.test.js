@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import RoutingScreen from '@screens/alerts/RoutingScreen';
 import { buildStaff } from '../../support/factories';
 import { renderScreen } from '../../support/render';
+import { serveRoster } from '../../support/stubApi';
 
 const staff = buildStaff({ displayName: 'Ken Sato' });
 const SAVE_ROUTE = 'PUT /nurse-routes/device-1';
@@ -17,7 +18,12 @@ const NURSE_ROUTE = {
 const renderRouting = nurseRoutes =>
   renderScreen(RoutingScreen, {
     api: {
-      'GET /nurse-routes': nurseRoutes,
+      'GET /nurse-routes': serveRoster(
+        nurseRoutes,
+        ({ patientName }, { search }) =>
+          patientName.toLowerCase().includes(search.toLowerCase()),
+      ),
+      'GET /nurse-routes/summary': { routeCount: nurseRoutes.length },
       'GET /members': [staff],
       [SAVE_ROUTE]: NURSE_ROUTE,
       'PUT /nurse-routes': '',
@@ -64,8 +70,8 @@ test('a long list is searched by patient name', async () => {
 
   fireEvent.changeText(await screen.findByPlaceholderText(/Search/), 'haru');
 
+  await waitFor(() => expect(screen.queryByText(/^Patient/)).toBeNull());
   expect(screen.getByText('Haru Sato')).toBeOnTheScreen();
-  expect(screen.queryByText(/^Patient/)).toBeNull();
 });
 
 test('saves the same recipients for every button', async () => {

@@ -3,7 +3,7 @@ import AutoAnswerSwitch from '@components/calls/AutoAnswerSwitch';
 import AutoAnswerRulesScreen from '@screens/call/AutoAnswerRulesScreen';
 import { haru, ken, maria } from '../../support/callFactories';
 import { renderElement, renderScreen } from '../../support/render';
-import { refuseWith } from '../../support/stubApi';
+import { refuseWith, serveRoster } from '../../support/stubApi';
 
 const RULES_PATH = `/patients/${haru.id}/auto-answer-rules`;
 const rules = [maria, ken].map(({ id }) => ({
@@ -64,18 +64,39 @@ it('moves the switch back and says so when the save fails', async () => {
 });
 
 it('enables every caller with one switch', async () => {
-  const saveRule = jest.fn(({ body }) => body);
+  const storedRules = rules.map(rule => ({ ...rule }));
   renderScreen(AutoAnswerRulesScreen, {
     api: {
       'GET /members': [maria, ken, haru],
-      [`GET ${RULES_PATH}`]: rules,
-      [`PUT ${RULES_PATH}/${maria.id}`]: saveRule,
-      [`PUT ${RULES_PATH}/${ken.id}`]: saveRule,
+      [`GET ${RULES_PATH}`]: serveRoster(
+        storedRules,
+        (rule, { enabled }) =>
+          enabled === undefined || enabled === rule.enabled,
+      ),
+      [`PUT ${RULES_PATH}`]: ({ body }) =>
+        storedRules.forEach(rule => Object.assign(rule, body)),
     },
   });
 
   fireEvent.press(await screen.findByRole('switch', { name: /Everyone/ }));
 
-  await waitFor(() => expect(saveRule).toHaveBeenCalledTimes(2));
-  expect(saveRule).toHaveLastReturnedWith({ enabled: true });
+  await waitFor(() =>
+    expect(
+      screen.getAllByRole('switch', { checked: true, disabled: false }),
+    ).toHaveLength(3),
+  );
+});
+
+it("shows the signed-in member's own rule", async () => {
+  renderElement(<AutoAnswerSwitch patientId={haru.id} />, {
+    member: ken,
+    api: {
+      [`GET ${RULES_PATH}`]: serveRoster(
+        [rules[0], { ...rules[1], enabled: true }],
+        (rule, { staffId }) => rule.staffId === staffId,
+      ),
+    },
+  });
+
+  expect(await screen.findByRole('switch')).toBeChecked();
 });

@@ -17,7 +17,7 @@ const renderDetail = (overrides, options) => {
     params: { deviceId: device.id },
     api: {
       'GET /members': [patient],
-      'GET /devices': [device],
+      'GET /devices/button': device,
       'GET /notices': [],
       'PUT /devices/button/test-mode': device,
       'DELETE /devices/button/test-mode': '',
@@ -97,4 +97,10 @@ test('staff who are not admins see the status without controls', async () => {
   await screen.findByText('2.4 V');
   expect(screen.getByText('Low battery')).toBeOnTheScreen();
   expect(screen.queryByText('Test this button')).toBeNull();
+});
+
+test('a device that the server no longer has is shown as removed', async () => {
+  renderDetail({}, { params: { deviceId: 'removed-button' } });
+
+  expect(await screen.findByText(/removed/)).toBeOnTheScreen();
 });

@@ -2,21 +2,22 @@ import { getNextSetupStep } from '@screens/people/setupSteps';
 import { buildAdmin, buildPatient } from '../../support/factories';
 
 const patient = buildPatient();
-const button = { id: 'device-1', type: 'pushButton', testedAt: null };
-const testedButton = { ...button, testedAt: '2027-01-09T10:00:00Z' };
+const noButton = { pushButtonId: null, testedPatientId: null };
+const untestedButton = { ...noButton, pushButtonId: 'device-1' };
+const testedButton = { ...untestedButton, testedPatientId: patient.id };
 
 test.each([
-  ['patient', [buildAdmin()], []],
-  ['screen', [{ ...patient, presence: 'offline' }], []],
-  ['button', [patient], [{ type: 'co2', testedAt: null }]],
-  ['test', [patient], [button]],
-  ['address', [patient], [testedButton]],
-])('the next step is %s', (expected, members, devices) => {
-  expect(getNextSetupStep(members, devices).name).toBe(expected);
+  ['patient', [buildAdmin()], noButton],
+  ['screen', [{ ...patient, presence: 'offline' }], noButton],
+  ['button', [patient], noButton],
+  ['test', [patient], untestedButton],
+  ['address', [patient], testedButton],
+])('the next step is %s', (expected, members, deviceSummary) => {
+  expect(getNextSetupStep(members, deviceSummary).name).toBe(expected);
 });
 
 test('a tested button and an address complete the guide', () => {
   const members = [{ ...patient, address: '18 Alder Lane' }];
 
-  expect(getNextSetupStep(members, [testedButton])).toBeNull();
+  expect(getNextSetupStep(members, testedButton)).toBeNull();
 });

@@ -15,7 +15,7 @@ const renderDetail = (series = []) =>
     params: { sensorId: sensor.id },
     api: {
       'GET /members': [patient],
-      'GET /sensors': [sensor],
+      [`GET /sensors/${sensor.id}`]: sensor,
       'GET /notices': [],
       [`GET /sensors/${sensor.id}/series`]: series,
       [SAVE_ROUTE]: '',

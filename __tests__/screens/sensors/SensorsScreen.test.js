@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { ROSTER_PAGE_SIZE } from '@api/rosters';
 import { updateCachedSensor } from '@api/services/sensors';
 import SensorsScreen from '@screens/sensors/SensorsScreen';
 
@@ -11,6 +12,7 @@ import {
 } from '../../support/deviceFactories';
 import { buildPatient, buildStaff } from '../../support/factories';
 import { renderScreen } from '../../support/render';
+import { refuseWith, serveRoster } from '../../support/stubApi';
 
 jest.useFakeTimers();
 
@@ -26,7 +28,7 @@ const renderSensors = (api, options) =>
     api: {
       'GET /members': [patient],
       'GET /sensors': [],
-      'GET /devices': [],
+      'GET /sensors/pending-devices': [],
       'GET /notices': [],
       ...api,
     },
@@ -80,7 +82,9 @@ test('the motion card warns while inactivity lasts, even if its notice was dismi
 });
 
 test('a sensor that has not reported is listed as waiting', async () => {
-  renderSensors({ 'GET /devices': [buildDevice(patient, { type: 'co2' })] });
+  renderSensors({
+    'GET /sensors/pending-devices': [buildDevice(patient, { type: 'co2' })],
+  });
 
   expect(
     await screen.findByText('Waiting for the first reading'),
@@ -102,4 +106,25 @@ test('other staff are not offered to add a sensor', async () => {
 
   await screen.findByText('An admin can link one for Haru.');
   expect(screen.queryByText('Add a sensor')).toBeNull();
+});
+
+test('a patient whose readings are on a later page is not shown as having none', async () => {
+  const walter = buildPatient({ displayName: 'Walter Reed' });
+  const servePage = serveRoster([
+    ...Array.from({ length: ROSTER_PAGE_SIZE }, (_, index) =>
+      buildSensor(patient, { id: `sensor-${index}` }),
+    ),
+    buildSensor(walter),
+  ]);
+  renderSensors({
+    'GET /members': [patient, walter],
+    'GET /sensors': request =>
+      request.params.cursor
+        ? refuseWith(503, 'unavailable')
+        : servePage(request),
+  });
+
+  await screen.findByText('Try again');
+
+  expect(screen.queryByText('Walter Reed')).toBeNull();
 });

@@ -20,6 +20,8 @@ const renderHub = (api, options) =>
     member,
     api: {
       'GET /summary': summary,
+      'GET /sensors/summary': { sensorCount: 40, highCount: 3 },
+      'GET /cameras/summary': { availableCount: 25, recordingCount: 0 },
       'GET /group': buildGroup(),
       'GET /members': [
         member,
@@ -36,6 +38,8 @@ test.each([
   '1 person online',
   '2 missed today',
   '38 photos',
+  '3 readings are high',
+  '25 available',
   'None on screen',
 ])('the hub shows "%s"', async expected => {
   renderHub();

@@ -1,40 +1,40 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { apiClient } from '../client';
-import { queryClient } from '../queryClient';
-
 /** @import { AutoAnswerRule } from '../schema' */
+import { useQuery } from '@tanstack/react-query';
+import { apiClient } from '../client';
+import { fetchHasMatch } from '../pages';
+import { useRoster } from '../rosters';
+import { useResourceMutation } from '../useResourceMutation';
 
-const getRuleListKey = patientId => ['autoAnswerRules', patientId];
+const RESOURCE = 'autoAnswerRules';
 
-/** Lists one rule for each staff member. */
-export const useAutoAnswerRuleList = patientId =>
+const getRulesPath = patientId => `/patients/${patientId}/auto-answer-rules`;
+
+/**
+ * Lists one rule for each staff member, or only that of `params.staffId`.
+ * @returns {{data: AutoAnswerRule[] | undefined, loadMore: () => void}}
+ */
+export const useAutoAnswerRuleList = (patientId, params) =>
+  useRoster({
+    queryKey: [RESOURCE, patientId],
+    path: getRulesPath(patientId),
+    params,
+  });
+
+export const useHasDisabledRule = patientId =>
   useQuery({
-    queryKey: getRuleListKey(patientId),
-    enabled: Boolean(patientId),
-    /** @returns {Promise<AutoAnswerRule[]>} */
-    queryFn: async () =>
-      (await apiClient.get(`/patients/${patientId}/auto-answer-rules`)).data,
+    queryKey: [RESOURCE, patientId, 'hasDisabledRule'],
+    queryFn: () => fetchHasMatch(getRulesPath(patientId), { enabled: false }),
   });
-
-/** @param {AutoAnswerRule} rule */
-const saveRule = ({ patientId, staffId, enabled }) =>
-  apiClient.put(`/patients/${patientId}/auto-answer-rules/${staffId}`, {
-    enabled,
-  });
-
-const invalidateRuleList = ({ patientId }) =>
-  queryClient.invalidateQueries({ queryKey: getRuleListKey(patientId) });
 
 export const useUpdateAutoAnswerRule = () =>
-  useMutation({
-    mutationFn: saveRule,
-    onSuccess: (_response, rule) => invalidateRuleList(rule),
-  });
+  useResourceMutation(
+    RESOURCE,
+    /** @param {AutoAnswerRule} rule */
+    ({ patientId, staffId, enabled }) =>
+      apiClient.put(`${getRulesPath(patientId)}/${staffId}`, { enabled }),
+  );
 
-/** Sets `enabled` on each of one patient's `rules`. After a failure, some may have been saved. */
-export const useUpdateAutoAnswerRules = rules =>
-  useMutation({
-    mutationFn: enabled =>
-      Promise.all(rules.map(rule => saveRule({ ...rule, enabled }))),
-    onSettled: () => invalidateRuleList(rules[0]),
-  });
+export const useUpdateAllAutoAnswerRules = patientId =>
+  useResourceMutation(RESOURCE, enabled =>
+    apiClient.put(getRulesPath(patientId), { enabled }),
+  );

@@ -1,34 +1,43 @@
-/** @import { Device, DeviceCreation, DeviceUpdate, UnknownDevice } from '../schema' */
+/** @import { Device, DeviceCreation, DeviceSummary, DeviceUpdate, UnknownDevice } from '../schema' */
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../client';
-import { updateCachedQuery } from '../updateCachedQuery';
+import {
+  getListsKey,
+  updateRosterItem,
+  useRoster,
+  useRosterItem,
+} from '../rosters';
 import { useResourceMutation } from '../useResourceMutation';
 
-const deviceListQuery = {
-  queryKey: ['devices'],
-  /** @returns {Promise<Device[]>} */
-  queryFn: async () => (await apiClient.get('/devices')).data,
-  staleTime: 30_000,
-  // A TV's last-seen time changes without an event.
-  refetchInterval: 60_000,
-  meta: { persist: true },
-};
+// A TV's last-seen time changes without an event.
+const DEVICE_POLL_INTERVAL_MS = 60_000;
 
-export const useDeviceList = () => useQuery(deviceListQuery);
+/** @returns {{data: Device[] | undefined, loadMore: () => void}} */
+export const useDeviceList = ({ search }) =>
+  useRoster({
+    queryKey: getListsKey('devices'),
+    path: '/devices',
+    params: { search },
+    refetchInterval: DEVICE_POLL_INTERVAL_MS,
+    persist: true,
+  });
 
-/** The query's data is null if the device was removed. */
 export const useDevice = deviceId =>
+  useRosterItem('devices', deviceId, {
+    refetchInterval: DEVICE_POLL_INTERVAL_MS,
+  });
+
+export const useDeviceSummary = () =>
   useQuery({
-    ...deviceListQuery,
-    select: devices => devices.find(({ id }) => id === deviceId) ?? null,
+    queryKey: ['devices', 'summary'],
+    /** @returns {Promise<DeviceSummary>} */
+    queryFn: async () => (await apiClient.get('/devices/summary')).data,
+    meta: { persist: true },
   });
 
 /** @param {Device} device */
-export const updateCachedDevice = device =>
-  updateCachedQuery(deviceListQuery, devices =>
-    devices.map(cached => (cached.id === device.id ? device : cached)),
-  );
+export const updateCachedDevice = device => updateRosterItem('devices', device);
 
 export const useUnknownDeviceList = () =>
   useQuery({

@@ -2,52 +2,61 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { clearSession, useSessionStore } from '@store/sessionStore';
 import { apiClient } from '../client';
+import { fetchAllPages, fetchPage } from '../pages';
 import { queryClient } from '../queryClient';
+import { ROSTER_PAGE_SIZE } from '../rosters';
+import { updateCachedQueries } from '../updateCachedQueries';
 import { useResourceMutation } from '../useResourceMutation';
 
 const MEMBER_LIST_KEY = ['members'];
 
-/** @returns {Promise<Member[]>} */
-const fetchMembers = async () => (await apiClient.get('/members')).data;
-
+// Every page is read: an emergency needs any patient's address, also without a network.
 const memberListQuery = {
   queryKey: MEMBER_LIST_KEY,
-  queryFn: fetchMembers,
-  staleTime: 30_000,
+  /** @returns {Promise<Member[]>} */
+  queryFn: () => fetchAllPages('/members'),
+  // Events keep the list current, but its avatar URLs expire after an hour.
+  staleTime: 10 * 60_000,
   meta: { persist: true },
 };
+
+/** A part of the member list, for use until all of it has loaded for the first time. */
+const useMemberSubset = (params, queryOptions) =>
+  useQuery({
+    queryKey: [...MEMBER_LIST_KEY, params],
+    queryFn: async () => (await fetchPage('/members', params)).items,
+    gcTime: 0,
+    ...queryOptions,
+  });
 
 export const useMemberList = ({ enabled } = {}) =>
   useQuery({ ...memberListQuery, enabled });
 
+export const useFirstMemberPage = ({ enabled }) =>
+  useMemberSubset({ limit: ROSTER_PAGE_SIZE }, { enabled });
+
 /** The query's data is null if `memberId` is not in the group. */
-export const useMember = memberId =>
-  useQuery({
-    ...memberListQuery,
-    select: members => members.find(({ id }) => id === memberId) ?? null,
-  });
+export const useMember = memberId => {
+  const select = members => members.find(({ id }) => id === memberId) ?? null;
+  const listQuery = useQuery({ ...memberListQuery, select });
+  const isListMissing = listQuery.data === undefined;
+  const memberQuery = useMemberSubset(
+    { memberId },
+    { select, enabled: isListMissing && Boolean(memberId) },
+  );
+  return isListMissing && memberQuery.data ? memberQuery : listQuery;
+};
 
 /** @param {Partial<Member>[]} changes Each has the `id` of the member that it changes. */
-const mergeCachedMembers = changes => {
+export const updateCachedMembers = changes => {
   const changeById = new Map(changes.map(change => [change.id, change]));
-  queryClient.setQueryData(MEMBER_LIST_KEY, members =>
-    members?.map(member =>
+  return updateCachedQueries(MEMBER_LIST_KEY, members =>
+    members.map(member =>
       changeById.has(member.id)
         ? { ...member, ...changeById.get(member.id) }
         : member,
     ),
   );
-};
-
-/** Applies live changes, and again after a request in flight, whose older response would overwrite them. */
-export const applyPresenceChanges = async changes => {
-  const isFetching =
-    queryClient.isFetching({ queryKey: MEMBER_LIST_KEY, exact: true }) > 0;
-  mergeCachedMembers(changes);
-  if (isFetching) {
-    await queryClient.prefetchQuery({ ...memberListQuery, staleTime: 0 });
-    mergeCachedMembers(changes);
-  }
 };
 
 export const useUpdateMember = () =>
@@ -56,7 +65,7 @@ export const useUpdateMember = () =>
     mutationFn: async ({ memberId, ...changes }) =>
       (await apiClient.patch(`/members/${memberId}`, changes)).data,
     onSuccess: member => {
-      mergeCachedMembers([member]);
+      updateCachedMembers([member]);
       if (member.id === useSessionStore.getState().member?.id) {
         useSessionStore.setState({ member });
       }

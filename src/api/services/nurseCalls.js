@@ -1,4 +1,4 @@
-/** @import { NurseCall } from '../schema' */
+/** @import { ListedNurseCall, NurseCall } from '../schema' */
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { storeAlert } from '@store/alertStore';
 import { apiClient } from '../client';
@@ -12,7 +12,7 @@ export const invalidateNurseCalls = () =>
 export const useRecentNurseCallList = () =>
   useQuery({
     queryKey: [NURSE_CALLS_KEY, 'recent'],
-    /** @returns {Promise<NurseCall[]>} */
+    /** @returns {Promise<ListedNurseCall[]>} */
     queryFn: async () => (await apiClient.get('/nurse-calls/recent')).data,
     meta: { persist: true },
   });

@@ -1,16 +1,25 @@
-/** @import { NurseRoute, NurseRouteUpdate } from '../schema' */
+/** @import { NurseRoute, NurseRouteSummary, NurseRouteUpdate } from '../schema' */
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { apiClient } from '../client';
 import { queryClient } from '../queryClient';
+import { useRoster } from '../rosters';
 
 // Under `devices`, so that adding, renaming or removing a device refetches the routes.
 const ROUTE_LIST_KEY = ['devices', 'nurseRoutes'];
 
-export const useNurseRouteList = () =>
-  useQuery({
+/** @returns {{data: NurseRoute[] | undefined, loadMore: () => void}} */
+export const useNurseRouteList = ({ search }) =>
+  useRoster({
     queryKey: ROUTE_LIST_KEY,
-    /** @returns {Promise<NurseRoute[]>} */
-    queryFn: async () => (await apiClient.get('/nurse-routes')).data,
+    path: '/nurse-routes',
+    params: { search },
+  });
+
+export const useNurseRouteSummary = () =>
+  useQuery({
+    queryKey: [...ROUTE_LIST_KEY, 'summary'],
+    /** @returns {Promise<NurseRouteSummary>} */
+    queryFn: async () => (await apiClient.get('/nurse-routes/summary')).data,
   });
 
 export const useSetNurseRoute = deviceId =>

@@ -1,6 +1,8 @@
 /** @import { PushRequest, PushToken, StaffReachability, WakeSettings } from '../schema' */
 import { useQuery } from '@tanstack/react-query';
 import { apiClient } from '../client';
+import { fetchHasMatch } from '../pages';
+import { getListsKey, useRoster } from '../rosters';
 
 // The server emits no event when a phone goes silent.
 const REACHABILITY_POLL_INTERVAL_MS = 60_000;
@@ -16,14 +18,19 @@ export const putPushRegistration = async settings =>
 export const postPush = (memberId, payload) =>
   apiClient.post(`/members/${memberId}/pushes`, payload);
 
-/** @returns {Promise<StaffReachability[]>} */
-const fetchStaffReachability = async () =>
-  (await apiClient.get('/push/reachability')).data;
-
+/** @returns {{data: StaffReachability[] | undefined, loadMore: () => void}} */
 export const useStaffReachability = ({ enabled }) =>
+  useRoster({
+    queryKey: getListsKey('reachability'),
+    path: '/push/reachability',
+    refetchInterval: REACHABILITY_POLL_INTERVAL_MS,
+    enabled,
+  });
+
+export const useHasWakeableStaff = ({ enabled }) =>
   useQuery({
-    queryKey: ['reachability'],
-    queryFn: fetchStaffReachability,
+    queryKey: ['reachability', 'hasWakeableStaff'],
+    queryFn: () => fetchHasMatch('/push/reachability', { isWakeable: true }),
     refetchInterval: REACHABILITY_POLL_INTERVAL_MS,
     enabled,
   });

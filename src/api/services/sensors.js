@@ -1,27 +1,60 @@
-/** @import { InactivityRule, Sensor, SensorBucket, SensorThresholds } from '../schema' */
+/** @import { Device, InactivityRule, Sensor, SensorBucket, SensorSummary, SensorThresholds } from '../schema' */
 import { useQuery } from '@tanstack/react-query';
 
+import { STALE_AFTER_MINUTES } from '@utils/sensors';
+
 import { apiClient } from '../client';
+import { fetchAllPages } from '../pages';
 import { queryClient } from '../queryClient';
-import { updateCachedQuery } from '../updateCachedQuery';
+import {
+  getListsKey,
+  updateRosterItem,
+  useRoster,
+  useRosterItem,
+} from '../rosters';
 import { useResourceMutation } from '../useResourceMutation';
 
-const sensorListQuery = {
-  queryKey: ['sensors'],
-  /** @returns {Promise<Sensor[]>} */
-  queryFn: async () => (await apiClient.get('/sensors')).data,
-  meta: { persist: true },
-};
+// No event reports that a sensor has become stale.
+const SUMMARY_POLL_INTERVAL_MS = 30_000;
 
 const getSeriesKey = sensorId => ['sensorSeries', sensorId];
 
-export const useSensorList = () => useQuery(sensorListQuery);
+/** @returns {{data: Sensor[] | undefined, loadMore: () => void}} */
+export const useSensorList = params =>
+  useRoster({
+    queryKey: getListsKey('sensors'),
+    path: '/sensors',
+    params,
+    persist: true,
+  });
 
-/** The query's data is null if the sensor's device was removed. */
-export const useSensor = sensorId =>
+/** Lists all of one patient's sensors, in a single page. */
+export const usePatientSensorList = patientId =>
+  useSensorList({ patientId, limit: undefined });
+
+export const useSensor = sensorId => useRosterItem('sensors', sensorId);
+
+/** Lists the sensor devices that have not reported yet. */
+export const usePendingDeviceList = () =>
   useQuery({
-    ...sensorListQuery,
-    select: sensors => sensors.find(({ id }) => id === sensorId) ?? null,
+    queryKey: ['devices', 'pending'],
+    /** @returns {Promise<Device[]>} */
+    queryFn: () => fetchAllPages('/sensors/pending-devices'),
+    staleTime: 30_000,
+    meta: { persist: true },
+  });
+
+export const useSensorSummary = ({ enabled }) =>
+  useQuery({
+    queryKey: ['sensors', 'summary'],
+    /** @returns {Promise<SensorSummary>} */
+    queryFn: async () => {
+      const params = { staleAfterMinutes: STALE_AFTER_MINUTES };
+      return (await apiClient.get('/sensors/summary', { params })).data;
+    },
+    refetchInterval: SUMMARY_POLL_INTERVAL_MS,
+    meta: { persist: true },
+    enabled,
   });
 
 /** @param {Sensor} sensor */
@@ -30,11 +63,7 @@ export const updateCachedSensor = sensor => {
     { queryKey: getSeriesKey(sensor.id) },
     { cancelRefetch: false },
   );
-  return updateCachedQuery(sensorListQuery, sensors =>
-    sensors.some(({ id }) => id === sensor.id)
-      ? sensors.map(cached => (cached.id === sensor.id ? sensor : cached))
-      : [...sensors, sensor],
-  );
+  return updateRosterItem('sensors', sensor);
 };
 
 export const useSensorSeries = sensorId =>

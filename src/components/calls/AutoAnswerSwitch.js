@@ -9,8 +9,8 @@ import AutoAnswerRuleRow from './AutoAnswerRuleRow';
 const AutoAnswerSwitch = ({ patientId }) => {
   const { t } = useTranslation();
   const member = useCurrentMember();
-  const rulesQuery = useAutoAnswerRuleList(patientId);
-  const rule = rulesQuery.data?.find(({ staffId }) => staffId === member.id);
+  const rulesQuery = useAutoAnswerRuleList(patientId, { staffId: member.id });
+  const rule = rulesQuery.data?.[0];
   const rowProps = {
     icon: 'phone-check',
     title: t('calls.autoAnswer.ownTitle'),

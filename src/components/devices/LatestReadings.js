@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMember } from '@api/services/members';
-import { useSensorList } from '@api/services/sensors';
+import { usePatientSensorList } from '@api/services/sensors';
 import { combineQueries } from '@utils/combineQueries';
 
 import { QueryState, SectionLabel } from '../ui';
@@ -10,7 +10,10 @@ import SensorSkeleton from './SensorSkeleton';
 
 const LatestReadings = ({ patientId }) => {
   const { t } = useTranslation();
-  const query = combineQueries(useMember(patientId), useSensorList());
+  const query = combineQueries(
+    useMember(patientId),
+    usePatientSensorList(patientId),
+  );
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceList } from '@api/services/devices';
+import { usePendingDeviceList } from '@api/services/sensors';
 import { useCurrentMember } from '@store/sessionStore';
 import { DEVICE_TYPES } from '@utils/devices';
 import { getShortName } from '@utils/names';
@@ -11,18 +11,17 @@ import { EmptyState, ListGroup, ListRow } from '../ui';
 import SensorCard from './SensorCard';
 import SensorGrid from './SensorGrid';
 
-/** The patient's cards out of the group's `sensors`, and their devices that have not reported yet. */
+/** The patient's cards out of `sensors`, and their devices that have not reported yet. */
 const PatientSensors = ({ patient, sensors }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useCurrentMember()?.isAdmin;
-  const { data: devices = [] } = useDeviceList();
+  const { data: devices = [] } = usePendingDeviceList();
 
   const patientSensors = selectPatientSensors(sensors, patient.id);
   const pendingDevices = devices.filter(
     device =>
       device.patientId === patient.id &&
-      DEVICE_TYPES[device.type].isSensor &&
       !patientSensors.some(({ deviceId }) => deviceId === device.id),
   );
   const addSensor = () =>

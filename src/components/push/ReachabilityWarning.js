@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
-import { useStaffReachability } from '@api/services/push';
+import { useHasWakeableStaff } from '@api/services/push';
 import { Notice } from '@components/ui';
 import { useWakeSettings } from '@hooks/useWakeSettings';
 import { useIphoneNoticeStore, usePushStore } from '@store/pushStore';
 import { useCurrentMember } from '@store/sessionStore';
-
-const WAKEABLE_STATUSES = ['reachable', 'restricted'];
 
 const WARNING_STYLES = {
   blocked: { icon: 'bell-off', tone: 'danger' },
@@ -22,15 +20,13 @@ const useWarningName = () => {
   const isRegistered = usePushStore(state => state.isRegistered);
   const isIphoneNoticeRead = useIphoneNoticeStore(state => state.isRead);
   // Until this device has registered, the server counts it as unreachable.
-  const { data: staff } = useStaffReachability({
+  const { data: hasWakeableStaff } = useHasWakeableStaff({
     enabled: isAdmin && isRegistered,
   });
 
   const conditions = {
     blocked: wakeStatus === 'blocked',
-    noStaff:
-      isAdmin &&
-      staff?.every(({ status }) => !WAKEABLE_STATUSES.includes(status)),
+    noStaff: isAdmin && hasWakeableStaff === false,
     restricted: wakeStatus === 'restricted',
     iphone: wakeStatus === 'iphone' && !isIphoneNoticeRead,
   };

@@ -1,7 +1,9 @@
 import { isConnectionError } from '@api/client';
 import { refreshQueries } from '@api/queryClient';
+import { refreshRosters } from '@api/rosters';
 import { fetchSession, updateAccountLanguage } from '@api/services/auth';
-import { applyPresenceChanges } from '@api/services/members';
+import { refreshCameraSummary } from '@api/services/cameras';
+import { updateCachedMembers } from '@api/services/members';
 import { subscribeToEvent } from '@api/socket';
 import { i18n } from '@i18n';
 import { setSession, useSessionStore } from '@store/sessionStore';
@@ -45,11 +47,13 @@ export const startSynchronization = ({ crashReporter }) => {
       refreshQueries({ queryKey: [resource] });
       if (resource === 'members') {
         refreshSession();
+        refreshRosters();
       }
     }),
-    subscribeToEvent('presence', ({ members }) =>
-      applyPresenceChanges(members),
-    ),
+    subscribeToEvent('presence', ({ members }) => {
+      updateCachedMembers(members);
+      refreshCameraSummary();
+    }),
   ];
 
   return () => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { refreshQueries } from '@api/queryClient';
-import { useDeviceList } from '@api/services/devices';
+import { useDeviceSummary } from '@api/services/devices';
 import { useGroup } from '@api/services/groups';
 import { useMemberList } from '@api/services/members';
-import { useNurseRouteList } from '@api/services/nurseRoutes';
+import { useNurseRouteSummary } from '@api/services/nurseRoutes';
 import {
   ListGroup,
   ListRow,
@@ -19,9 +19,8 @@ const AdminScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const groupQuery = useGroup();
   const memberCount = useMemberList().data?.length;
-  const deviceCount = useDeviceList().data?.length;
-  const { data: routes = [] } = useNurseRouteList();
-  const emptyRouteCount = routes.filter(route => route.needsReview).length;
+  const deviceCount = useDeviceSummary().data?.deviceCount;
+  const emptyRouteCount = useNurseRouteSummary().data?.needsReviewCount;
 
   const getLinkProps = routeName => ({
     subtitle: t(`admin.hints.${routeName}`),

@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNurseRouteList } from '@api/services/nurseRoutes';
-import NameSearchList from '@components/NameSearchList';
 import {
-  EmptyState,
-  IconButton,
-  Notice,
-  QueryState,
-  Screen,
-} from '@components/ui';
+  useNurseRouteList,
+  useNurseRouteSummary,
+} from '@api/services/nurseRoutes';
+import NameSearchList from '@components/NameSearchList';
+import { EmptyState, IconButton, Notice, Screen } from '@components/ui';
 import RouteCard from './components/RouteCard';
 import RouteSheet from './components/RouteSheet';
 
 const RoutingScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const routesQuery = useNurseRouteList();
+  const [searchText, setSearchText] = useState('');
+  const routesQuery = useNurseRouteList({ search: searchText });
+  const routeCount = useNurseRouteSummary().data?.routeCount;
   const [editedRoute, setEditedRoute] = useState(null);
   const addDevice = () =>
     navigation.navigate('AddDevice', { type: 'nurseCall' });
@@ -31,8 +30,10 @@ const RoutingScreen = ({ navigation }) => {
         />
       }
     >
-      <QueryState
+      <NameSearchList
         query={routesQuery}
+        searchText={searchText}
+        onSearch={setSearchText}
         empty={
           <EmptyState
             icon="bell-ring"
@@ -43,29 +44,18 @@ const RoutingScreen = ({ navigation }) => {
             onAction={addDevice}
           />
         }
-      >
-        {nurseRoutes => (
-          <NameSearchList
-            data={nurseRoutes}
-            getName={nurseRoute => nurseRoute.patientName}
-            keyExtractor={nurseRoute => nurseRoute.deviceId}
-            onRefresh={routesQuery.refetch}
-            ListHeaderComponent={
-              <Notice message={t('alerts.routing.explanation')} />
-            }
-            renderItem={({ item }) => (
-              <RouteCard
-                nurseRoute={item}
-                onPress={() => setEditedRoute(item)}
-              />
-            )}
-          />
+        keyExtractor={nurseRoute => nurseRoute.deviceId}
+        ListHeaderComponent={
+          <Notice message={t('alerts.routing.explanation')} />
+        }
+        renderItem={({ item }) => (
+          <RouteCard nurseRoute={item} onPress={() => setEditedRoute(item)} />
         )}
-      </QueryState>
+      />
       {editedRoute && (
         <RouteSheet
           nurseRoute={editedRoute}
-          routeCount={routesQuery.data.length}
+          routeCount={routeCount}
           onClose={() => setEditedRoute(null)}
         />
       )}

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { refreshQueries } from '@api/queryClient';
 import { useAutoAnswerRuleList } from '@api/services/autoAnswerRules';
-import { useMemberList } from '@api/services/members';
+import { useMember } from '@api/services/members';
 import AutoAnswerRuleRow from '@components/calls/AutoAnswerRuleRow';
 import MemberPickerSheet from '@components/MemberPickerSheet';
+import PagedList from '@components/PagedList';
 import {
   Avatar,
   EmptyState,
+  GroupedRow,
   ListGroup,
   ListRow,
   Notice,
@@ -15,36 +18,89 @@ import {
   Screen,
   SectionLabel,
 } from '@components/ui';
+import { usePatientList } from '@hooks/usePatientList';
+import { spacing } from '@theme';
 import { getShortName } from '@utils/names';
-import AllCallersSwitch from './components/AllCallersSwitch';
 import { isPatient } from '@utils/roles';
+import AllCallersSwitch from './components/AllCallersSwitch';
 
-const CallerRules = ({ rules, members }) => (
-  <ListGroup>
-    {members.flatMap(member =>
-      rules
-        .filter(({ staffId }) => staffId === member.id)
-        .map(rule => (
-          <AutoAnswerRuleRow
-            key={`${rule.patientId}:${rule.staffId}`}
-            rule={rule}
-            title={member.displayName}
-            leading={<Avatar member={member} size={40} />}
-          />
-        )),
-    )}
-  </ListGroup>
-);
+const CallerRule = ({ rule }) => {
+  const member = useMember(rule.staffId).data;
+  return (
+    member && (
+      <AutoAnswerRuleRow
+        rule={rule}
+        title={member.displayName}
+        leading={<Avatar member={member} size={40} />}
+        testID="auto-answer-row"
+      />
+    )
+  );
+};
+
+/** `onChangePatient` is undefined if the group has no other patient. */
+const PatientRules = ({ patient, onChangePatient }) => {
+  const { t } = useTranslation();
+  const query = useAutoAnswerRuleList(patient.id);
+  const rules = query.data ?? [];
+
+  const header = (
+    <View style={styles.header}>
+      <ListGroup>
+        <ListRow
+          title={patient.displayName}
+          subtitle={t(
+            onChangePatient
+              ? 'calls.autoAnswer.changePatient'
+              : 'people.role.patient',
+          )}
+          leading={<Avatar member={patient} />}
+          hasChevron={Boolean(onChangePatient)}
+          onPress={onChangePatient}
+        />
+      </ListGroup>
+      <SectionLabel>{t('calls.autoAnswer.callers')}</SectionLabel>
+      <QueryState isCompact query={query}>
+        {() => rules.length > 1 && <AllCallersSwitch patientId={patient.id} />}
+      </QueryState>
+    </View>
+  );
+
+  const renderItem = ({ item: rule, index }) => (
+    <GroupedRow isFirst={index === 0} isLast={index === rules.length - 1}>
+      {/* The key keeps a recycled row from showing another rule's pending save. */}
+      <CallerRule key={rule.staffId} rule={rule} />
+    </GroupedRow>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      data={rules}
+      keyExtractor={rule => rule.staffId}
+      renderItem={renderItem}
+      onRefresh={() => refreshQueries()}
+      ListHeaderComponent={header}
+      footer={
+        <Notice
+          icon="shield-account-outline"
+          message={t('calls.autoAnswer.explanation', {
+            name: getShortName(patient.displayName),
+          })}
+        />
+      }
+    />
+  );
+};
 
 const AutoAnswerRulesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [selectedPatientId, setSelectedPatientId] = useState(null);
   const [isPickingPatient, setIsPickingPatient] = useState(false);
-  const membersQuery = useMemberList();
-  const patients = membersQuery.data?.filter(isPatient) ?? [];
+  const patientsQuery = usePatientList();
+  const patients = patientsQuery.data ?? [];
   const patient =
     patients.find(({ id }) => id === selectedPatientId) ?? patients[0];
-  const rulesQuery = useAutoAnswerRuleList(patient?.id);
 
   const selectPatient = ({ id }) => {
     setSelectedPatientId(id);
@@ -52,14 +108,9 @@ const AutoAnswerRulesScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen
-      title={t('calls.autoAnswer.title')}
-      onRefresh={() => refreshQueries()}
-    >
+    <Screen title={t('calls.autoAnswer.title')} isScrollable={false}>
       <QueryState
-        isCompact
-        query={membersQuery}
-        isEmpty={() => !patient}
+        query={patientsQuery}
         empty={
           <EmptyState
             icon="phone-check"
@@ -73,43 +124,14 @@ const AutoAnswerRulesScreen = ({ navigation }) => {
           />
         }
       >
-        {members => (
-          <>
-            <ListGroup>
-              <ListRow
-                title={patient.displayName}
-                subtitle={t(
-                  patients.length > 1
-                    ? 'calls.autoAnswer.changePatient'
-                    : 'people.role.patient',
-                )}
-                leading={<Avatar member={patient} />}
-                hasChevron={patients.length > 1}
-                onPress={
-                  patients.length > 1
-                    ? () => setIsPickingPatient(true)
-                    : undefined
-                }
-              />
-            </ListGroup>
-            <SectionLabel>{t('calls.autoAnswer.callers')}</SectionLabel>
-            <QueryState isCompact query={rulesQuery}>
-              {rules => (
-                <>
-                  {rules.length > 1 && (
-                    <AllCallersSwitch key={patient.id} rules={rules} />
-                  )}
-                  <CallerRules rules={rules} members={members} />
-                </>
-              )}
-            </QueryState>
-            <Notice
-              icon="shield-account-outline"
-              message={t('calls.autoAnswer.explanation', {
-                name: getShortName(patient.displayName),
-              })}
-            />
-          </>
+        {() => (
+          <PatientRules
+            key={patient.id}
+            patient={patient}
+            onChangePatient={
+              patients.length > 1 ? () => setIsPickingPatient(true) : undefined
+            }
+          />
         )}
       </QueryState>
       <MemberPickerSheet
@@ -123,5 +145,9 @@ const AutoAnswerRulesScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});
 
 export default AutoAnswerRulesScreen;

@@ -1,52 +1,47 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeviceList } from '@api/services/devices';
+import { useDeviceList, useDeviceSummary } from '@api/services/devices';
 import PatientHeading from '@components/devices/PatientHeading';
 import NameSearchList from '@components/NameSearchList';
-import {
-  EmptyState,
-  IconButton,
-  ListGroup,
-  QueryState,
-  Screen,
-} from '@components/ui';
+import { EmptyState, IconButton, ListGroup, Screen } from '@components/ui';
 import { usePatientList } from '@hooks/usePatientList';
 import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 import { combineQueries } from '@utils/combineQueries';
-import { isGatewayDeviceType } from '@utils/devices';
+import { listRowOwners } from '@utils/devices';
 
 import DeviceRow from './components/DeviceRow';
 import MissingKeyNotice from './components/MissingKeyNotice';
 
-const groupByPatient = (patients, devices) =>
-  patients
-    .map(patient => ({
-      patient,
-      devices: devices.filter(({ patientId }) => patientId === patient.id),
-    }))
-    .filter(section => section.devices.length > 0);
-
 const DevicesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const isAdmin = useCurrentMember()?.isAdmin;
-  const query = combineQueries(usePatientList(), useDeviceList());
+  const [searchText, setSearchText] = useState('');
+  const query = combineQueries(
+    useDeviceList({ search: searchText }),
+    usePatientList(),
+  );
+  const [devices, patients] = query.data ?? [[], []];
+  const summary = useDeviceSummary().data;
   const addDevice = () => navigation.navigate('AddDevice');
 
-  const renderSection = ({ item: { patient, devices } }) => (
+  const renderSection = ({ item: patient }) => (
     <View style={styles.section}>
       <PatientHeading patient={patient} />
       <ListGroup>
-        {devices.map(device => (
-          <DeviceRow
-            key={device.id}
-            device={device}
-            onPress={() =>
-              navigation.navigate('DeviceDetail', { deviceId: device.id })
-            }
-          />
-        ))}
+        {devices
+          .filter(({ patientId }) => patientId === patient.id)
+          .map(device => (
+            <DeviceRow
+              key={device.id}
+              device={device}
+              onPress={() =>
+                navigation.navigate('DeviceDetail', { deviceId: device.id })
+              }
+            />
+          ))}
       </ListGroup>
     </View>
   );
@@ -72,9 +67,18 @@ const DevicesScreen = ({ navigation }) => {
         )
       }
     >
-      <QueryState
+      <NameSearchList
         query={query}
-        isEmpty={([, devices]) => devices.length === 0}
+        data={listRowOwners(devices, patients)}
+        searchText={searchText}
+        onSearch={setSearchText}
+        keyExtractor={({ id }) => id}
+        renderItem={renderSection}
+        ListHeaderComponent={
+          isAdmin && summary?.gatewayDeviceCount > 0 ? (
+            <MissingKeyNotice style={styles.notice} />
+          ) : null
+        }
         empty={
           <EmptyState
             icon="gesture-tap-button"
@@ -87,23 +91,7 @@ const DevicesScreen = ({ navigation }) => {
             onAction={isAdmin ? addDevice : undefined}
           />
         }
-      >
-        {([patients, devices]) => (
-          <NameSearchList
-            data={groupByPatient(patients, devices)}
-            getName={({ patient }) => patient.displayName}
-            keyExtractor={({ patient }) => patient.id}
-            renderItem={renderSection}
-            onRefresh={query.refetch}
-            ListHeaderComponent={
-              isAdmin &&
-              devices.some(({ type }) => isGatewayDeviceType(type)) ? (
-                <MissingKeyNotice style={styles.notice} />
-              ) : null
-            }
-          />
-        )}
-      </QueryState>
+      />
     </Screen>
   );
 };

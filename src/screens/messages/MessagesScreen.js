@@ -5,12 +5,12 @@ import { useMessageList, useRemoveMessage } from '@api/services/messages';
 import UploadList from '@components/media/UploadList';
 import { usePatientScope } from '@components/media/usePatientScope';
 import VideoPlayerModal from '@components/media/VideoPlayerModal';
+import PagedList from '@components/PagedList';
 import {
   EmptyState,
   IconButton,
   QueryState,
   Screen,
-  ScreenList,
   SectionLabel,
 } from '@components/ui';
 import { useServerNow } from '@hooks/useServerNow';
@@ -108,15 +108,14 @@ const MessagesScreen = ({ navigation, route }) => {
         }
       >
         {messages => (
-          <ScreenList
+          <PagedList
+            query={messagesQuery}
             data={buildRows(messages, now)}
             keyExtractor={({ message }) => message.id}
             renderItem={renderRow}
             ListHeaderComponent={
               <UploadList uploads={uploads} style={styles.uploads} />
             }
-            onEndReached={messagesQuery.loadMore}
-            onRefresh={messagesQuery.refetch}
           />
         )}
       </QueryState>

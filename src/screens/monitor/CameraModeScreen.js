@@ -10,13 +10,13 @@ import {
   QueryState,
   Screen,
 } from '@components/ui';
-import { useCameras } from '@hooks/useCameras';
+import { useCamera } from '@hooks/useCameras';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
 import { usePermission } from '@hooks/usePermission';
 import { useIsConnected } from '@store/connectionStore';
 import { useMonitorStore } from '@store/monitorStore';
-import { useCurrentMember } from '@store/sessionStore';
+import { useCurrentMember, useSessionStore } from '@store/sessionStore';
 import { showErrorToast } from '@store/toastStore';
 import { spacing } from '@theme';
 import AimPreview from './components/AimPreview';
@@ -38,8 +38,8 @@ const CameraModeScreen = () => {
   const hasPicture = useMonitorStore(state =>
     Boolean(state.localMedia.videoTrack),
   );
-  const query = useCameras();
-  const camera = query.data?.find(({ isThisDevice }) => isThisDevice);
+  const query = useCamera(useSessionStore(state => state.sessionId));
+  const camera = query.data;
   const setEnabled = useCameraSwitch();
   const activation = useMutation({
     mutationFn: monitor.enterCameraMode,

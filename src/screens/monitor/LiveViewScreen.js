@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 import ViewerFrame from '@components/media/ViewerFrame';
-import { useCameras } from '@hooks/useCameras';
+import { useCamera } from '@hooks/useCameras';
 import { useControllers } from '@hooks/useControllers';
 import { useLayout } from '@hooks/useLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
@@ -22,8 +22,7 @@ const LiveViewScreen = ({ navigation, route }) => {
   const { isLandscape } = useLayout();
   const isConnected = useIsConnected();
   const liveView = useMonitorStore(state => state.liveView);
-  // Undefined once the device has signed out.
-  const camera = useCameras().data?.find(({ id }) => id === cameraId);
+  const camera = useCamera(cameraId).data;
   const recording = camera?.recording;
   const { stopRecording, isStopping } = useRecordingStop(recording);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

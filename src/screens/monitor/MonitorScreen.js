@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import PagedList from '@components/PagedList';
 import {
   Card,
   EmptyState,
@@ -9,7 +10,6 @@ import {
   ListRow,
   QueryState,
   Screen,
-  ScreenList,
   SectionLabel,
 } from '@components/ui';
 import { useCameras } from '@hooks/useCameras';
@@ -43,8 +43,8 @@ function buildListItems(cameras, memberId) {
 const MonitorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { isAdmin } = useCurrentMember();
-  const query = useCameras();
   const memberId = route.params?.memberId;
+  const query = useCameras({ memberId });
   const items = buildListItems(query.data ?? [], memberId);
 
   const renderItem = ({ item: { camera, section, isFirst, isLast } }) =>
@@ -118,14 +118,14 @@ const MonitorScreen = ({ navigation, route }) => {
     >
       <QueryState query={query}>
         {() => (
-          <ScreenList
+          <PagedList
+            query={query}
             data={items}
             keyExtractor={({ camera }) => camera.id}
             getItemType={({ section }) => section}
             renderItem={renderItem}
             ListHeaderComponent={introduction}
-            ListFooterComponent={setupLinks}
-            onRefresh={query.refetch}
+            footer={setupLinks}
           />
         )}
       </QueryState>

@@ -1,24 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRetentionPolicy } from '@api/services/recordings';
+import NameSearchList from '@components/NameSearchList';
 import {
+  GroupedRow,
   ListGroup,
   ListRow,
   Notice,
-  QueryState,
   Screen,
   SectionLabel,
   SwitchRow,
 } from '@components/ui';
 import { useCameras } from '@hooks/useCameras';
+import { spacing } from '@theme';
 import { combineQueries } from '@utils/combineQueries';
 import { DEVICE_KIND_ICONS } from '@utils/devices';
 import RetentionRow from './components/RetentionRow';
 import { useCameraSwitch } from './useCameraSwitch';
 
-const DeviceSwitches = ({ role, cameras }) => {
+const MonitoringAdminScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const setEnabled = useCameraSwitch();
-  const roleCameras = cameras.filter(({ member }) => member.role === role);
+  const [searchText, setSearchText] = useState('');
+  const camerasQuery = useCameras({ order: 'member', search: searchText });
+  const query = combineQueries(camerasQuery, useRetentionPolicy());
+  const [cameras = [], policy] = query.data ?? [];
 
   const describeDevice = ({ member, isThisDevice, isOnline }) =>
     [
@@ -29,11 +36,20 @@ const DeviceSwitches = ({ role, cameras }) => {
       .filter(Boolean)
       .join(' · ');
 
-  return roleCameras.length > 0 ? (
-    <>
-      <SectionLabel>{t(`monitor.admin.devices.${role}`)}</SectionLabel>
-      <ListGroup>
-        {roleCameras.map(camera => (
+  const renderItem = ({ item: camera, index }) => {
+    const { role } = camera.member;
+    const isFirst = role !== cameras[index - 1]?.member.role;
+    return (
+      <>
+        {isFirst && (
+          <SectionLabel isInList>
+            {t(`monitor.admin.devices.${role}`)}
+          </SectionLabel>
+        )}
+        <GroupedRow
+          isFirst={isFirst}
+          isLast={role !== cameras[index + 1]?.member.role}
+        >
           <SwitchRow
             key={camera.id}
             icon={DEVICE_KIND_ICONS[camera.deviceKind]}
@@ -43,42 +59,44 @@ const DeviceSwitches = ({ role, cameras }) => {
             isOn={camera.isEnabled}
             onChange={isEnabled => setEnabled(camera, isEnabled)}
           />
-        ))}
-      </ListGroup>
-    </>
-  ) : null;
-};
+        </GroupedRow>
+      </>
+    );
+  };
 
-const MonitoringAdminScreen = ({ navigation }) => {
-  const { t } = useTranslation();
-  const query = combineQueries(useCameras(), useRetentionPolicy());
+  const header = (
+    <View style={styles.header}>
+      <Notice icon="shield-lock" message={t('monitor.admin.explanation')} />
+      <ListGroup>
+        <ListRow
+          icon="eye"
+          tone="held"
+          title={t('monitor.log.title')}
+          subtitle={t('monitor.log.summary')}
+          onPress={() => navigation.navigate('CameraAccessLog')}
+        />
+        <RetentionRow retentionDays={policy?.retentionDays} />
+      </ListGroup>
+    </View>
+  );
 
   return (
-    <Screen title={t('monitor.admin.title')} onRefresh={query.refetch}>
-      <QueryState query={query} isCompact>
-        {([cameras, { retentionDays }]) => (
-          <>
-            <Notice
-              icon="shield-lock"
-              message={t('monitor.admin.explanation')}
-            />
-            <ListGroup>
-              <ListRow
-                icon="eye"
-                tone="held"
-                title={t('monitor.log.title')}
-                subtitle={t('monitor.log.summary')}
-                onPress={() => navigation.navigate('CameraAccessLog')}
-              />
-              <RetentionRow retentionDays={retentionDays} />
-            </ListGroup>
-            <DeviceSwitches role="patient" cameras={cameras} />
-            <DeviceSwitches role="staff" cameras={cameras} />
-          </>
-        )}
-      </QueryState>
+    <Screen title={t('monitor.admin.title')} isScrollable={false}>
+      <NameSearchList
+        query={query}
+        data={cameras}
+        searchText={searchText}
+        onSearch={setSearchText}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ListHeaderComponent={searchText ? null : header}
+      />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});
 
 export default MonitoringAdminScreen;

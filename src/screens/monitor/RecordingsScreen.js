@@ -47,7 +47,7 @@ const RecordingsScreen = ({ navigation, route }) => {
             query={query}
             getTime={recording => recording.startedAt}
             renderRow={recording => <RecordingRow recording={recording} />}
-            ListFooterComponent={RetentionNote}
+            footer={<RetentionNote />}
           />
         )}
       </QueryState>

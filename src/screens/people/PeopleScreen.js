@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useGroup } from '@api/services/groups';
-import { useMemberList } from '@api/services/members';
+import { useFirstMemberPage, useMemberList } from '@api/services/members';
 import AlertBanner from '@components/alerts/AlertBanner';
 import ReachabilityWarning from '@components/push/ReachabilityWarning';
 import {
@@ -12,6 +12,7 @@ import {
   ScreenList,
   SearchField,
   SectionLabel,
+  SkeletonList,
 } from '@components/ui';
 import { useNow } from '@hooks/useNow';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
@@ -28,12 +29,17 @@ const PeopleScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const currentMember = useCurrentMember();
   const groupName = useGroup().data?.name;
-  const membersQuery = useMemberList();
   const openAlerts = useOpenAlerts();
   const now = useNow();
   const [isSearching, setIsSearching] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState(null);
+  const listQuery = useMemberList();
+  const firstPageQuery = useFirstMemberPage({ enabled: listQuery.isPending });
+  // Counts, search results and the guide need every member, so they wait for the whole list.
+  const isPartial =
+    listQuery.isPending && firstPageQuery.isSuccess && searchText === '';
+  const membersQuery = isPartial ? firstPageQuery : listQuery;
 
   const memberById = useMemo(
     () => new Map(membersQuery.data?.map(member => [member.id, member])),
@@ -49,7 +55,8 @@ const PeopleScreen = ({ navigation }) => {
     );
   }, [currentMember.id, memberById, openAlerts, searchText]);
   const selectedMember = memberById.get(selectedId);
-  const hasGuide = currentMember.isAdmin && !isSearching && items.length > 0;
+  const hasGuide =
+    currentMember.isAdmin && !isSearching && !isPartial && items.length > 0;
 
   const toggleSearch = () => {
     Keyboard.dismiss();
@@ -61,7 +68,9 @@ const PeopleScreen = ({ navigation }) => {
   const renderItem = ({ item }) =>
     item.type === 'header' ? (
       <SectionLabel isInList>
-        {t(`people.list.section.${item.role}`, { total: item.memberCount })}
+        {isPartial
+          ? t(`admin.members.section.${item.role}`)
+          : t(`people.list.section.${item.role}`, { total: item.memberCount })}
       </SectionLabel>
     ) : (
       <MemberRow
@@ -126,9 +135,15 @@ const PeopleScreen = ({ navigation }) => {
               </View>
             }
             ListFooterComponent={
-              hasGuide ? (
-                <SetupGuide groupId={currentMember.groupId} members={members} />
-              ) : null
+              <>
+                {isPartial && <SkeletonList rowCount={2} />}
+                {hasGuide && (
+                  <SetupGuide
+                    groupId={currentMember.groupId}
+                    members={members}
+                  />
+                )}
+              </>
             }
             ListEmptyComponent={
               <EmptyMemberList

@@ -3,14 +3,10 @@ import { hasNeverConnected } from './memberList';
 
 export const SETUP_STEPS = ['patient', 'screen', 'button', 'test', 'address'];
 
-// Pairing a Bluetooth button takes a press, which already proves that it works.
-const isTestedButton = device => device.testedAt || device.type === 'btButton';
-
-const getButtonStep = (patients, devices) => {
+const getButtonStep = (patients, pushButtonId) => {
   const connectedPatient = patients.find(
     patient => !hasNeverConnected(patient),
   );
-  const button = devices.find(device => device.type === 'pushButton');
 
   if (!connectedPatient) {
     return {
@@ -19,7 +15,7 @@ const getButtonStep = (patients, devices) => {
       params: { patientId: patients[0].id },
     };
   }
-  if (!button) {
+  if (!pushButtonId) {
     return {
       name: 'button',
       routeName: 'AddDevice',
@@ -29,26 +25,28 @@ const getButtonStep = (patients, devices) => {
   return {
     name: 'test',
     routeName: 'DeviceDetail',
-    params: { deviceId: button.id },
+    params: { deviceId: pushButtonId },
   };
 };
 
 /** Returns the next step and its route, or null once the group has a tested button and an address. */
-export const getNextSetupStep = (members, devices) => {
+export const getNextSetupStep = (
+  members,
+  { pushButtonId, testedPatientId },
+) => {
   const patients = members.filter(isPatient);
-  const testedButton = devices.find(isTestedButton);
 
   if (patients.length === 0) {
     return { name: 'patient', routeName: 'InviteMember' };
   }
-  if (!testedButton) {
-    return getButtonStep(patients, devices);
+  if (!testedPatientId) {
+    return getButtonStep(patients, pushButtonId);
   }
   if (!patients.some(patient => patient.address)) {
     return {
       name: 'address',
       routeName: 'Patient',
-      params: { patientId: testedButton.patientId },
+      params: { patientId: testedPatientId },
     };
   }
   return null;

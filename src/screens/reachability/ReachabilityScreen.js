@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStaffReachability } from '@api/services/push';
+import PagedList from '@components/PagedList';
 import WakeSettingList from '@components/push/WakeSettingList';
 import {
-  ListGroup,
+  GroupedRow,
   QueryState,
   Screen,
   SectionLabel,
@@ -11,6 +13,7 @@ import {
 import { useAdapters } from '@hooks/useAdapters';
 import { useWakeSettings } from '@hooks/useWakeSettings';
 import { useCurrentMember } from '@store/sessionStore';
+import { spacing } from '@theme';
 import IphoneAdvice from './components/IphoneAdvice';
 import StaffReachabilityRow from './components/StaffReachabilityRow';
 import TestAlertCard from './components/TestAlertCard';
@@ -23,11 +26,10 @@ const ReachabilityScreen = () => {
   const { wakeStatus } = useWakeSettings();
   const staffQuery = useStaffReachability({ enabled: isAdmin });
 
-  return (
-    <Screen
-      title={t('push.reachability.title')}
-      onRefresh={isAdmin ? staffQuery.refetch : undefined}
-    >
+  const staff = (isAdmin && staffQuery.data) || [];
+
+  const header = (
+    <View style={styles.header}>
       {isIphone ? (
         <IphoneAdvice />
       ) : (
@@ -45,29 +47,42 @@ const ReachabilityScreen = () => {
       )}
 
       {isAdmin && (
-        <>
-          <SectionLabel>{t('push.staff.title')}</SectionLabel>
+        <View>
+          <SectionLabel isInList>{t('push.staff.title')}</SectionLabel>
           <QueryState
             query={staffQuery}
             skeleton={<SkeletonList rowCount={3} />}
             isCompact
           >
-            {staff => (
-              <ListGroup>
-                {staff.map(({ member, status }) => (
-                  <StaffReachabilityRow
-                    key={member.id}
-                    member={member}
-                    status={status}
-                  />
-                ))}
-              </ListGroup>
-            )}
+            {() => null}
           </QueryState>
-        </>
+        </View>
       )}
+    </View>
+  );
+
+  const renderItem = ({ item: { member, status }, index }) => (
+    <GroupedRow isFirst={index === 0} isLast={index === staff.length - 1}>
+      <StaffReachabilityRow member={member} status={status} />
+    </GroupedRow>
+  );
+
+  return (
+    <Screen title={t('push.reachability.title')} isScrollable={false}>
+      <PagedList
+        query={staffQuery}
+        data={staff}
+        keyExtractor={({ member }) => member.id}
+        renderItem={renderItem}
+        onRefresh={isAdmin ? staffQuery.refetch : undefined}
+        ListHeaderComponent={header}
+      />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});
 
 export default ReachabilityScreen;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,46 +8,47 @@ import PatientHeading from '@components/devices/PatientHeading';
 import PatientSensors from '@components/devices/PatientSensors';
 import SensorSkeleton from '@components/devices/SensorSkeleton';
 import NameSearchList from '@components/NameSearchList';
-import { QueryState, Screen } from '@components/ui';
+import { Screen } from '@components/ui';
 import { usePatientList } from '@hooks/usePatientList';
 import { spacing } from '@theme';
 import { combineQueries } from '@utils/combineQueries';
+import { listRowOwners } from '@utils/devices';
+import { filterByName } from '@utils/names';
 
-/** Returns the patients who have readings, then the others. */
-const sortPatients = (patients, sensors) => {
-  const measuredIds = new Set(sensors.map(({ patientId }) => patientId));
-  return [
-    ...patients.filter(({ id }) => measuredIds.has(id)),
-    ...patients.filter(({ id }) => !measuredIds.has(id)),
-  ];
+/** Returns the patients who have readings and, once the last of those is known, the others. */
+const listPatients = ({ data, hasNextPage, isPlaceholderData }, searchText) => {
+  const [sensors, patients] = data;
+  const measuredPatients = listRowOwners(sensors, patients);
+  const otherPatients =
+    hasNextPage || isPlaceholderData
+      ? []
+      : patients.filter(patient => !measuredPatients.includes(patient));
+  return [...measuredPatients, ...filterByName(otherPatients, searchText)];
 };
 
 const SensorsScreen = () => {
   const { t } = useTranslation();
-  const query = combineQueries(usePatientList(), useSensorList());
+  const [searchText, setSearchText] = useState('');
+  const sensorsQuery = useSensorList({ search: searchText });
+  const query = combineQueries(sensorsQuery, usePatientList());
 
   return (
     <Screen title={t('sensors.title')} isScrollable={false}>
-      <QueryState
+      <NameSearchList
         query={query}
+        data={query.data && listPatients(query, searchText)}
+        searchText={searchText}
+        onSearch={setSearchText}
         skeleton={<SensorSkeleton cardCount={4} />}
-        isEmpty={([patients]) => patients.length === 0}
         empty={<NoPatientsState />}
-      >
-        {([patients, sensors]) => (
-          <NameSearchList
-            data={sortPatients(patients, sensors)}
-            keyExtractor={({ id }) => id}
-            onRefresh={query.refetch}
-            renderItem={({ item: patient }) => (
-              <View style={styles.section}>
-                <PatientHeading patient={patient} />
-                <PatientSensors patient={patient} sensors={sensors} />
-              </View>
-            )}
-          />
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: patient }) => (
+          <View style={styles.section}>
+            <PatientHeading patient={patient} />
+            <PatientSensors patient={patient} sensors={sensorsQuery.data} />
+          </View>
         )}
-      </QueryState>
+      />
     </Screen>
   );
 };

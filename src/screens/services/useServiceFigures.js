@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { useCameraSummary } from '@api/services/cameras';
 import { useMemberList } from '@api/services/members';
-import { useCameraSummary } from '@hooks/useCameraSummary';
-import { useSensorSummary } from '@hooks/useSensorSummary';
+import { useSensorSummary } from '@api/services/sensors';
 import { useIsOffline } from '@store/connectionStore';
 import { useCurrentMember } from '@store/sessionStore';
 
@@ -11,8 +12,9 @@ export const useServiceFigures = summary => {
   const viewerId = useCurrentMember().id;
   const isOffline = useIsOffline();
   const { data: members } = useMemberList();
-  const sensors = useSensorSummary();
-  const cameras = useCameraSummary();
+  const isFocused = useIsFocused();
+  const sensors = useSensorSummary({ enabled: isFocused }).data;
+  const cameras = useCameraSummary({ enabled: isFocused }).data;
   const presence = members && {
     onlineCount: members.filter(
       member => member.presence === 'online' && member.id !== viewerId,

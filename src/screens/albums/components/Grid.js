@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueryState, ScreenList, Skeleton } from '@components/ui';
+import PagedList from '@components/PagedList';
+import { QueryState, Skeleton } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { maxWidths, radii, spacing } from '@theme';
 
@@ -37,18 +38,16 @@ const Grid = ({ query, minCellWidth, gap, header, empty, renderCell }) => {
     <View style={[styles.grid, { marginHorizontal: -gap / 2 }]}>
       {!query.data && headerCell}
       <QueryState query={query} skeleton={skeleton} empty={!header && empty}>
-        {items => (
-          <ScreenList
+        {() => (
+          <PagedList
             key={columnCount}
-            data={items}
+            query={query}
             numColumns={columnCount}
             keyExtractor={item => item.id}
             renderItem={({ item }) => (
               <View style={[styles.cell, cellStyle]}>{renderCell(item)}</View>
             )}
             ListHeaderComponent={headerCell}
-            onEndReached={query.loadMore}
-            onRefresh={query.refetch}
           />
         )}
       </QueryState>

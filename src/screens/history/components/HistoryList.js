@@ -3,10 +3,9 @@ import { useHistoryList } from '@api/services/history';
 import DayGroupedList from '@components/DayGroupedList';
 import CallRow from '@components/history/CallRow';
 import TimeZoneHint from '@components/history/TimeZoneHint';
-import { EmptyState, Notice, QueryState, SkeletonList } from '@components/ui';
+import { EmptyState, Notice, QueryState } from '@components/ui';
 import { useIsOffline } from '@store/connectionStore';
 import { getGroupTime } from '@utils/callHistory';
-import { getErrorMessage } from '@utils/errors';
 import { navigateTo } from '@utils/navigation';
 import NurseCallRow from './NurseCallRow';
 
@@ -23,22 +22,6 @@ const LISTS = {
     getTime: nurseCall => getGroupTime(nurseCall, nurseCall.receivedAt),
     renderRow: nurseCall => <NurseCallRow nurseCall={nurseCall} />,
   },
-};
-
-const NextPageState = ({ query }) => {
-  const { t } = useTranslation();
-
-  if (query.isFetchNextPageError && !query.isFetching) {
-    return (
-      <Notice
-        tone="warning"
-        message={getErrorMessage(query.error)}
-        actionLabel={t('common.retry')}
-        onAction={query.loadMore}
-      />
-    );
-  }
-  return query.isFetchingNextPage && <SkeletonList rowCount={2} />;
 };
 
 /** `onClearFilter` is undefined when `filter` already matches every record. */
@@ -85,7 +68,6 @@ const HistoryList = ({ resource, filter, onClearFilter }) => {
             query={query}
             getTime={getTime}
             renderRow={renderRow}
-            ListFooterComponent={<NextPageState query={query} />}
             testID="history-list"
           />
         </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { useDeviceList } from '@api/services/devices';
+import { useDeviceSummary } from '@api/services/devices';
 import {
   Button,
   Card,
@@ -17,11 +17,11 @@ import { getNextSetupStep, SETUP_STEPS } from '../setupSteps';
 const SetupGuide = ({ groupId, members }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const devices = useDeviceList().data;
+  const deviceSummary = useDeviceSummary().data;
   const isHidden = usePreferenceStore(
     state => state.hiddenGuideGroupId === groupId,
   );
-  const step = devices && getNextSetupStep(members, devices);
+  const step = deviceSummary && getNextSetupStep(members, deviceSummary);
 
   if (!step || isHidden) {
     return null;

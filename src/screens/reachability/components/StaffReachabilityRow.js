@@ -16,7 +16,7 @@ const StaffReachabilityRow = ({ member, status }) => {
   const { t } = useTranslation();
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={styles.row} testID="reachability-row">
       <Avatar member={member} size={40} />
       <View style={styles.details}>
         <View style={styles.heading}>
