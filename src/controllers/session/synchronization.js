@@ -7,6 +7,7 @@ import { updateCachedMembers } from '@api/services/members';
 import { subscribeToEvent } from '@api/socket';
 import { i18n } from '@i18n';
 import { setSession, useSessionStore } from '@store/sessionStore';
+import { subscribeToPresence } from './presence';
 
 // A request renews the session, and an idle TV may make no other.
 const SESSION_RENEWAL_INTERVAL_MS = 12 * 60 * 60 * 1000;
@@ -50,7 +51,7 @@ export const startSynchronization = ({ crashReporter }) => {
         refreshRosters();
       }
     }),
-    subscribeToEvent('presence', ({ members }) => {
+    subscribeToPresence(members => {
       updateCachedMembers(members);
       refreshCameraSummary();
     }),
