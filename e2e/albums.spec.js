@@ -99,7 +99,7 @@ test('uploads queued offline survive a restart, and a refused one blocks no othe
     Buffer.from('not an image'),
     'tea',
   );
-  await expect(phone.getByText('Photo and 2 more').last()).toBeVisible();
+  await expect(phone.getByText('3 photos').last()).toBeVisible();
   await restartApp();
   await expect(phone.getByText('Waiting to send').last()).toBeVisible();
   await reconnectApi();

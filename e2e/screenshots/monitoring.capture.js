@@ -99,7 +99,7 @@ test('cameras of an agency', async ({
   await openService(phone, 'cameras', t);
   await capture(phone, 'cameras-loading');
   await stopStalling();
-  await pressText(phone, t('monitor.admin.summary'));
+  await getButton(phone, t('monitor.admin.title')).click();
   await pressText(phone, t('monitor.log.summary'));
   await capture(phone, 'access-log-empty');
   await getButton(phone, t('monitor.log.chooseDevices')).click();
@@ -112,8 +112,6 @@ test('cameras of an agency', async ({
     await openDevice(patient, { kind: 'tv', deniedPermissions: ['camera'] });
   }
   await expect(phone.getByTestId('camera-card')).toHaveCount(3);
-  await phone.mouse.move(180, 400);
-  await phone.mouse.wheel(0, -2000);
   await capture(phone, 'cameras-agency');
   await phone.getByText(t('monitor.list.watch')).first().click();
   await expect(getButton(phone, t('monitor.live.watchAgain'))).toBeVisible();

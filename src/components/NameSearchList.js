@@ -3,6 +3,9 @@ import { MIN_SEARCHABLE_COUNT } from '@utils/names';
 import PagedList from './PagedList';
 import { EmptyState, QueryState, SearchField } from './ui';
 
+export const isLongList = (query, data) =>
+  data.length >= MIN_SEARCHABLE_COUNT || query.hasNextPage;
+
 /**
  * The states of a roster `query`, with a search field once it is long. `data` is the rows to render,
  * and `empty` is shown if there are none without a search.
@@ -18,7 +21,6 @@ const NameSearchList = ({
 }) => {
   const { t } = useTranslation();
   const isSearching = searchText !== '';
-  const isLong = data.length >= MIN_SEARCHABLE_COUNT || query.hasNextPage;
 
   const noMatch = (
     <EmptyState
@@ -31,7 +33,7 @@ const NameSearchList = ({
 
   return (
     <>
-      {(isLong || isSearching) && (
+      {(isLongList(query, data) || isSearching) && (
         <SearchField
           placeholder={t('common.memberSearch.placeholder')}
           value={searchText}

@@ -3,7 +3,9 @@ import AccessLogScreen from '@screens/monitor/AccessLogScreen';
 import MonitoringAdminScreen from '@screens/monitor/MonitoringAdminScreen';
 import MonitorScreen from '@screens/monitor/MonitorScreen';
 import { buildPatient, buildStaff } from '../../support/factories';
+import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/render';
+import { serveRoster } from '../../support/stubApi';
 
 jest.useFakeTimers();
 
@@ -47,6 +49,43 @@ test('staff who are not admins are told to ask one', async () => {
 
   expect(await screen.findByText(/Ask an admin/)).toBeOnTheScreen();
   expect(screen.queryByText('Turn on')).toBeNull();
+});
+
+describe('a long camera list', () => {
+  const patients = Array.from({ length: 40 }, (_, index) =>
+    buildPatient({ displayName: `Patient ${index}` }),
+  );
+  const renderCameras = () =>
+    renderScreen(MonitorScreen, {
+      api: {
+        'GET /cameras': serveRoster(
+          patients.map(member => buildCamera({ id: member.id, member })),
+          ({ member }, { search }) => member.displayName.includes(search ?? ''),
+        ),
+        'GET /members': patients,
+      },
+    });
+
+  test('is searched by name', async () => {
+    renderCameras();
+
+    fireEvent.changeText(
+      await screen.findByPlaceholderText('Search by name'),
+      '39',
+    );
+
+    expect(await screen.findByText('Patient 39')).toBeOnTheScreen();
+    expect(screen.queryByText('Patient 0')).toBeNull();
+  });
+
+  test('has its set-up links as buttons, not as a section after the last page', async () => {
+    const { navigations } = renderCameras();
+
+    await pressButton('Camera mode');
+
+    expect(navigations).toMatchObject([{ name: 'CameraMode' }]);
+    expect(screen.queryByText('Set-up')).toBeNull();
+  });
 });
 
 test('a shorter retention period is saved only after confirmation', async () => {

@@ -101,6 +101,26 @@ test('an admin is led to add a sensor for a patient who has none', async () => {
   ]);
 });
 
+test('in a longer list, a patient without sensors has one row that adds one', async () => {
+  const { navigations } = renderSensors({
+    'GET /members': [
+      patient,
+      ...['Rosa Diaz', 'Walter Reed'].map(displayName =>
+        buildPatient({ displayName }),
+      ),
+    ],
+  });
+
+  const [firstRow] = await screen.findAllByRole('button', {
+    name: /No sensors yet/,
+  });
+  fireEvent.press(firstRow);
+
+  expect(navigations).toMatchObject([
+    { name: 'AddDevice', params: { patientId: patient.id } },
+  ]);
+});
+
 test('other staff are not offered to add a sensor', async () => {
   renderSensors({}, { member: buildStaff() });
 

@@ -69,8 +69,8 @@ const LiveViewScreen = ({ navigation, route }) => {
 
   return (
     <ViewerFrame
-      title={camera?.deviceName}
-      subtitle={camera?.member.displayName}
+      title={camera?.member.displayName}
+      subtitle={camera?.deviceName}
       actions={camera && actions}
       onClose={() => navigation.goBack()}
     >

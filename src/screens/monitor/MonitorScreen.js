@@ -1,14 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import PagedList from '@components/PagedList';
+import { StyleSheet, View } from 'react-native';
+import NameSearchList, { isLongList } from '@components/NameSearchList';
 import {
-  Card,
   EmptyState,
   GroupedRow,
   HeaderButton,
-  ListGroup,
-  ListRow,
-  QueryState,
   Screen,
   SectionLabel,
 } from '@components/ui';
@@ -16,6 +13,7 @@ import { useCameras } from '@hooks/useCameras';
 import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 import CameraCard from './components/CameraCard';
+import SetupLinks from './components/SetupLinks';
 import UnavailableCameraRow from './components/UnavailableCameraRow';
 
 const SECTIONS = ['available', 'unavailable', 'disabled'];
@@ -44,8 +42,10 @@ const MonitorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { isAdmin } = useCurrentMember();
   const memberId = route.params?.memberId;
-  const query = useCameras({ memberId });
+  const [searchText, setSearchText] = useState('');
+  const query = useCameras({ memberId, search: searchText });
   const items = buildListItems(query.data ?? [], memberId);
+  const isLong = isLongList(query, items);
 
   const renderItem = ({ item: { camera, section, isFirst, isLast } }) =>
     section === 'available' ? (
@@ -66,41 +66,23 @@ const MonitorScreen = ({ navigation, route }) => {
       </>
     );
 
-  const introduction = items.every(({ section }) => section === 'disabled') ? (
-    <Card style={styles.introduction}>
-      <EmptyState
-        isCompact
-        icon="cctv"
-        title={t('monitor.list.emptyTitle')}
-        message={
-          isAdmin
-            ? t('monitor.list.emptyForAdmin')
-            : t('monitor.list.emptyForStaff')
-        }
-      />
-    </Card>
-  ) : null;
-
-  const setupLinks = (
+  const header = (
     <>
-      <SectionLabel isInList>{t('monitor.list.sections.setup')}</SectionLabel>
-      <ListGroup>
-        <ListRow
-          icon="cellphone-play"
-          title={t('monitor.cameraMode.title')}
-          subtitle={t('monitor.cameraMode.summary')}
-          onPress={() => navigation.navigate('CameraMode')}
-        />
-        {isAdmin && (
-          <ListRow
-            icon="shield-lock"
-            tone="held"
-            title={t('monitor.admin.title')}
-            subtitle={t('monitor.admin.summary')}
-            onPress={() => navigation.navigate('MonitoringAdmin')}
+      {isLong && <SetupLinks isCompact />}
+      {items.every(({ section }) => section === 'disabled') && (
+        <View style={styles.introduction}>
+          <EmptyState
+            isCompact
+            icon="cctv"
+            title={t('monitor.list.emptyTitle')}
+            message={
+              isAdmin
+                ? t('monitor.list.emptyForAdmin')
+                : t('monitor.list.emptyForStaff')
+            }
           />
-        )}
-      </ListGroup>
+        </View>
+      )}
     </>
   );
 
@@ -116,25 +98,23 @@ const MonitorScreen = ({ navigation, route }) => {
         />
       }
     >
-      <QueryState query={query}>
-        {() => (
-          <PagedList
-            query={query}
-            data={items}
-            keyExtractor={({ camera }) => camera.id}
-            getItemType={({ section }) => section}
-            renderItem={renderItem}
-            ListHeaderComponent={introduction}
-            footer={setupLinks}
-          />
-        )}
-      </QueryState>
+      <NameSearchList
+        query={query}
+        data={items}
+        searchText={searchText}
+        onSearch={setSearchText}
+        keyExtractor={({ camera }) => camera.id}
+        getItemType={({ section }) => section}
+        renderItem={renderItem}
+        ListHeaderComponent={searchText ? null : header}
+        footer={!searchText && !isLong && <SetupLinks />}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  introduction: { marginBottom: spacing.md, padding: 0 },
+  introduction: { marginBottom: spacing.md },
 });
 
 export default MonitorScreen;

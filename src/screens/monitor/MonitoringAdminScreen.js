@@ -27,9 +27,9 @@ const MonitoringAdminScreen = ({ navigation }) => {
   const query = combineQueries(camerasQuery, useRetentionPolicy());
   const [cameras = [], policy] = query.data ?? [];
 
-  const describeDevice = ({ member, isThisDevice, isOnline }) =>
+  const describeDevice = ({ deviceName, isThisDevice, isOnline }) =>
     [
-      member.displayName,
+      deviceName,
       isThisDevice && t('monitor.admin.thisDevice'),
       !isOnline && t('monitor.availability.offline'),
     ]
@@ -54,7 +54,7 @@ const MonitoringAdminScreen = ({ navigation }) => {
             key={camera.id}
             icon={DEVICE_KIND_ICONS[camera.deviceKind]}
             tone={camera.isEnabled ? 'success' : 'neutral'}
-            title={camera.deviceName}
+            title={camera.member.displayName}
             subtitle={describeDevice(camera)}
             isOn={camera.isEnabled}
             onChange={isEnabled => setEnabled(camera, isEnabled)}

@@ -15,6 +15,8 @@ import { combineQueries } from '@utils/combineQueries';
 import { listRowOwners } from '@utils/devices';
 import { filterByName } from '@utils/names';
 
+const MAX_EMPTY_CARD_COUNT = 2;
+
 /** Returns the patients who have readings and, once the last of those is known, the others. */
 const listPatients = ({ data, hasNextPage, isPlaceholderData }, searchText) => {
   const [sensors, patients] = data;
@@ -31,12 +33,13 @@ const SensorsScreen = () => {
   const [searchText, setSearchText] = useState('');
   const sensorsQuery = useSensorList({ search: searchText });
   const query = combineQueries(sensorsQuery, usePatientList());
+  const patients = query.data && listPatients(query, searchText);
 
   return (
     <Screen title={t('sensors.title')} isScrollable={false}>
       <NameSearchList
         query={query}
-        data={query.data && listPatients(query, searchText)}
+        data={patients}
         searchText={searchText}
         onSearch={setSearchText}
         skeleton={<SensorSkeleton cardCount={4} />}
@@ -45,7 +48,11 @@ const SensorsScreen = () => {
         renderItem={({ item: patient }) => (
           <View style={styles.section}>
             <PatientHeading patient={patient} />
-            <PatientSensors patient={patient} sensors={sensorsQuery.data} />
+            <PatientSensors
+              patient={patient}
+              sensors={sensorsQuery.data}
+              hasEmptyRow={patients.length > MAX_EMPTY_CARD_COUNT}
+            />
           </View>
         )}
       />

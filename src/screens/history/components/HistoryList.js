@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useHistoryList } from '@api/services/history';
 import DayGroupedList from '@components/DayGroupedList';
 import CallRow from '@components/history/CallRow';
 import TimeZoneHint from '@components/history/TimeZoneHint';
 import { EmptyState, Notice, QueryState } from '@components/ui';
 import { useIsOffline } from '@store/connectionStore';
+import { spacing } from '@theme';
 import { getGroupTime } from '@utils/callHistory';
 import { navigateTo } from '@utils/navigation';
 import NurseCallRow from './NurseCallRow';
@@ -55,25 +57,35 @@ const HistoryList = ({ resource, filter, onClearFilter }) => {
       }
     >
       {([newestRecord]) => (
-        <>
-          {(isOffline || query.isRefetchError) && (
-            <Notice
-              tone="neutral"
-              icon="cloud-off-outline"
-              message={t('history.list.cached')}
-            />
-          )}
-          <TimeZoneHint groupTime={getTime(newestRecord)} />
-          <DayGroupedList
-            query={query}
-            getTime={getTime}
-            renderRow={renderRow}
-            testID="history-list"
-          />
-        </>
+        <DayGroupedList
+          query={query}
+          getTime={getTime}
+          renderRow={renderRow}
+          ListHeaderComponent={
+            <>
+              {(isOffline || query.isRefetchError) && (
+                <Notice
+                  tone="neutral"
+                  icon="cloud-off-outline"
+                  message={t('history.list.cached')}
+                  style={styles.hint}
+                />
+              )}
+              <TimeZoneHint
+                groupTime={getTime(newestRecord)}
+                style={styles.hint}
+              />
+            </>
+          }
+          testID="history-list"
+        />
       )}
     </QueryState>
   );
 };
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: spacing.md },
+});
 
 export default HistoryList;
