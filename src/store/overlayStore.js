@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const useOverlayStore = create(() => ({
   openLayers: [],
-  /** The height of the mounted CallBanner, or 0. */
+  /** The height of the mounted CallBanner without the top inset, or 0. */
   callBannerHeight: 0,
 }));
 

@@ -9,6 +9,7 @@ import {
   formatAlertSource,
   formatCallStatus,
 } from '@utils/alertText';
+import { preventWordBreaks } from '@utils/lineBreaks';
 import PatientAvatar from './PatientAvatar';
 import WaitingTime from './WaitingTime';
 
@@ -36,11 +37,12 @@ const AlertHero = ({ alert, hasAvatar, style }) => {
         <View role="alert" aria-live="assertive" style={styles.texts}>
           <Typography
             role="heading"
+            aria-label={alert.patientName}
             variant={hasAvatar ? 'title' : 'titleSmall'}
             color="onDark"
             align="center"
           >
-            {alert.patientName}
+            {preventWordBreaks(alert.patientName)}
           </Typography>
           <Typography variant="subheading" color="onDark" align="center">
             {formatAlertSource(alert)}

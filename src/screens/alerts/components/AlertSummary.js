@@ -31,8 +31,9 @@ const StateChip = ({ alert }) => {
   return <StatusChip style={styles.chip} {...chipProps} />;
 };
 
-/** Call back stays available while the patient is offline, because a push can wake their device. */
+/** A video call stays available while the patient is offline, because a push can wake their device. */
 const FollowUpButtons = ({ alert }) => {
+  const { t } = useTranslation();
   const { isOffline, phoneNumber } = usePhoneFallback(alert.patientId);
   const buttonProps = { size: 'small', style: styles.button };
   return (
@@ -42,6 +43,7 @@ const FollowUpButtons = ({ alert }) => {
       )}
       <CallBackButton
         alert={alert}
+        label={t(phoneNumber ? 'calls.incoming.videoCall' : 'alerts.callBack')}
         variant={isOffline ? 'outlined' : 'primary'}
         {...buttonProps}
       />

@@ -11,16 +11,13 @@ const CallBanner = ({ tone, style, children, ...viewProps }) => {
   useEffect(() => () => setCallBannerHeight(0), []);
 
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      onLayout={({ nativeEvent }) =>
-        setCallBannerHeight(nativeEvent.layout.height)
-      }
-      style={[styles.frame, { paddingTop: insets.top }]}
-      {...viewProps}
-    >
+    <View style={[styles.frame, { paddingTop: insets.top }]}>
       <View
+        role="alert"
+        aria-live="assertive"
+        onLayout={({ nativeEvent }) =>
+          setCallBannerHeight(nativeEvent.layout.height)
+        }
         style={[
           {
             backgroundColor: tones[tone].background,
@@ -29,6 +26,7 @@ const CallBanner = ({ tone, style, children, ...viewProps }) => {
           },
           style,
         ]}
+        {...viewProps}
       >
         <FontScaleLimit>{children}</FontScaleLimit>
       </View>

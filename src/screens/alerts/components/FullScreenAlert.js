@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.lg,
     maxWidth: maxWidths.wide,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.md,
     width: '100%',
   },
   denseFrame: { gap: spacing.sm, paddingVertical: spacing.sm },

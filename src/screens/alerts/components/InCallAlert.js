@@ -38,8 +38,10 @@ const InCallAlert = ({ alerts }) => {
           isFilled
         />
         <View style={styles.texts}>
-          <Typography variant="bodyStrong">{headline}</Typography>
-          <Typography variant="small" color="textMuted">
+          <Typography variant="bodyStrong" style={styles.text}>
+            {headline}
+          </Typography>
+          <Typography variant="small" color="textMuted" style={styles.text}>
             {otherAlerts.length > 0
               ? t('alerts.moreOpen', { count: otherAlerts.length })
               : formatAlertSource(alert)}
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  text: { flexShrink: 1 },
 });
 
 export default InCallAlert;

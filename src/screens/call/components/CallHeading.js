@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Typography } from '@components/ui';
+import { preventWordBreaks } from '@utils/lineBreaks';
 
 /** A call screen appears without a user action, so a screen reader announces its heading. */
-const CallHeading = ({ text, variant = 'display', style }) => {
+const CallHeading = ({ text, isName = false, variant = 'display', style }) => {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
@@ -11,12 +12,13 @@ const CallHeading = ({ text, variant = 'display', style }) => {
   return (
     <Typography
       role="heading"
+      aria-label={text}
       variant={variant}
       color="onDark"
       align="center"
       style={style}
     >
-      {text}
+      {isName ? preventWordBreaks(text) : text}
     </Typography>
   );
 };

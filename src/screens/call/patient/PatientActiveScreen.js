@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingTop: spacing.lg,
   },
-  sidePanel: { maxWidth: '45%' },
+  sidePanel: { gap: spacing.xxl, maxWidth: '45%' },
   panelSelfView: { alignSelf: 'center' },
   floatingPanel: { bottom: 0, position: 'absolute', right: 0 },
   hint: { backgroundColor: colors.scrim, paddingVertical: spacing.xs },

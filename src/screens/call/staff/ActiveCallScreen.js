@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullScreenOverlay } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useOpenSnapshot } from '@hooks/useOpenSnapshot';
-import { spacing } from '@theme';
+import { colors, spacing } from '@theme';
 import RemoteTiles from '../components/RemoteTiles';
 import SelfView, { useSelfViewSize } from '../components/SelfView';
 import SnapshotStage from '../components/SnapshotStage';
@@ -59,14 +59,26 @@ const VideoStage = ({ call }) => {
   );
 };
 
-const ActiveCallScreen = ({ call, waitingBadge }) => {
+const ActiveCallScreen = ({ call, waitingBadge, isBadgeExpanded }) => {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const snapshot = useOpenSnapshot(call.id);
   const controlsWidth = isLandscape && !snapshot ? SIDE_PANEL_WIDTH : 0;
+  // In portrait, an expanded badge takes space above the video, because it would cover the face.
+  const badgeStyle =
+    isBadgeExpanded && !isLandscape
+      ? [
+          styles.dockedBadge,
+          // The negative margin cancels the top inset that the stage applies again.
+          { marginBottom: -insets.top, paddingTop: insets.top + spacing.sm },
+        ]
+      : [
+          styles.floatingBadge,
+          { marginRight: insets.right + controlsWidth, marginTop: insets.top },
+        ];
 
   return (
-    <FullScreenOverlay>
+    <FullScreenOverlay style={styles.screen}>
       {snapshot ? (
         <SnapshotStage
           call={call}
@@ -76,30 +88,20 @@ const ActiveCallScreen = ({ call, waitingBadge }) => {
       ) : (
         <VideoStage call={call} />
       )}
-      <View
-        style={[
-          styles.waitingBadge,
-          { marginRight: insets.right + controlsWidth, marginTop: insets.top },
-        ]}
-      >
-        {waitingBadge}
-      </View>
+      <View style={badgeStyle}>{waitingBadge}</View>
     </FullScreenOverlay>
   );
 };
 
 const styles = StyleSheet.create({
+  // The badge is the last child, so that it is drawn over the stage.
+  screen: { flexDirection: 'column-reverse' },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   status: { left: spacing.md, position: 'absolute', top: spacing.md },
   selfView: { bottom: spacing.md, position: 'absolute', right: spacing.md },
-  waitingBadge: {
-    left: spacing.md,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    right: spacing.md,
-    top: spacing.md,
-  },
+  floatingBadge: { position: 'absolute', right: spacing.md, top: spacing.md },
+  dockedBadge: { backgroundColor: colors.darkBackground, padding: spacing.sm },
 });
 
 export default ActiveCallScreen;

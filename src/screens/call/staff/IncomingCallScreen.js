@@ -89,7 +89,7 @@ const IncomingCallScreen = ({ call, waitingBadge }) => {
         </View>
       }
     >
-      <CallHeading text={call.inviter.displayName} />
+      <CallHeading isName text={call.inviter.displayName} />
       <Typography variant="lead" color="onDark" align="center">
         {isConnected ? description : t('calls.tile.reconnecting')}
       </Typography>

@@ -32,6 +32,7 @@ const OutgoingCallScreen = ({ call, waitingBadge }) => {
       }
     >
       <CallHeading
+        isName
         text={
           callees.length === 1
             ? callees[0].displayName

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,16 +16,13 @@ import { useIsConnected } from '@store/connectionStore';
 import { colors, maxWidths, radii, shadows, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 
-/** A second incoming call. A tap shows its actions; an emergency shows them at once. */
-const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
+/** A second incoming call, with its actions if `isExpanded`. */
+const WaitingCallBadge = ({ call, holdsCurrentCall, isExpanded, onToggle }) => {
   const { t } = useTranslation();
   const { answerCall, declineCall } = useControllers().call;
   const isConnected = useIsConnected();
   const { isLandscape } = useLayout();
-  const [isOpened, setIsOpened] = useState(false);
   const { isEmergency, inviter } = call;
-  const isExpanded = isEmergency || isOpened;
-  // In portrait, stacked actions would reach down over the other person's face.
   const isWide = isExpanded && !isLandscape;
   const textColor = isEmergency ? 'onDark' : 'text';
   const status = t(
@@ -51,7 +47,7 @@ const WaitingCallBadge = ({ call, holdsCurrentCall }) => {
         <Touchable
           accessibilityLabel={label}
           aria-expanded={isExpanded}
-          onPress={() => setIsOpened(!isOpened)}
+          onPress={onToggle}
           style={styles.summary}
         >
           <Avatar member={inviter} size={40} />
