@@ -165,7 +165,7 @@ test('a test alert travels through the server and rings', async ({
   const { admin } = await createGroup();
   const phone = await openDevice(admin);
   await phone.getByRole('tab', { name: 'Settings' }).click();
-  await phone.getByText('Reachability').click();
+  await phone.getByText('Ring check').click();
 
   await phone.getByRole('button', { name: 'Send me a test alert' }).click();
 

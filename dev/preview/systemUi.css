@@ -13,8 +13,14 @@ body:has(.launcher) {
   background: url('../../android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png')
     top / 64px no-repeat;
   color: white;
-  font: 14px system-ui;
+  font:
+    14px Roboto,
+    system-ui;
   cursor: pointer;
+
+  @media (height < 500px) {
+    margin-right: 64px;
+  }
 }
 
 .notification-tray {
@@ -32,7 +38,9 @@ body:has(.launcher) {
   background: white;
   box-shadow: 0 4px 20px #0004;
   color: #1a2b32;
-  font: 15px system-ui;
+  font:
+    15px Roboto,
+    system-ui;
   cursor: pointer;
 
   p {
@@ -44,7 +52,8 @@ body:has(.launcher) {
     border: 0;
     background: none;
     color: #005f73;
-    font: 600 15px system-ui;
+    font: inherit;
+    font-weight: 600;
     cursor: pointer;
   }
 }

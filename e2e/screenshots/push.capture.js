@@ -69,9 +69,7 @@ for (const [state, interceptRequests] of [
     await phone.reload();
     await phone.getByRole('tab').last().click();
     await phone.getByText(t('push.reachability.title')).click();
-    await phone.getByText(t('push.test.send')).hover();
-    await phone.mouse.wheel(0, 1000);
-    await capture(phone, `staff-${state}`);
+    await capture(phone, `staff-${state}`, { isScrolledToEnd: true });
   });
 }
 

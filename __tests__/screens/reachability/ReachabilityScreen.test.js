@@ -107,3 +107,15 @@ it('shows an admin why a staff member is unreachable', async () => {
   expect(await screen.findByText('Ken Sato')).toBeOnTheScreen();
   expect(screen.getByText('Notifications off')).toBeOnTheScreen();
 });
+
+it('gives the admin no advice to pass on to themselves', async () => {
+  const member = buildAdmin();
+  renderReachability({
+    member,
+    api: { 'GET /push/reachability': [{ member, status: 'notificationsOff' }] },
+  });
+
+  await screen.findByText('Notifications off');
+
+  expect(screen.queryByText(/Ask them/)).toBeNull();
+});

@@ -7,7 +7,7 @@ import { useIphoneNoticeStore, usePushStore } from '@store/pushStore';
 import { useCurrentMember } from '@store/sessionStore';
 
 const WARNING_STYLES = {
-  blocked: { icon: 'bell-off', tone: 'danger' },
+  blocked: { icon: 'bell-off', tone: 'warning' },
   noStaff: { icon: 'account-alert', tone: 'warning' },
   restricted: { icon: 'bell-alert', tone: 'warning' },
   iphone: { icon: 'email-fast', tone: 'primary' },

@@ -39,7 +39,7 @@ const CallControls = ({ call }) => {
   const { t } = useTranslation();
   const controllers = useControllers();
   const insets = useSafeAreaInsets();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isShort } = useLayout();
   const canSendCommands = useIsConnected() && call.isJoined;
   const isCapturing = useSnapshotStore(state => state.isCapturing);
   const [isAddingParty, setIsAddingParty] = useState(false);
@@ -58,7 +58,7 @@ const CallControls = ({ call }) => {
         isLandscape ? styles.sidePanel : styles.bottomPanel,
         { marginBottom: insets.bottom, marginRight: insets.right },
       ]}
-      contentContainerStyle={[styles.grid, isLandscape && styles.sideGrid]}
+      contentContainerStyle={[styles.grid, isShort && styles.shortGrid]}
     >
       <MediaToggles buttonStyle={buttonStyle} />
       <FlipOwnCameraButton style={buttonStyle} />
@@ -121,7 +121,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     rowGap: spacing.sm,
   },
-  sideGrid: { paddingVertical: spacing.xxs, rowGap: spacing.xs },
+  shortGrid: {
+    alignContent: 'space-evenly',
+    paddingVertical: spacing.xxs,
+    rowGap: spacing.xs,
+  },
   quarterWidth: { width: '25%' },
   halfWidth: { width: '50%' },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, StatusChip, Typography } from '@components/ui';
+import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 
 const STATUS_STYLES = {
@@ -14,21 +15,18 @@ const STATUS_STYLES = {
 
 const StaffReachabilityRow = ({ member, status }) => {
   const { t } = useTranslation();
+  const isSelf = useCurrentMember()?.id === member.id;
 
   return (
     <View accessible style={styles.row} testID="reachability-row">
       <Avatar member={member} size={40} />
       <View style={styles.details}>
-        <View style={styles.heading}>
-          <Typography variant="subheading" style={styles.name}>
-            {member.displayName}
-          </Typography>
-          <StatusChip
-            {...STATUS_STYLES[status]}
-            label={t(`push.staff.${status}.label`)}
-          />
-        </View>
-        {status !== 'reachable' && (
+        <Typography variant="subheading">{member.displayName}</Typography>
+        <StatusChip
+          {...STATUS_STYLES[status]}
+          label={t(`push.staff.${status}.label`)}
+        />
+        {status !== 'reachable' && !isSelf && (
           <Typography variant="small" color="textMuted">
             {t(`push.staff.${status}.hint`)}
           </Typography>
@@ -47,14 +45,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   details: { flex: 1, gap: spacing.xs },
-  heading: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    justifyContent: 'space-between',
-  },
-  name: { flexShrink: 1 },
 });
 
 export default StaffReachabilityRow;

@@ -53,7 +53,7 @@ const TestAlertCard = () => {
       <Button
         variant="tinted"
         icon="alarm-light"
-        label={t('push.test.send')}
+        label={t(result === 'waiting' ? 'push.test.sent' : 'push.test.send')}
         isLoading={mutation.isPending || result === 'waiting'}
         disabled={!isConnected}
         onPress={() => mutation.mutate()}

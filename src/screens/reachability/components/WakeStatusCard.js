@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { spacing } from '@theme';
 
 const STATUS_STYLES = {
@@ -12,10 +13,11 @@ const STATUS_STYLES = {
 
 const WakeStatusCard = ({ status }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { icon, tone } = STATUS_STYLES[status];
 
   return (
-    <Card tone={tone} aria-live="polite" style={styles.card}>
+    <Card tone={tone} aria-live="polite" style={!hasLargeText && styles.row}>
       <IconTile icon={icon} tone={tone} size={56} isFilled />
       <View style={styles.texts}>
         <Typography role="heading" variant="subheading">
@@ -30,8 +32,8 @@ const WakeStatusCard = ({ status }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  texts: { flexShrink: 1, gap: spacing.xxs },
 });
 
 export default WakeStatusCard;
