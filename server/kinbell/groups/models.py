@@ -57,14 +57,17 @@ class Member(GroupRecord):
     """A person in a group. A removed member's row is kept, so that history can name them."""
 
     __tablename__ = "members"
-    __table_args__ = (Index(None, "group_id", "role", "display_name", "id"),)
+    __table_args__ = (Index(None, "group_id", "role", "sort_name", "id"),)
 
     account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="SET NULL"), index=True
     )
     role: Mapped[Role]
     is_admin: Mapped[bool] = mapped_column(default=False)
-    display_name: Mapped[str] = mapped_column(Text(collation=NAME_COLLATION))
+    display_name: Mapped[str]
+    sort_name: Mapped[str] = mapped_column(
+        Text(collation=NAME_COLLATION), Computed("display_name", persisted=True), deferred=True
+    )
     search_key: Mapped[str] = mapped_column(
         Computed(build_search_key(column("display_name")), persisted=True), deferred=True
     )

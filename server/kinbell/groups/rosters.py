@@ -9,7 +9,7 @@ from kinbell.groups.models import Member, Role
 from kinbell.groups.names import build_search_key
 from kinbell.paging import RosterPage, fetch_roster_page
 
-MEMBER_SORT_KEY = (Member.role, Member.display_name, Member.id)
+MEMBER_SORT_KEY = (Member.role, Member.sort_name, Member.id)
 
 
 def build_member_condition(

@@ -15,22 +15,32 @@ SEARCH_KEY = f"lower(translate({LETTERS}, '{KATAKANA}', '{HIRAGANA}') COLLATE na
 def upgrade() -> None:
     # The Japanese locale orders Latin letters as English does. `kn` compares digits as numbers.
     op.execute("CREATE COLLATION natural_order (provider = icu, locale = 'ja-u-kn-true')")
-    op.alter_column("members", "display_name", type_=sa.Text(collation="natural_order"))
+    # A new column: changing the collation of `display_name` would fail the prepared statements of
+    # the processes that run during the upgrade.
+    op.add_column(
+        "members",
+        sa.Column(
+            "sort_name",
+            sa.Text(collation="natural_order"),
+            sa.Computed("display_name", persisted=True),
+            nullable=False,
+        ),
+    )
     op.add_column(
         "members",
         sa.Column("search_key", sa.Text(), sa.Computed(SEARCH_KEY, persisted=True), nullable=False),
     )
     op.create_index(
-        op.f("ix_members_group_id_role_display_name_id"),
+        op.f("ix_members_group_id_role_sort_name_id"),
         "members",
-        ["group_id", "role", "display_name", "id"],
+        ["group_id", "role", "sort_name", "id"],
     )
     op.create_index(op.f("ix_albums_group_id_photo_count"), "albums", ["group_id", "photo_count"])
 
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_albums_group_id_photo_count"), table_name="albums")
-    op.drop_index(op.f("ix_members_group_id_role_display_name_id"), table_name="members")
+    op.drop_index(op.f("ix_members_group_id_role_sort_name_id"), table_name="members")
     op.drop_column("members", "search_key")
-    op.alter_column("members", "display_name", type_=sa.Text())
+    op.drop_column("members", "sort_name")
     op.execute("DROP COLLATION natural_order")
