@@ -6,6 +6,8 @@ from typing import Any
 
 from sqlalchemy import make_url
 
+from kinbell.pools import build_pool_config
+
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BODY_BYTES = 256 * 1024
 
@@ -29,22 +31,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "MEDIA_DIRECTORY": Path(environment.get("MEDIA_DIRECTORY", "media")).resolve(),
-        "SQLALCHEMY_DATABASE_URI": database_url.set(drivername="postgresql+psycopg"),
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": int(environment.get("DATABASE_POOL_SIZE", "10")),
-            "pool_pre_ping": True,
-            # The most recently used connection's backend has the warmest caches.
-            "pool_use_lifo": True,
-            # Bound parameters contain personal data, and exception messages are logged.
-            "hide_parameters": True,
-            # Without these, a connection to a host that vanished blocks a press for minutes.
-            "connect_args": {
-                "connect_timeout": 5,
-                "keepalives_idle": 2,
-                "keepalives_interval": 1,
-                "tcp_user_timeout": 5000,
-            },
-        },
+        **build_pool_config(database_url, int(environment.get("DATABASE_POOL_SIZE", "10"))),
         "REDIS_URL": redis_url,
         "REDIS_KEY_PREFIX": redis_key_prefix,
         "RATELIMIT_STORAGE_URI": redis_url,

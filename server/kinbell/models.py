@@ -1,14 +1,26 @@
 """Base classes of all database models."""
 
+from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from kinbell.clock import get_current_time
+
+
+class UuidArray(TypeDecorator[list[UUID]]):
+    """A non-null `uuid[]`, bound as one literal: psycopg's dumper is slow for hundreds of ids."""
+
+    impl = ARRAY(Uuid)
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Any], str]:
+        return lambda values: "{" + ",".join([value.hex for value in values]) + "}"
 
 
 class Base(DeclarativeBase):

@@ -9,9 +9,12 @@ from sqlalchemy import event
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, SessionTransaction
 
-from kinbell.extensions import db
+from kinbell.extensions import db, socketio
 
 logger = logging.getLogger(__name__)
+
+# Lets the bus listener emit a commit's events before its transaction's greenlet uses the CPU again.
+EMIT_DELAY_SECONDS = 0.005
 
 
 def get_transaction_list(key: str) -> list[Any]:
@@ -25,6 +28,19 @@ def get_transaction_list(key: str) -> list[Any]:
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Call `callback` if the current transaction commits. It must not use the database."""
     get_transaction_list("commit_callbacks").append(callback)
+
+
+def defer_until_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` just before the commit, or before the next one after `commit_urgently`."""
+    get_transaction_list("deferred_callbacks").append(callback)
+
+
+def commit_urgently() -> None:
+    """Commit without waiting for the deferred callbacks. The caller must commit again."""
+    callbacks = db.session.info.pop("deferred_callbacks", [])
+    db.session.commit()
+    socketio.sleep(EMIT_DELAY_SECONDS)
+    get_transaction_list("deferred_callbacks").extend(callbacks)
 
 
 @contextmanager
@@ -68,6 +84,14 @@ def commit_separately(action: str) -> Iterator[None]:
 def is_connection_lost(error: BaseException) -> bool:
     """Whether `error` ended the whole transaction, which no savepoint survives."""
     return isinstance(error, DBAPIError) and error.connection_invalidated
+
+
+# Runs before the bus's listener, which sends the messages that these callbacks publish.
+@event.listens_for(db.session, "before_commit", insert=True)
+def _run_deferred_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for callback in session.info.pop("deferred_callbacks", []):
+            callback()
 
 
 @event.listens_for(db.session, "after_commit")

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device, DeviceType
 from kinbell.extensions import db
+from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.models import NoCallReason, NurseCallKind, NurseCallState, NurseRoute
 from kinbell.nurse_calls.service import create_nurse_call
 from seeds.demo_group import DemoGroup
@@ -32,7 +33,7 @@ def seed(demo: DemoGroup) -> None:
         is_routed = devices[label].type == DeviceType.NURSE_CALL
         kind = NurseCallKind.NURSE_CALL if is_routed else NurseCallKind.EMERGENCY
         pressed_at = get_current_time() - timedelta(hours=age_hours)
-        nurse_call = create_nurse_call(devices[label], kind)
+        nurse_call = create_nurse_call(devices[label], kind, list_staff_ids(demo.group.id))
         nurse_call.pressed_at = nurse_call.received_at = nurse_call.created_at = pressed_at
         nurse_call.no_call_reason = reason
         nurse_call.next_alert_at = None

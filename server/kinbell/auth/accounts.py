@@ -71,4 +71,4 @@ def _queue_confirmation_mail(account: Account) -> None:
     expires_at = get_current_time() + CONFIRMATION_LIFETIME
     token = sign_token(CONFIRMATION_AUDIENCE, account.id, expires_at)
     url = f"{current_app.config['PUBLIC_URL']}/auth/confirm?token={token}"
-    queue_mail(account.email, CONFIRMATION_MAIL, account.language, url=url)
+    queue_mail([account.email], CONFIRMATION_MAIL, account.language, url=url)

@@ -39,7 +39,7 @@ def send_reset_code(account: Account) -> None:
     code = generate_code()
     account.reset_code_digest = compute_code_digest(code)
     account.reset_code_expires_at = get_current_time() + RESET_CODE_LIFETIME
-    queue_mail(account.email, PASSWORD_RESET_MAIL, account.language, code=code)
+    queue_mail([account.email], PASSWORD_RESET_MAIL, account.language, code=code)
     db.session.commit()
 
 

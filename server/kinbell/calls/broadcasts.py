@@ -18,8 +18,9 @@ from kinbell.calls.recovery import claim_leg
 from kinbell.calls.ringing_devices import assign_ringing_devices
 from kinbell.calls.transitions import CallEvent, record_transition
 from kinbell.groups.models import Member
-from kinbell.groups.queries import lock_group
-from kinbell.presence.queries import ReachableDevice, list_staff_devices
+from kinbell.nurse_calls.models import NurseCall
+from kinbell.presence.queries import ReachableDevice
+from kinbell.presence.roster import load_roster
 
 
 def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
@@ -31,27 +32,26 @@ def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
     if call := find_outgoing_broadcast(patient) or find_active_call(patient):
         claim_leg(call, patient, session_id)
         return call
-    return _ring_staff(call_id, patient, session_id, _list_staff_devices(patient.group_id))
+    return _ring_staff(call_id, patient, session_id, load_roster(patient).staff_devices)
 
 
-def start_broadcast(patient: Member, session_id: UUID, nurse_call_id: UUID) -> Call | None:
-    """Ring all staff for an emergency, or return None if none is reachable. Does not commit."""
-    devices = _list_staff_devices(patient.group_id)
-    return _ring_staff(uuid4(), patient, session_id, devices, nurse_call_id) if devices else None
+def start_broadcast(emergency: NurseCall, session_id: UUID, devices: list[ReachableDevice]) -> None:
+    """Ring `devices` from the patient's device `session_id`. Does not commit."""
+    _ring_staff(uuid4(), emergency.patient, session_id, devices, emergency)
 
 
-def link_nurse_call(call: Call, nurse_call_id: UUID) -> None:
-    """Make `call` the call of an emergency. Does not commit."""
-    if call.nurse_call_id != nurse_call_id:
+def link_emergency(call: Call, emergency: NurseCall) -> None:
+    """Make `call` the call of `emergency`. Does not commit."""
+    if call.nurse_call_id != emergency.id:
         with record_transition(call, CallEvent.UPDATE):
-            call.nurse_call_id = nurse_call_id
+            _set_emergency(call, emergency)
         if call.is_broadcasting:
             push_ring(call, call.ringing_member_ids)
 
 
-def _list_staff_devices(group_id: UUID) -> list[ReachableDevice]:
-    lock_group(group_id)
-    return list_staff_devices(group_id)
+def _set_emergency(call: Call, emergency: NurseCall) -> None:
+    # The call's event is serialized before a flush would copy the id.
+    call.nurse_call, call.nurse_call_id = emergency, emergency.id
 
 
 def _ring_staff(
@@ -59,14 +59,15 @@ def _ring_staff(
     patient: Member,
     session_id: UUID,
     devices: list[ReachableDevice],
-    nurse_call_id: UUID | None = None,
+    emergency: NurseCall | None = None,
 ) -> Call:
     for leg in list_joined_legs(patient):
         hang_up(leg)
     call = build_call(call_id, patient, CallKind.BROADCAST)
     add_live_call(call)
     with record_transition(call, CallEvent.INVITE):
-        call.nurse_call_id = nurse_call_id
+        if emergency:
+            _set_emergency(call, emergency)
         call.recipient_ids = list(dict.fromkeys(device.member_id for device in devices))
         join_leg(call, patient, session_id)
         assign_ringing_devices(call, devices)

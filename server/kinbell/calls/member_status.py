@@ -4,13 +4,14 @@ import json
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import text, update
+from sqlalchemy import any_, bindparam, text, update
 
 from kinbell.calls.models import CallState
 from kinbell.calls.queries import list_live_calls
 from kinbell.extensions import db
 from kinbell.groups.models import Member, MemberStatus
 from kinbell.groups.schemas import MemberSchema
+from kinbell.models import UuidArray
 from kinbell.presence.service import emit_presence
 
 # In ascending precedence, for a member who is in several calls.
@@ -30,6 +31,7 @@ _UPDATE_STATUSES = text(f"""
         AND (members.status <> {_NEW_STATUS} OR call_partner_ids <> given.partner_ids)
     RETURNING CAST(members.id AS text), members.status, CAST(call_partner_ids AS text[])
 """)
+_UPDATE_MEMBERS = update(Member).where(Member.id == any_(bindparam("member_ids", type_=UuidArray)))
 
 _timestamp_schema = MemberSchema(only=["missed_at", "last_spoke_at"])
 
@@ -55,9 +57,7 @@ def update_statuses(group_id: UUID, member_ids: set[UUID]) -> None:
         }
         for member_id in member_ids
     ]
-    changed_rows = db.session.execute(
-        _UPDATE_STATUSES, {"group_id": group_id, "rows": json.dumps(rows)}
-    )
+    changed_rows = db.session.connection().execute(_UPDATE_STATUSES, {"rows": json.dumps(rows)})
     emit_presence(
         group_id,
         [
@@ -70,6 +70,6 @@ def update_statuses(group_id: UUID, member_ids: set[UUID]) -> None:
 def update_timestamps(group_id: UUID, member_ids: set[UUID], **values: datetime | None) -> None:
     """Set `missed_at`, `last_spoke_at` or both."""
     if member_ids:
-        db.session.execute(update(Member).where(Member.id.in_(member_ids)).values(values))
+        db.session.connection().execute(_UPDATE_MEMBERS, {"member_ids": member_ids, **values})
         changes = _timestamp_schema.dump(values)
         emit_presence(group_id, [{"id": str(member_id), **changes} for member_id in member_ids])

@@ -2,12 +2,13 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Uuid, text
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinbell.groups.models import GroupRecord, Member
-from kinbell.models import Base
+from kinbell.models import Base, UuidArray
+from kinbell.nurse_calls.models import NurseCall
 
 RING_TIMEOUT = timedelta(seconds=30)
 RECONNECT_TIMEOUT = timedelta(seconds=20)
@@ -113,7 +114,7 @@ class Call(GroupRecord):
     version: Mapped[int]
     # The staff whom a broadcast rang. One gets a participant row only on answering, declining or
     # going offline, so ringing 200 staff writes no more rows than ringing one.
-    recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    recipient_ids: Mapped[list[UUID]] = mapped_column(UuidArray)
     # Session id to member id, for the ringing devices that negotiate media before the answer.
     early_sessions: Mapped[dict[str, str]] = mapped_column(JSONB)
     # The earliest ring or reconnect deadline in the call.
@@ -128,7 +129,8 @@ class Call(GroupRecord):
     end_reason: Mapped[EndReason | None]
     duration_seconds: Mapped[int]
 
-    caller: Mapped[Member] = relationship()
+    caller: Mapped[Member] = relationship(viewonly=True)
+    nurse_call: Mapped[NurseCall | None] = relationship()
     participants: Mapped[list[CallParticipant]] = relationship(
         back_populates="call",
         cascade="all, delete-orphan",

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from enum import StrEnum
+from functools import partial
 from uuid import UUID
 
 from kinbell.calls.legs import update_derived_fields
@@ -12,9 +13,11 @@ from kinbell.calls.pushes import push_ring, push_ring_end
 from kinbell.calls.schemas import live_call_schema
 from kinbell.calls.signals import call_changed, deadline_set
 from kinbell.clock import get_current_time
+from kinbell.groups.queries import lock_group
 from kinbell.presence.signals import call_ringing
 from kinbell.realtime.emitter import emit_on_commit, emit_resource_change
 from kinbell.realtime.rooms import get_member_room, get_staff_room
+from kinbell.transactions import defer_until_commit
 
 
 class CallEvent(StrEnum):
@@ -53,9 +56,12 @@ def record_transition(call: Call, event: CallEvent) -> Iterator[None]:
     # Events are delivered in this order, and the ring must be first.
     _emit_call(call, event, before, after)
     _send_pushes(call, before, after)
-    _update_members(call, before, after)
-    if callee_ids := after.ringing_ids - before.ringing_ids:
-        call_ringing.send(call.group_id, caller_id=call.caller_id, callee_ids=callee_ids)
+    update_members = partial(_update_members, call.group_id, call.caller_id, before, after)
+    if event == CallEvent.INVITE:
+        # An emergency rings first. If its process then dies, the next transition sets the statuses.
+        defer_until_commit(update_members)
+    else:
+        update_members()
     if after.expires_at and after.expires_at != before.expires_at:
         deadline_set.send(call)
     if not call.is_live:
@@ -96,11 +102,14 @@ def _send_pushes(call: Call, before: _Snapshot, after: _Snapshot) -> None:
     push_ring_end(call, stopped_ids - after.missed_ids, is_missed=False)
 
 
-def _update_members(call: Call, before: _Snapshot, after: _Snapshot) -> None:
+def _update_members(group_id: UUID, caller_id: UUID, before: _Snapshot, after: _Snapshot) -> None:
+    lock_group(group_id)
     now = get_current_time()
     missed_ids = after.missed_ids - before.missed_ids
     answered_ids = after.speaking_ids - before.speaking_ids
-    update_timestamps(call.group_id, missed_ids, missed_at=now)
-    update_timestamps(call.group_id, answered_ids, missed_at=None, last_spoke_at=now)
-    update_timestamps(call.group_id, before.speaking_ids - after.speaking_ids, last_spoke_at=now)
-    update_statuses(call.group_id, before.live_ids | after.live_ids | missed_ids)
+    update_timestamps(group_id, missed_ids, missed_at=now)
+    update_timestamps(group_id, answered_ids, missed_at=None, last_spoke_at=now)
+    update_timestamps(group_id, before.speaking_ids - after.speaking_ids, last_spoke_at=now)
+    update_statuses(group_id, before.live_ids | after.live_ids | missed_ids)
+    if callee_ids := after.ringing_ids - before.ringing_ids:
+        call_ringing.send(group_id, caller_id=caller_id, callee_ids=callee_ids)

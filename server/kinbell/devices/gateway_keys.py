@@ -14,7 +14,13 @@ from kinbell.clock import get_current_time
 from kinbell.devices.models import GatewayKey
 from kinbell.errors import ApiError
 from kinbell.extensions import db
-from kinbell.groups.queries import get_group_record, lock_group
+from kinbell.groups.models import Group
+from kinbell.groups.queries import (
+    SELECT_LOCKED_GROUP,
+    get_group_record,
+    lock_group,
+    lock_selected_group,
+)
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_staff_room
 
@@ -23,8 +29,10 @@ SECRET_PREFIX = "kbg_"
 # `last_used_at` is written at most this often.
 USAGE_RESOLUTION = timedelta(minutes=1)
 
-_SELECT_KEY = select(GatewayKey.id, GatewayKey.group_id, GatewayKey.last_used_at).where(
-    GatewayKey.secret_digest == bindparam("digest")
+_LOCK_KEY_GROUP = (
+    SELECT_LOCKED_GROUP.add_columns(GatewayKey.id, GatewayKey.last_used_at)
+    .join_from(Group, GatewayKey)
+    .where(GatewayKey.secret_digest == bindparam("digest"))
 )
 
 
@@ -72,13 +80,12 @@ def revoke_gateway_key(group_id: UUID, key_id: UUID) -> None:
 
 
 def authenticate_gateway(secret: str) -> UUID:
-    """Return the id of the group that `secret` belongs to, and note the use. Does not commit."""
-    key = db.session.execute(_SELECT_KEY, {"digest": _compute_secret_digest(secret)}).first()
+    """Lock the group of `secret`, note the key's use and return the group's id. Does not commit."""
+    key = lock_selected_group(_LOCK_KEY_GROUP, digest=_compute_secret_digest(secret))
     if key is None:
         raise ApiError("unauthorized", "The gateway key is missing, invalid or revoked.", 401)
     now = get_current_time()
     if key.last_used_at is None or now - key.last_used_at > USAGE_RESOLUTION:
-        lock_group(key.group_id)
         db.session.execute(update(GatewayKey).filter_by(id=key.id).values(last_used_at=now))
         _emit_change(key.group_id)
     return key.group_id

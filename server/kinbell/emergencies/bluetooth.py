@@ -30,10 +30,13 @@ def unregister_button(actor: Actor) -> None:
 
 
 def record_press(actor: Actor, press_id: UUID, label: str, delay_seconds: int) -> None:
+    # A button that an admin removed from the device list is still paired, so it still counts.
+    # It is committed first, because `trigger_emergency` can roll back.
+    if find_device(actor.group_id, _get_external_id(actor)) is None:
+        register_button(actor, label)
     lock_group(actor.group_id)
     if db.session.get(BluetoothPress, (actor.session_id, press_id)) is None:
         db.session.add(BluetoothPress(session_id=actor.session_id, press_id=press_id))
-        # A button that an admin removed from the device list is still paired, so it still counts.
         button = _get_or_create_button(actor, label)
         button.last_seen_at = get_current_time()
         trigger_emergency(button, timedelta(seconds=min(delay_seconds, MAX_DELAY_SECONDS)))

@@ -6,9 +6,8 @@ The caller holds the group lock, and commits.
 from datetime import timedelta
 
 from kinbell.calls.models import Call, EndReason
-from kinbell.extensions import db
 from kinbell.nurse_calls.escalation import escalate_nurse_call
-from kinbell.nurse_calls.models import NoCallReason, NurseCall
+from kinbell.nurse_calls.models import NoCallReason
 from kinbell.nurse_calls.responses import record_acknowledgement
 
 # The emergency's deadline follows its call's, so it expires only if the call fails to time out.
@@ -16,7 +15,7 @@ DEADLINE_MARGIN = timedelta(seconds=2)
 
 
 def apply_call_change(call: Call) -> None:
-    emergency = db.session.get(NurseCall, call.nurse_call_id) if call.nurse_call_id else None
+    emergency = call.nurse_call
     if emergency is None or not emergency.is_open:
         return
     connected_staff = [leg.member for leg in call.connected_participants if leg.member.is_staff]

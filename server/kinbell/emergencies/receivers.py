@@ -11,4 +11,4 @@ call_changed.connect(apply_call_change)
 @session_online.connect
 def resume_patient_emergency(session: DeviceSession, member: Member) -> None:
     if not member.is_staff:
-        resume_emergency(member.id, session.id)
+        resume_emergency(member, session.id)

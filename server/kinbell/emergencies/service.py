@@ -1,5 +1,6 @@
 """Storing a press of an emergency button."""
 
+import logging
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,12 +9,16 @@ from sqlalchemy import bindparam, select
 from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
-from kinbell.emergencies.dispatch import dispatch_emergency
+from kinbell.emergencies.dispatch import dispatch_emergency, notify_staff
 from kinbell.extensions import db
-from kinbell.groups.models import Presence
+from kinbell.groups.models import Member, Presence
 from kinbell.groups.queries import lock_group
 from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind
 from kinbell.nurse_calls.service import count_press, create_nurse_call
+from kinbell.presence.roster import Roster, load_roster
+from kinbell.transactions import commit_urgently, is_connection_lost, isolate_failure
+
+logger = logging.getLogger(__name__)
 
 # After this, a call from the responder is an ordinary call, even if the emergency is not closed.
 CALL_BACK_PERIOD = timedelta(minutes=30)
@@ -26,26 +31,44 @@ _SELECT_LATEST_EMERGENCY = (
 )
 
 
-def trigger_emergency(device: Device, delay: timedelta = timedelta()) -> NurseCall:
-    """Store a press of `device`, then ring or alert staff. Does not commit.
+def trigger_emergency(device: Device, delay: timedelta) -> None:
+    """Store a press of `device`, ring or alert staff, and commit. The caller must commit again.
 
     `delay` is the time between the press and its arrival at the server.
     """
     lock_group(device.group_id)
+    roster = load_roster(device.patient)
+    try:
+        # One flush at the end writes each row once.
+        with db.session.no_autoflush:
+            emergency = _store_press(device, delay, roster)
+            dispatch_emergency(emergency, roster, preferred_session_id=device.session_id)
+        db.session.flush()
+    except Exception as error:
+        # The caller retries the whole press once the database is back.
+        if is_connection_lost(error):
+            raise
+        logger.exception("Could not start the call of an emergency; alerting without it.")
+        db.session.rollback()
+        lock_group(device.group_id)
+        notify_staff(_store_press(device, delay, roster), roster, NoCallReason.CALL_FAILED)
+    commit_urgently()
+
+
+def resume_emergency(patient: Member, session_id: UUID) -> None:
+    """Start the call that could not start while the patient was offline. Does not commit."""
+    emergency = _find_latest_emergency(patient.id)
+    if emergency and emergency.is_open and emergency.no_call_reason == NoCallReason.PATIENT_OFFLINE:
+        with isolate_failure(f"start the call of emergency {emergency.id}"):
+            dispatch_emergency(emergency, load_roster(patient), preferred_session_id=session_id)
+
+
+def _store_press(device: Device, delay: timedelta, roster: Roster) -> NurseCall:
     emergency = _find_latest_emergency(device.patient_id)
     if emergency and (emergency.is_open or _is_responder_calling_back(emergency)):
         count_press(emergency, device)
-    else:
-        emergency = create_nurse_call(device, NurseCallKind.EMERGENCY, delay)
-    dispatch_emergency(emergency, preferred_session_id=device.session_id)
-    return emergency
-
-
-def resume_emergency(patient_id: UUID, session_id: UUID) -> None:
-    """Start the call that could not start while the patient was offline. Does not commit."""
-    emergency = _find_latest_emergency(patient_id)
-    if emergency and emergency.is_open and emergency.no_call_reason == NoCallReason.PATIENT_OFFLINE:
-        dispatch_emergency(emergency, preferred_session_id=session_id)
+        return emergency
+    return create_nurse_call(device, NurseCallKind.EMERGENCY, list(roster.staff_ids), delay)
 
 
 def _find_latest_emergency(patient_id: UUID) -> NurseCall | None:

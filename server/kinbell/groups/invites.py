@@ -58,7 +58,7 @@ def create_invite(
     db.session.add(invite)
     if email:
         queue_mail(
-            email,
+            [email],
             PATIENT_INVITE_MAIL if patient else STAFF_INVITE_MAIL,
             get_session_account(actor.session).language,
             inviter_name=actor.member.display_name,

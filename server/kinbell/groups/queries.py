@@ -1,10 +1,10 @@
 """Group-scoped lookups and the group lock."""
 
 from collections.abc import Sequence
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select, true
+from sqlalchemy import Executable, Row, Select, bindparam, func, select, true
 
 from kinbell.errors import NotFoundError
 from kinbell.extensions import db
@@ -20,11 +20,10 @@ LOCK_IDLE_TIMEOUT = "10s"
 _SET_IDLE_TIMEOUT = func.set_config(
     "idle_in_transaction_session_timeout", bindparam("idle_timeout"), true()
 )
-_LOCK_GROUP = (
-    select(Group.id, _SET_IDLE_TIMEOUT)
-    .where(Group.id == bindparam("group_id"))
-    .with_for_update(key_share=True)
+SELECT_LOCKED_GROUP = select(Group.id.label("group_id"), _SET_IDLE_TIMEOUT).with_for_update(
+    key_share=True, of=Group
 )
+_LOCK_GROUP = SELECT_LOCKED_GROUP.where(Group.id == bindparam("group_id"))
 
 
 def lock_group(group_id: UUID) -> None:
@@ -32,12 +31,19 @@ def lock_group(group_id: UUID) -> None:
 
     Objects loaded before the lock may be stale, so they are expired and reload on access.
     """
-    locked_group_ids = get_transaction_list("locked_group_ids")
-    if group_id in locked_group_ids:
-        return
-    db.session.execute(_LOCK_GROUP, {"group_id": group_id, "idle_timeout": LOCK_IDLE_TIMEOUT})
+    if group_id not in get_transaction_list("locked_group_ids"):
+        lock_selected_group(_LOCK_GROUP, group_id=group_id)
+
+
+def lock_selected_group(statement: Executable, **parameters: object) -> Row[Any] | None:
+    """Find and lock a group in one round trip. `statement` extends `SELECT_LOCKED_GROUP`."""
+    db.session.flush()
+    parameters["idle_timeout"] = LOCK_IDLE_TIMEOUT
+    row = db.session.connection().execute(statement, parameters).first()
     db.session.expire_all()
-    locked_group_ids.append(group_id)
+    if row:
+        get_transaction_list("locked_group_ids").append(row.group_id)
+    return row
 
 
 def get_group_record(

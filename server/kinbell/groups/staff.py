@@ -1,41 +1,49 @@
 """Lookups of the staff whom an alert or a notice addresses."""
 
-from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from kinbell.auth.models import Account, DeviceSession, Platform
 from kinbell.extensions import db
 from kinbell.groups.models import Member, Role
+from kinbell.mail.service import Language
 
-# Pairs of a member id and that member's account.
-StaffAccounts = Sequence[Row[UUID, Account]]
-
-_IS_GROUP_STAFF = (
+IS_GROUP_STAFF = (
     (Member.group_id == bindparam("group_id"))
     & (Member.role == Role.STAFF)
     & Member.removed_at.is_(None)
 )
-_SELECT_IDS = select(func.array_agg(Member.id)).where(_IS_GROUP_STAFF)
-_SELECT_ACCOUNTS = select(Member.id, Account).join(Member.account).where(_IS_GROUP_STAFF)
-_SELECT_IPHONE_ACCOUNTS = _SELECT_ACCOUNTS.where(
-    exists().where(
-        DeviceSession.member_id == Member.id,
-        DeviceSession.platform == Platform.IOS,
-        DeviceSession.revoked_at.is_(None),
-    )
+IS_MEMBER_SESSION = (DeviceSession.member_id == Member.id) & DeviceSession.revoked_at.is_(None)
+IS_IPHONE = DeviceSession.platform == Platform.IOS
+
+_SELECT_IDS = select(func.array_agg(Member.id)).where(IS_GROUP_STAFF)
+_SELECT_ADDRESSES = (
+    select(Member.id, Account.email, Account.language, Account.is_email_confirmed)
+    .join(Member.account)
+    .where(IS_GROUP_STAFF)
 )
+_SELECT_IPHONE_ADDRESSES = _SELECT_ADDRESSES.where(exists().where(IS_MEMBER_SESSION, IS_IPHONE))
+
+
+class StaffAddress(NamedTuple):
+    staff_id: UUID
+    email: str
+    language: Language
+    is_confirmed: bool
 
 
 def list_staff_ids(group_id: UUID) -> list[UUID]:
     return db.session.scalar(_SELECT_IDS, {"group_id": group_id}) or []
 
 
-def list_staff_accounts(group_id: UUID) -> StaffAccounts:
-    return db.session.execute(_SELECT_ACCOUNTS, {"group_id": group_id}).all()
+def list_staff_addresses(group_id: UUID) -> list[StaffAddress]:
+    rows = db.session.execute(_SELECT_ADDRESSES, {"group_id": group_id})
+    return [StaffAddress(*row) for row in rows]
 
 
-def list_iphone_staff_accounts(group_id: UUID) -> StaffAccounts:
+def list_iphone_staff_addresses(group_id: UUID) -> list[StaffAddress]:
     """Return the staff who have an app that a push cannot wake."""
-    return db.session.execute(_SELECT_IPHONE_ACCOUNTS, {"group_id": group_id}).all()
+    rows = db.session.execute(_SELECT_IPHONE_ADDRESSES, {"group_id": group_id})
+    return [StaffAddress(*row) for row in rows]

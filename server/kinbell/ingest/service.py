@@ -79,7 +79,6 @@ def ingest_message(
 
 
 def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Outcome:
-    lock_group(group_id)
     device = find_device(group_id, uplink.external_id)
     payload = _decode_content(uplink, device)
     if device is None:
@@ -87,11 +86,13 @@ def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Ou
         record_unknown_device(group_id, uplink.external_id, uplink.gateway_format, is_press)
         return Outcome.UNKNOWN_DEVICE
     outcome = _apply_signal(device, _get_signal(device, payload), uplink)
-    _update_device_status(device, payload, message.received_at)
     if outcome == Outcome.PRESS:
-        # The press is stored even if its accompanying readings fail.
-        db.session.commit()
-    record_readings(device, _filter_readings(device, payload, message))
+        # The press is committed, so it neither waits for the rest of the message nor fails with it.
+        lock_group(group_id)
+        device = find_device(group_id, uplink.external_id)
+    if device:
+        _update_device_status(device, payload, message.received_at)
+        record_readings(device, _filter_readings(device, payload, message))
     return outcome
 
 

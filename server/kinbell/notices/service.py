@@ -12,7 +12,7 @@ from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
 from kinbell.extensions import db
 from kinbell.groups.queries import get_group_record, lock_group
-from kinbell.groups.staff import list_iphone_staff_accounts, list_staff_ids
+from kinbell.groups.staff import list_iphone_staff_addresses, list_staff_ids
 from kinbell.mail.service import queue_mail
 from kinbell.notices.mail_texts import FAULT_MAIL
 from kinbell.notices.models import Notice, NoticeKind
@@ -69,8 +69,8 @@ def report_fault(device: Device) -> None:
         .where(Notice.created_at <= get_current_time() - MIN_FAULT_INTERVAL)
     )
     if open_notice(NoticeKind.FAULT, build_device_condition(device)):
-        for _staff_id, account in list_iphone_staff_accounts(device.group_id):
-            queue_mail(account.email, FAULT_MAIL, account.language)
+        for address in list_iphone_staff_addresses(device.group_id):
+            queue_mail([address.email], FAULT_MAIL, address.language)
 
 
 def resolve_notice(group_id: UUID, kind: NoticeKind, subject_id: UUID) -> None:

@@ -2,12 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Uuid, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinbell.devices.models import DeviceType
 from kinbell.groups.models import GroupRecord, Member
-from kinbell.models import Base
+from kinbell.models import Base, UuidArray
 
 
 class NurseCallKind(StrEnum):
@@ -77,8 +77,8 @@ class NurseCall(GroupRecord):
     pressed_at: Mapped[datetime]
     press_count: Mapped[int] = mapped_column(default=1)
 
-    recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
-    mailed_staff_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    recipient_ids: Mapped[list[UUID]] = mapped_column(UuidArray, default=list)
+    mailed_staff_ids: Mapped[list[UUID]] = mapped_column(UuidArray, default=list)
     is_escalated: Mapped[bool] = mapped_column(default=False)
     no_call_reason: Mapped[NoCallReason | None]
     alert_count: Mapped[int] = mapped_column(default=0)
@@ -110,6 +110,6 @@ class NurseRoute(Base):
     device_id: Mapped[UUID] = mapped_column(
         ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
     )
-    staff_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    staff_ids: Mapped[list[UUID]] = mapped_column(UuidArray)
     # Set when the removal of a member left `staff_ids` empty; cleared when an admin saves it.
     needs_review: Mapped[bool]

@@ -1,6 +1,7 @@
 """Turning button presses into nurse calls."""
 
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
@@ -8,30 +9,37 @@ from kinbell.extensions import db
 from kinbell.groups.queries import lock_group
 from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.escalation import escalate_nurse_call
-from kinbell.nurse_calls.models import NurseCall, NurseCallKind, NurseRoute
+from kinbell.nurse_calls.models import NurseCall, NurseCallKind, NurseCallState, NurseRoute
 from kinbell.nurse_calls.queries import select_open_nurse_calls
 
 
 def create_nurse_call(
-    device: Device, kind: NurseCallKind, delay: timedelta = timedelta()
+    device: Device, kind: NurseCallKind, recipient_ids: list[UUID], delay: timedelta = timedelta()
 ) -> NurseCall:
-    """Insert an open nurse call, addressed to all staff and already due. Does not commit.
+    """Add an open nurse call that is already due. Does not flush, so it is inserted only once.
 
     `delay` is the time between the press and its arrival at the server.
     """
     now = get_current_time()
     nurse_call = NurseCall(
+        id=uuid4(),
         group_id=device.group_id,
         kind=kind,
+        state=NurseCallState.OPEN,
+        version=0,
         patient_id=device.patient_id,
+        patient=device.patient,
         received_at=now,
         pressed_at=now - delay,
-        recipient_ids=list_staff_ids(device.group_id),
+        press_count=1,
+        recipient_ids=recipient_ids,
+        mailed_staff_ids=[],
+        is_escalated=False,
+        alert_count=0,
         next_alert_at=now,
     )
     _set_source(nurse_call, device)
     db.session.add(nurse_call)
-    db.session.flush()
     return nurse_call
 
 
@@ -41,8 +49,8 @@ def count_press(nurse_call: NurseCall, device: Device) -> None:
     _set_source(nurse_call, device)
 
 
-def open_routed_nurse_call(device: Device, delay: timedelta = timedelta()) -> NurseCall:
-    """Alert the route of a `nurseCall` device, or all staff if it is empty. Does not commit."""
+def open_routed_nurse_call(device: Device, delay: timedelta = timedelta()) -> None:
+    """Alert the route of a `nurseCall` device, or all staff if it is empty, and commit."""
     lock_group(device.group_id)
     nurse_call = db.session.scalar(
         select_open_nurse_calls(device.group_id).filter_by(
@@ -52,12 +60,12 @@ def open_routed_nurse_call(device: Device, delay: timedelta = timedelta()) -> Nu
     if nurse_call:
         count_press(nurse_call, device)
     else:
-        nurse_call = create_nurse_call(device, NurseCallKind.NURSE_CALL, delay)
         route = db.session.get(NurseRoute, device.id)
-        if route and route.staff_ids:
-            nurse_call.recipient_ids = route.staff_ids
+        staff_ids = route.staff_ids if route else []
+        recipient_ids = staff_ids or list_staff_ids(device.group_id)
+        nurse_call = create_nurse_call(device, NurseCallKind.NURSE_CALL, recipient_ids, delay)
     escalate_nurse_call(nurse_call, reason=None)
-    return nurse_call
+    db.session.commit()
 
 
 def _set_source(nurse_call: NurseCall, device: Device) -> None:

@@ -2,12 +2,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Uuid
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinbell.clock import get_current_time
-from kinbell.models import Base
+from kinbell.models import Base, UuidArray
 
 
 class OutboxMessage(Base):
@@ -18,7 +18,7 @@ class OutboxMessage(Base):
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"))
-    member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    member_ids: Mapped[list[UUID]] = mapped_column(UuidArray)
     collapse_key: Mapped[str]
     payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
     expires_at: Mapped[datetime]

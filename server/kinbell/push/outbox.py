@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, insert, select
 from sqlalchemy.orm import defer
 
 from kinbell.clock import get_current_time
@@ -17,6 +17,10 @@ from kinbell.push.models import OutboxMessage
 from kinbell.realtime.bus import publish_on_commit
 
 PUSH_TOPIC = "push"
+
+_INSERT_MESSAGE = insert(OutboxMessage).returning(
+    OutboxMessage.id, OutboxMessage.collapse_key, OutboxMessage.created_at, OutboxMessage.payload
+)
 
 
 class StreamMessage(TypedDict):
@@ -33,15 +37,16 @@ def append_message(group_id: UUID, member_ids: Sequence[UUID], message: PushMess
     # The id is allocated under the lock, so a lower id cannot commit after a higher one, and a
     # device that resumes from its last id skips nothing.
     lock_group(group_id)
-    row = OutboxMessage(
-        group_id=group_id,
-        member_ids=list(member_ids),
-        collapse_key=message.collapse_key,
-        payload=message.payload,
-        expires_at=get_current_time() + message.time_to_live,
-    )
-    db.session.add(row)
-    db.session.flush()
+    now = get_current_time()
+    parameters = {
+        "group_id": group_id,
+        "member_ids": member_ids,
+        "collapse_key": message.collapse_key,
+        "payload": message.payload,
+        "expires_at": now + message.time_to_live,
+        "created_at": now,
+    }
+    row = db.session.connection().execute(_INSERT_MESSAGE, parameters).one()
     publish_on_commit(
         PUSH_TOPIC, {"member_ids": list(map(str, member_ids)), "message": _serialize_message(row)}
     )
@@ -69,7 +74,7 @@ def list_pending_messages(member: Member, after_id: int, since: datetime) -> lis
     ]
 
 
-def _serialize_message(row: OutboxMessage) -> StreamMessage:
+def _serialize_message(row: OutboxMessage | Row[*tuple[Any, ...]]) -> StreamMessage:
     return {
         "id": row.id,
         "collapseKey": row.collapse_key,

@@ -66,7 +66,7 @@ def _send_messages(session: Session) -> None:
     parts = [body[i : i + MAX_CHUNK_LENGTH] for i in range(0, len(body), MAX_CHUNK_LENGTH)]
     # The prefix is the number of chunks that follow.
     chunks = "\n".join(f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts))
-    session.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "chunks": chunks})
+    session.connection().execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "chunks": chunks})
 
 
 class Listener:

@@ -13,7 +13,7 @@ TEXTS = {Language.ENGLISH: MailText("Hello {name}", "Body")}
 def queue_greeting(database):
     def queue_greeting(name="Ken"):
         with database.begin_transaction():
-            queue_mail("ken@example.com", TEXTS, Language.ENGLISH, name=name)
+            queue_mail(["ken@example.com"], TEXTS, Language.ENGLISH, name=name)
 
     return queue_greeting
 
@@ -28,7 +28,7 @@ def test_mail_is_sent_once(queue_greeting, mail_gateway):
 def test_one_transaction_enqueues_one_delivery_task(database, enqueued_tasks):
     with database.begin_transaction():
         for recipient in ("ken@example.com", "dana@example.com"):
-            queue_mail(recipient, TEXTS, Language.ENGLISH, name="all")
+            queue_mail([recipient], TEXTS, Language.ENGLISH, name="all")
 
     assert len(enqueued_tasks) == 1
 

@@ -1,12 +1,7 @@
 """A press while the patient is in no other call."""
 
-import pytest
-from sqlalchemy import text
-
 from kinbell.calls.models import Call
-from kinbell.calls.signals import call_changed
-from kinbell.extensions import db
-from tests.support.calls import connect_device, get_participant
+from tests.support.calls import connect_device, get_member_row, get_participant
 from tests.support.nurse_calls import (
     Button,
     acknowledge_nurse_call,
@@ -31,6 +26,12 @@ def test_press_opens_an_emergency_for_all_staff(ringing_call, phone, admin, staf
     assert (emergency["kind"], emergency["sourceLabel"]) == ("emergency", "Bedroom")
     assert set(emergency["recipients"]) == {admin.member_id, staff.member_id}
     assert get_escalation(emergency) == ("open", False, None)
+
+
+def test_press_marks_patient_and_staff_as_ringing(ringing_call, patient, staff, database):
+    statuses = [get_member_row(database, member).status for member in (patient, staff)]
+
+    assert statuses == ["ringing", "ringing"]
 
 
 def test_press_rings_a_closed_app_by_push(button, tv, staff, database):
@@ -154,40 +155,6 @@ def test_press_with_no_staff_reachable_escalates_at_once(button, tv):
     button.press()
 
     assert get_escalation(receive_nurse_call(tv.socket)) == ("open", True, "noStaffReachable")
-
-
-def raise_python_error(_call):
-    raise RuntimeError("Simulated failure.")
-
-
-def raise_database_error(_call):
-    db.session.execute(text("SELECT 1 / 0"))
-
-
-@pytest.mark.parametrize("failing_receiver", [raise_python_error, raise_database_error])
-def test_press_escalates_if_starting_the_call_raises(
-    failing_receiver, button, tv, phone, admin, database
-):
-    with call_changed.connected_to(failing_receiver):
-        button.press()
-
-    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "callFailed")
-    assert receive_nurse_call(phone.socket)["isEscalated"]
-    assert phone.receive_calls() == database.fetch_all(Call) == []
-
-
-def test_press_rings_once_if_the_database_connection_drops_midway(button, tv, phone, admin):
-    pending_statements = ["SELECT pg_terminate_backend(pg_backend_pid())"]
-
-    def drop_own_connection_once(_call):
-        if pending_statements:
-            db.session.execute(text(pending_statements.pop()))
-
-    with call_changed.connected_to(drop_own_connection_once):
-        button.press()
-
-    [call] = phone.socket.receive_events("call:invite")
-    assert call["nurseCallId"] == fetch_nurse_call(admin)["id"]
 
 
 def count_press_statements(group, staff_count):

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import event, make_url, select, text
+from sqlalchemy import Engine, event, make_url, select, text
 
 from kinbell.extensions import db
 
@@ -47,13 +47,11 @@ class Database:
         def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        with self.app.app_context():
-            engine = db.engine
-        event.listen(engine, "before_cursor_execute", record_statement)
+        event.listen(Engine, "before_cursor_execute", record_statement)
         try:
             yield statements
         finally:
-            event.remove(engine, "before_cursor_execute", record_statement)
+            event.remove(Engine, "before_cursor_execute", record_statement)
 
     def insert_row(self, row):
         with self.begin_transaction() as session:

@@ -1,0 +1,54 @@
+"""Everyone whom a patient's call for help involves, read in one statement."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from kinbell.auth.models import DeviceSession
+from kinbell.extensions import db
+from kinbell.groups.models import Member
+from kinbell.groups.queries import lock_group
+from kinbell.groups.staff import IS_GROUP_STAFF, IS_IPHONE, IS_MEMBER_SESSION
+from kinbell.presence.queries import (
+    IS_SESSION_ONLINE,
+    IS_SESSION_REACHABLE,
+    PREFERENCE_ORDER,
+    ReachableDevice,
+)
+
+_IS_PATIENT = Member.id == bindparam("patient_id")
+_SELECT_DEVICES = (
+    select(
+        Member.id, _IS_PATIENT, DeviceSession.id, IS_SESSION_ONLINE, IS_SESSION_REACHABLE, IS_IPHONE
+    )
+    .outerjoin(DeviceSession, IS_MEMBER_SESSION)
+    .where(IS_GROUP_STAFF | _IS_PATIENT)
+    .order_by(*PREFERENCE_ORDER)
+)
+
+
+@dataclass
+class Roster:
+    """Sessions and devices are in `PREFERENCE_ORDER`."""
+
+    online_patient_session_ids: list[UUID] = field(default_factory=list)
+    staff_ids: set[UUID] = field(default_factory=set)
+    staff_devices: list[ReachableDevice] = field(default_factory=list)
+    has_iphone_staff: bool = False
+
+
+def load_roster(patient: Member) -> Roster:
+    lock_group(patient.group_id)
+    parameters = {"group_id": patient.group_id, "patient_id": patient.id}
+    rows = db.session.connection().execute(_SELECT_DEVICES, parameters).all()
+    roster = Roster()
+    for member_id, is_patient, session_id, is_online, is_reachable, is_iphone in rows:
+        if not is_patient:
+            roster.staff_ids.add(member_id)
+            roster.has_iphone_staff |= bool(is_iphone)
+            if is_reachable:
+                roster.staff_devices.append(ReachableDevice(session_id, member_id, is_online))
+        elif is_online:
+            roster.online_patient_session_ids.append(session_id)
+    return roster
