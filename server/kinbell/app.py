@@ -14,12 +14,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from kinbell.api import create_api
 from kinbell.background import create_celery
 from kinbell.config import MAX_JSON_BODY_BYTES, load_config
+from kinbell.connections.handlers import register_connection_handlers
+from kinbell.connections.queue import start_row_update_workers
 from kinbell.deadlines import start_deadline_polls
 from kinbell.extensions import db, limiter, mail, migrate, socketio
 from kinbell.mail.gateway import MailGateway
 from kinbell.push.gateway import OutboxPushGateway, PushGateway
 from kinbell.realtime.bus import listen_forever
 from kinbell.realtime.compression import decline_websocket_compression
+from kinbell.realtime.manager import IndexedManager
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -80,6 +83,7 @@ def create_app(
     socketio.init_app(
         app,
         async_mode="gevent",
+        client_manager=IndexedManager(),
         transports=["websocket"],
         # Handlers run in arrival order: an ICE candidate must not overtake its offer.
         async_handlers=False,
@@ -89,14 +93,16 @@ def create_app(
         ping_timeout=app.config["SOCKET_PING_TIMEOUT_SECONDS"],
         max_http_buffer_size=MAX_JSON_BODY_BYTES,
     )
+    register_connection_handlers(app)
     app.wsgi_app = decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return app
 
 
 def start_background_loops(app: Flask) -> None:
-    """Start the bus listener and the deadline poll. Call once in each web process."""
+    """Call once in each web process."""
     socketio.start_background_task(listen_forever, app)
     start_deadline_polls(app)
+    start_row_update_workers(app)
 
 
 def _import_feature_modules(module_name: str) -> list[ModuleType]:

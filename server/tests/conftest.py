@@ -9,6 +9,7 @@ from kinbell import background
 from kinbell.app import create_app
 from kinbell.clock import get_current_time
 from kinbell.config import load_config
+from kinbell.connections.queue import start_row_update_workers
 from kinbell.deadlines import get_deadline_handlers
 from kinbell.extensions import limiter
 from kinbell.realtime.bus import Listener
@@ -38,6 +39,7 @@ def app(environment):
     app = create_app({**load_config(environment), "TESTING": True})
     with app.app_context():
         flask_migrate.upgrade()
+    start_row_update_workers(app)
     listener = app.extensions["test_listener"] = Listener(app)
     with listener.connection:
         yield app

@@ -11,10 +11,10 @@ from limits.strategies import FixedWindowRateLimiter
 from marshmallow import Schema, ValidationError
 from sqlalchemy.exc import OperationalError
 
-from kinbell.auth.sessions import parse_session_token
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
 from kinbell.extensions import socketio
-from kinbell.groups.access import Access, Actor, authorize_session
+from kinbell.groups.access import Access, authorize_session
+from kinbell.pools import use_realtime_pool
 
 logger = logging.getLogger(__name__)
 
@@ -25,14 +25,6 @@ SESSION_ID_KEY = "kinbell.session_id"
 COMMAND_RATE_LIMIT = parse("600 per 10 seconds")
 
 _rate_limiter = FixedWindowRateLimiter(MemoryStorage())
-
-
-def authenticate_socket(auth: object) -> Actor:
-    """Bind the connecting socket to the session named by the handshake's `auth.token`."""
-    token = auth.get("token") if isinstance(auth, dict) else None
-    actor = authorize_session(parse_session_token(token), Access.MEMBER)
-    request.environ[SESSION_ID_KEY] = actor.session_id
-    return actor
 
 
 def socket_command(
@@ -49,6 +41,7 @@ def socket_command(
             session_id = request.environ[SESSION_ID_KEY]
             if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
                 raise RateLimitError(str(COMMAND_RATE_LIMIT))
+            use_realtime_pool()
             actor = authorize_session(session_id, access)
             return handler(actor, **schema.load({} if payload is None else payload))
 

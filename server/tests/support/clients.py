@@ -2,6 +2,7 @@
 
 from functools import partialmethod
 
+from kinbell.connections.queue import row_updates
 from kinbell.extensions import socketio
 
 
@@ -11,6 +12,8 @@ def dispatch_bus_messages(app):
     # PostgreSQL sends pending notifications before it completes a query.
     listener.connection.execute("SELECT 1")
     listener.dispatch_messages(timeout=0)
+    # A message can close sockets.
+    row_updates.join()
 
 
 class Socket:
@@ -26,6 +29,7 @@ class Socket:
 
     def disconnect(self):
         self.client.disconnect()
+        row_updates.join()
 
     def send_command(self, event, payload=None):
         """Return the acknowledgement: `{"result": ...}` or `{"error": ...}`."""
