@@ -59,6 +59,12 @@ const PatientRules = ({ patient, onChangePatient }) => {
           onPress={onChangePatient}
         />
       </ListGroup>
+      <Notice
+        icon="shield-account-outline"
+        message={t('calls.autoAnswer.explanation', {
+          name: getShortName(patient.displayName),
+        })}
+      />
       <SectionLabel>{t('calls.autoAnswer.callers')}</SectionLabel>
       <QueryState isCompact query={query}>
         {() => rules.length > 1 && <AllCallersSwitch patientId={patient.id} />}
@@ -81,14 +87,6 @@ const PatientRules = ({ patient, onChangePatient }) => {
       renderItem={renderItem}
       onRefresh={() => refreshQueries()}
       ListHeaderComponent={header}
-      footer={
-        <Notice
-          icon="shield-account-outline"
-          message={t('calls.autoAnswer.explanation', {
-            name: getShortName(patient.displayName),
-          })}
-        />
-      }
     />
   );
 };
