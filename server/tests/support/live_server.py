@@ -65,7 +65,8 @@ class LiveServer:
         self.process = subprocess.Popen(
             [*GUNICORN_COMMAND, f"--bind=fd://{descriptor}"],
             cwd=SERVER_DIRECTORY,
-            env={**os.environ, **self.environment},
+            # Parallel test processes and their servers share PostgreSQL's connection limit.
+            env={**os.environ, "DATABASE_POOL_SIZE": "3", **self.environment},
             pass_fds=[descriptor],
             start_new_session=True,
         )
