@@ -36,6 +36,7 @@ test('staff messages', async ({
   const texts = TEXTS[language];
   const page = await openDevice(admin);
   await openService(page, 'messages', t);
+  await expect(page.getByText(t('media.messages.emptyTitle'))).toBeVisible();
   await capture(page, 'empty');
   await postMessage(admin, patients[1], { text: texts.long, durationMs: 3000 });
 

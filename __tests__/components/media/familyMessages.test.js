@@ -87,9 +87,12 @@ describe('the banner', () => {
   });
 
   test.each([
-    ['We are coming at three', ['We are coming …', '… at three']],
-    ['Hello, no hurry at all', ['Hello, …', '… no hurry at all']],
-    ['三時に行くね。待っていてね。', ['三時に行くね。 …', '… 待っていてね。']],
+    ['We are coming at three', ['We are coming\u00a0…', '… at three']],
+    ['Hello, no hurry at all', ['Hello,\u00a0…', '… no hurry at all']],
+    [
+      '三時に行くね。待っていてね。',
+      ['三時に行くね。\u00a0…', '… 待っていてね。'],
+    ],
     ['Love you!', ['Love you!']],
   ])('splits "%s" between clauses, or else words', (text, expectedPages) => {
     expect(splitIntoPages(text, 15)).toEqual(expectedPages);
@@ -125,6 +128,14 @@ describe('a video', () => {
     fireEvent(queryPlayer(), 'end');
 
     expect(await findPlayer()).not.toHaveProp('uri', firstUri);
+  });
+
+  test('has no replay button while it plays', async () => {
+    await renderMessages([buildVideoMessage()]);
+
+    await findPlayer();
+
+    expect(screen.queryByRole('button', { name: 'Play video' })).toBeNull();
   });
 
   test('plays again when its poster is tapped', async () => {

@@ -39,7 +39,7 @@ const ReplayButton = ({ message }) => {
   );
 };
 
-const MessageRotation = ({ messages, isDimmed }) => {
+const MessageRotation = ({ messages, isVideoPlaying, isDimmed }) => {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const [turnCount, setTurnCount] = useState(0);
@@ -70,7 +70,10 @@ const MessageRotation = ({ messages, isDimmed }) => {
           : t('media.banner.sentVideo', { name })
       }
       message={text}
-      trailing={hasPlayableVideo(message) && <ReplayButton message={message} />}
+      trailing={
+        hasPlayableVideo(message) &&
+        !isVideoPlaying && <ReplayButton message={message} />
+      }
       isDimmed={isDimmed}
     />
   );
@@ -89,6 +92,7 @@ const FamilyMessageBanner = ({ isDimmed }) => {
     <MessageRotation
       key={messages[0].id}
       messages={messages}
+      isVideoPlaying={Boolean(playingMessage)}
       isDimmed={isDimmed}
     />
   ) : null;

@@ -1,5 +1,6 @@
 const FULL_WIDTH_START = 0x2e80;
 const ELLIPSIS = '…';
+const NO_BREAK_SPACE = '\u00a0';
 const CLAUSE_PATTERN = /.+?(?:[,.;!?]\s+|[、。！？]+|$)/gu;
 // Japanese has no spaces, so a long run of characters is cut into several words.
 const WORD_PATTERN = /\S{1,20}\s*/gu;
@@ -31,7 +32,7 @@ export const splitIntoPages = (text, maxWidth) => {
     [
       index > 0 ? `${ELLIPSIS} ` : '',
       page.trimEnd(),
-      index < pages.length - 1 ? ` ${ELLIPSIS}` : '',
+      index < pages.length - 1 ? NO_BREAK_SPACE + ELLIPSIS : '',
     ].join(''),
   );
 };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Thumbnail from '@components/media/Thumbnail';
 import { Icon, Touchable, Typography } from '@components/ui';
+import { LIMITED_FONT_SCALE } from '@components/ui/FontScaleLimit';
 import { colors, radii, spacing } from '@theme';
 import { getShortName } from '@utils/names';
 import { formatDateTime, formatTime, formatTimer } from '@utils/time';
@@ -26,7 +27,11 @@ const RecordingRow = ({ recording, isOnDark = false }) => {
         <Thumbnail url={recording.thumbnailUrl} style={styles.thumbnail} />
         <View style={styles.duration}>
           <Icon name="play" size={14} color="onDark" />
-          <Typography variant="caption" color="onDark">
+          <Typography
+            variant="caption"
+            color="onDark"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {formatTimer(Math.max(1, Math.round(recording.durationSec)))}
           </Typography>
         </View>
