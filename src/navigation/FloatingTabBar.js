@@ -68,13 +68,11 @@ const FloatingTabBar = ({ insets, ...listProps }) => {
   ) : (
     <View
       onLayout={event => reportCoveredHeight(event.nativeEvent.layout.height)}
-      style={[
-        styles.bottom,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
+      style={styles.bottom}
     >
       <View style={styles.contentMask} />
       <TabList {...listProps} />
+      <View style={{ height: Math.max(insets.bottom, spacing.md) }} />
     </View>
   );
 };

@@ -64,6 +64,6 @@ test('the secret is not shown again after Done', async () => {
 
   fireEvent.press(screen.getByText('Done'));
 
-  expect(screen.getByText(/Ends in 9f2c/)).toBeOnTheScreen();
+  expect(screen.getByText(/Key ••••9f2c/)).toBeOnTheScreen();
   expect(screen.queryByText(/kbg_/)).toBeNull();
 });

@@ -19,7 +19,7 @@ const PermissionRow = ({ name, icon, tone }) => {
       tone={tone}
       title={t(`settings.permission.name.${name}`)}
       subtitle={isRefused ? t('settings.permission.allowHint') : undefined}
-      accessory={
+      statusChip={
         status && (
           <StatusChip
             label={t(`settings.permission.status.${status}`)}

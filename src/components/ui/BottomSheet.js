@@ -9,6 +9,7 @@ import { dismissToast } from '@store/toastStore';
 import { colors, maxWidths, radii, spacing } from '@theme';
 import { getDiscardDialogProps } from '@utils/forms';
 import ConfirmDialog from './ConfirmDialog';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
 import ToastOutlet from './ToastOutlet';
@@ -47,7 +48,7 @@ const BottomSheet = ({
 }) => {
   const { t } = useTranslation();
   const insets = useScreenInsets();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isShort } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
 
   // An earlier toast would otherwise move into the sheet and cover its content.
@@ -63,7 +64,8 @@ const BottomSheet = ({
     onClose();
   };
 
-  const paddingBottom = insets.bottom + spacing.lg;
+  const edgeSpacing = isShort ? spacing.sm : spacing.lg;
+  const paddingBottom = insets.bottom + edgeSpacing;
   const lastSection = [styles.section, { paddingBottom }];
   // A large subtitle scrolls with the content, because the header would otherwise fill the sheet.
   const subtitleText = subtitle ? (
@@ -73,9 +75,14 @@ const BottomSheet = ({
   ) : null;
   const header = (
     <View style={styles.header}>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.titles}>
-        <Typography role="heading" variant="heading" numberOfLines={3}>
+        <Typography
+          role="heading"
+          variant="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {title}
         </Typography>
         {!hasLargeText && subtitleText}
@@ -94,7 +101,7 @@ const BottomSheet = ({
       ref={ref}
       isVisible={isVisible}
       onClose={requestClose}
-      style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
+      style={[styles.frame, { paddingTop: insets.top + edgeSpacing }]}
     >
       <Panel header={header} onDismiss={requestClose}>
         <ScrollView

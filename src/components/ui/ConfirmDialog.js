@@ -9,9 +9,6 @@ import ModalFrame from './ModalFrame';
 import SlideIn from './SlideIn';
 import Typography from './Typography';
 
-// A larger title would split a long name in the dialog's narrow column.
-const MAX_TITLE_FONT_SCALE = 1.5;
-
 const ConfirmDialog = ({
   isVisible,
   icon,
@@ -29,6 +26,7 @@ const ConfirmDialog = ({
   const insets = useScreenInsets();
   const safePadding = {
     paddingBottom: insets.bottom + spacing.sm,
+    paddingHorizontal: hasLargeText ? spacing.sm : spacing.xxl,
     paddingTop: insets.top + spacing.sm,
   };
 
@@ -43,11 +41,7 @@ const ConfirmDialog = ({
           {icon && !isShort && !hasLargeText && (
             <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
           )}
-          <Typography
-            role="heading"
-            variant="heading"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-          >
+          <Typography role="heading" variant="heading">
             {title}
           </Typography>
           {message ? (
@@ -76,7 +70,7 @@ const ConfirmDialog = ({
 };
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  frame: { justifyContent: 'center' },
   dialog: {
     ...shadows.floating,
     backgroundColor: colors.surface,

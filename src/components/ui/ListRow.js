@@ -8,7 +8,7 @@ import Typography from './Typography';
 
 /**
  * `trailing` is a fixed-size icon or switch; `accessory` is a chip or captioned button. With large text,
- * `value` and `accessory` move below the subtitle, where children go, and `icon` is left out.
+ * a text `value` and `accessory` move below the subtitle, where children go, and `icon` is left out.
  * `statusChip` is an accessory that, on a narrow phone, shares the subtitle's line so that a name has the full width.
  */
 const ListRow = ({
@@ -31,12 +31,13 @@ const ListRow = ({
   const { hasLargeText, isNarrow } = useLayout();
   const isChipBesideSubtitle =
     Boolean(statusChip && subtitle) && isNarrow && !hasLargeText;
+  const isValueStacked = hasLargeText && typeof value !== 'number';
   const valueText = value !== undefined && (
     <Typography
       variant="small"
       color="textMuted"
       numberOfLines={2}
-      style={!hasLargeText && styles.value}
+      style={!isValueStacked && styles.value}
     >
       {value}
     </Typography>
@@ -74,11 +75,11 @@ const ListRow = ({
             {isChipBesideSubtitle && <View>{statusChip}</View>}
           </View>
         ) : null}
-        {hasLargeText && valueText}
+        {isValueStacked && valueText}
         {hasLargeText && accessoryView}
         {children}
       </View>
-      {!hasLargeText && valueText}
+      {!isValueStacked && valueText}
       {!hasLargeText && !isChipBesideSubtitle && accessoryView}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (

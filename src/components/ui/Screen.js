@@ -53,7 +53,7 @@ const Screen = ({
   const contentStyle = [
     column,
     styles.content,
-    isSplit && (title && !isShort ? styles.belowHeader : styles.besideHeader),
+    isSplit && title && (isShort ? styles.besideHeader : styles.belowHeader),
   ];
   const content = (
     <>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
@@ -11,6 +12,7 @@ const SearchField = ({ value, onChangeText, placeholder, ...fieldProps }) => {
       autoCorrect={false}
       enterKeyHint="search"
       icon="magnify"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}

@@ -3,6 +3,7 @@ export { default as BottomSheet } from './BottomSheet';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as CheckRow } from './CheckRow';
+export { default as Columns } from './Columns';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as EmptyState } from './EmptyState';
 export { default as FilterChip } from './FilterChip';

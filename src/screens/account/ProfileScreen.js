@@ -5,7 +5,13 @@ import { useGroup } from '@api/services/groups';
 import { useUpdateMember } from '@api/services/members';
 import FormSheet from '@components/FormSheet';
 import AvatarPicker from '@components/media/AvatarPicker';
-import { ListGroup, ListRow, Screen, Typography } from '@components/ui';
+import {
+  Columns,
+  ListGroup,
+  ListRow,
+  Screen,
+  Typography,
+} from '@components/ui';
 import { useSessionStore } from '@store/sessionStore';
 import { spacing } from '@theme';
 import { formatRole } from '@utils/roles';
@@ -19,33 +25,39 @@ const ProfileScreen = () => {
   const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <Screen title={t('account.profile.title')} width="form">
-      <View style={styles.picture}>
-        <AvatarPicker member={member} size={120} />
-        <Typography color="textMuted" align="center">
-          {t('account.profile.hint')}
-        </Typography>
-      </View>
-      <ListGroup>
-        <ListRow
-          icon="account-edit"
-          title={t('account.profile.name')}
-          subtitle={member.displayName}
-          onPress={() => setIsEditing(true)}
-        />
-        <ListRow
-          icon="email"
-          tone="neutral"
-          title={t('account.profile.email')}
-          subtitle={account.email}
-        />
-        <ListRow
-          icon="account-group"
-          tone="neutral"
-          title={formatRole(member)}
-          subtitle={groupName}
-        />
-      </ListGroup>
+    <Screen title={t('account.profile.title')}>
+      <Columns
+        left={
+          <View style={styles.picture}>
+            <AvatarPicker member={member} size={120} />
+            <Typography color="textMuted" align="center">
+              {t('account.profile.hint')}
+            </Typography>
+          </View>
+        }
+        right={
+          <ListGroup>
+            <ListRow
+              icon="account-edit"
+              title={t('account.profile.name')}
+              subtitle={member.displayName}
+              onPress={() => setIsEditing(true)}
+            />
+            <ListRow
+              icon="email"
+              tone="neutral"
+              title={t('account.profile.email')}
+              subtitle={account.email}
+            />
+            <ListRow
+              icon="account-group"
+              tone="neutral"
+              title={formatRole(member)}
+              subtitle={groupName}
+            />
+          </ListGroup>
+        }
+      />
       {isEditing && (
         <FormSheet
           title={t('account.profile.editName')}

@@ -15,6 +15,7 @@ import {
   SectionLabel,
   Typography,
 } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { useSessionStore } from '@store/sessionStore';
 import { spacing } from '@theme';
 import ConfirmationNotice from './components/ConfirmationNotice';
@@ -22,6 +23,7 @@ import ConfirmationNotice from './components/ConfirmationNotice';
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { member, account } = useSessionStore();
+  const { hasLargeText } = useLayout();
   const groupName = useGroup().data?.name;
 
   return (
@@ -35,9 +37,9 @@ const SettingsScreen = ({ navigation }) => {
         style={styles.identity}
         testID="identity-card"
       >
-        <Avatar member={member} size={64} />
+        {!hasLargeText && <Avatar member={member} size={64} />}
         <View style={styles.identityTexts}>
-          <Typography variant="heading" numberOfLines={2}>
+          <Typography variant="heading" numberOfLines={3}>
             {member.displayName}
           </Typography>
           <Typography variant="small" color="textMuted" numberOfLines={1}>

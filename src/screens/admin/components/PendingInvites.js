@@ -4,7 +4,6 @@ import { useInviteList, useRevokeInvite } from '@api/services/invites';
 import { useMember } from '@api/services/members';
 import {
   IconButton,
-  IconTile,
   ListGroup,
   ListRow,
   Notice,
@@ -36,13 +35,9 @@ const InviteRow = ({ invite }) => {
 
   return (
     <ListRow
-      leading={
-        <IconTile
-          icon={invite.role === 'patient' ? 'television' : 'email-fast'}
-          tone="warning"
-          size={46}
-        />
-      }
+      icon={invite.role === 'patient' ? 'television' : 'email-fast'}
+      tone="warning"
+
       title={name}
       subtitle={t(`admin.invites.validity.${invite.role}`, {
         date: formatShortDate(invite.expiresAt),

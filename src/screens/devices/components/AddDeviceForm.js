@@ -7,6 +7,7 @@ import { useGatewayKeyList } from '@api/services/gatewayKeys';
 import {
   Button,
   Card,
+  Columns,
   FormError,
   ListGroup,
   ListRow,
@@ -71,25 +72,17 @@ const AddDeviceForm = ({ defaultType, defaultPatientId }) => {
   };
   const submit = createSubmitHandler(form, addDevice, FIELD_BY_ERROR_CODE);
 
-  return (
-    <Screen
-      title={t('devices.list.add')}
-      width="form"
-      footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('devices.form.submit')}
-            isLoading={form.formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
-    >
+  const purposeSection = (
+    <>
+      <SectionLabel>{t('devices.form.section')}</SectionLabel>
       <ListGroup>
         <TypeField control={control} />
         <PatientField control={control} />
       </ListGroup>
+    </>
+  );
+  const pairingSection = (
+    <>
       <SectionLabel>{t('devices.pairing.section')}</SectionLabel>
       {isKeyMissing ? (
         <MissingKeyNotice />
@@ -145,6 +138,24 @@ const AddDeviceForm = ({ defaultType, defaultPatientId }) => {
           )}
         />
       )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('devices.list.add')}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('devices.form.submit')}
+            isLoading={form.formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Columns left={purposeSection} right={pairingSection} />
     </Screen>
   );
 };

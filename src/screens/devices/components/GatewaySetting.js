@@ -24,6 +24,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.sm,
     borderWidth: 1,
+    // Fits the 36 characters of a secret on one line at 360 dp.
+    letterSpacing: -0.25,
     padding: spacing.sm,
   },
 });
