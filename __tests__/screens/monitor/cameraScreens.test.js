@@ -51,6 +51,26 @@ test('staff who are not admins are told to ask one', async () => {
   expect(screen.queryByText('Turn on')).toBeNull();
 });
 
+test('one member’s cameras name that member only once', async () => {
+  renderScreen(MonitorScreen, {
+    params: { memberId: patient.id },
+    api: {
+      'GET /cameras': [
+        buildCamera(),
+        buildCamera({
+          id: 'tablet',
+          deviceName: 'Tablet',
+          availability: 'offline',
+        }),
+      ],
+      'GET /members': [patient],
+    },
+  });
+  await screen.findByText('Tablet');
+
+  expect(await screen.findAllByText(patient.displayName)).toHaveLength(1);
+});
+
 describe('a long camera list', () => {
   const patients = Array.from({ length: 40 }, (_, index) =>
     buildPatient({ displayName: `Patient ${index}` }),

@@ -61,6 +61,16 @@ const CameraModeScreen = () => {
     );
   }
 
+  const disabledNotice = camera?.isEnabled === false && (
+    <Notice
+      tone="warning"
+      title={t('monitor.cameraMode.disabledTitle')}
+      message={isAdmin ? undefined : t('monitor.cameraMode.askAdmin')}
+      actionLabel={t('monitor.enable.action')}
+      onAction={isAdmin ? () => setEnabled(camera, true) : undefined}
+    />
+  );
+
   return (
     <Screen
       title={t('monitor.cameraMode.title')}
@@ -77,31 +87,28 @@ const CameraModeScreen = () => {
       <QueryState query={query} isCompact>
         {() => (
           <>
-            {camera?.isEnabled === false && (
-              <Notice
-                tone="warning"
-                title={t('monitor.cameraMode.disabledTitle')}
-                message={isAdmin ? undefined : t('monitor.cameraMode.askAdmin')}
-                actionLabel={t('monitor.enable.action')}
-                onAction={isAdmin ? () => setEnabled(camera, true) : undefined}
-              />
-            )}
+            {!isLandscape && disabledNotice}
             <View
               style={[styles.content, isLandscape && styles.landscapeContent]}
             >
               {status && (
                 <AimPreview style={isLandscape && styles.landscapePreview} />
               )}
-              <ListGroup style={isLandscape && styles.landscapeSteps}>
-                {Object.entries(STEP_ICONS).map(([step, icon]) => (
-                  <ListRow
-                    key={step}
-                    icon={icon}
-                    title={t(`monitor.cameraMode.steps.${step}.title`)}
-                    subtitle={t(`monitor.cameraMode.steps.${step}.message`)}
-                  />
-                ))}
-              </ListGroup>
+              <View
+                style={[styles.content, isLandscape && styles.landscapeSteps]}
+              >
+                {isLandscape && disabledNotice}
+                <ListGroup>
+                  {Object.entries(STEP_ICONS).map(([step, icon]) => (
+                    <ListRow
+                      key={step}
+                      icon={icon}
+                      title={t(`monitor.cameraMode.steps.${step}.title`)}
+                      subtitle={t(`monitor.cameraMode.steps.${step}.message`)}
+                    />
+                  ))}
+                </ListGroup>
+              </View>
             </View>
           </>
         )}

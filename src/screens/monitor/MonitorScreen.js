@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMember } from '@api/services/members';
 import NameSearchList, { isLongList } from '@components/NameSearchList';
 import {
   EmptyState,
@@ -42,6 +43,7 @@ const MonitorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { isAdmin } = useCurrentMember();
   const memberId = route.params?.memberId;
+  const { data: member } = useMember(memberId);
   const [searchText, setSearchText] = useState('');
   const query = useCameras({ memberId, search: searchText });
   const items = buildListItems(query.data ?? [], memberId);
@@ -51,6 +53,7 @@ const MonitorScreen = ({ navigation, route }) => {
     section === 'available' ? (
       <CameraCard
         camera={camera}
+        showsMember={!memberId}
         onWatch={() => navigation.navigate('LiveView', { cameraId: camera.id })}
       />
     ) : (
@@ -61,7 +64,7 @@ const MonitorScreen = ({ navigation, route }) => {
           </SectionLabel>
         )}
         <GroupedRow isFirst={isFirst} isLast={isLast}>
-          <UnavailableCameraRow camera={camera} />
+          <UnavailableCameraRow camera={camera} showsMember={!memberId} />
         </GroupedRow>
       </>
     );
@@ -89,6 +92,7 @@ const MonitorScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={t('monitor.list.title')}
+      eyebrow={member?.displayName}
       isScrollable={false}
       actions={
         <HeaderButton

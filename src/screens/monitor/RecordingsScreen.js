@@ -46,7 +46,9 @@ const RecordingsScreen = ({ navigation, route }) => {
           <DayGroupedList
             query={query}
             getTime={recording => recording.startedAt}
-            renderRow={recording => <RecordingRow recording={recording} />}
+            renderRow={recording => (
+              <RecordingRow recording={recording} showsMember={!memberId} />
+            )}
             footer={<RetentionNote />}
           />
         )}

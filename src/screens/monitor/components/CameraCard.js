@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Button, Card, ListRow, StatusChip } from '@components/ui';
+import { Button, Card, StatusChip } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { useIsConnected } from '@store/connectionStore';
 import { spacing } from '@theme';
 import { formatNameList, getShortName } from '@utils/names';
 import { AVAILABILITY_CHIPS } from './cameraAppearance';
+import CameraRow from './CameraRow';
 import RecordingStatus from './RecordingStatus';
 
 const CameraStatus = ({ liveViews }) => {
@@ -26,7 +27,7 @@ const CameraStatus = ({ liveViews }) => {
 };
 
 /** An available camera. It shows no picture: a frame is sent only to a logged live view. */
-const CameraCard = ({ camera, onWatch }) => {
+const CameraCard = ({ camera, showsMember, onWatch }) => {
   const { t } = useTranslation();
   const { isLandscape, hasLargeText } = useLayout();
   const isConnected = useIsConnected();
@@ -36,10 +37,9 @@ const CameraCard = ({ camera, onWatch }) => {
   return (
     <Card style={styles.card} testID="camera-card">
       <View style={[styles.summary, isSingleRow && styles.singleRow]}>
-        <ListRow
-          leading={<Avatar member={member} />}
-          title={member.displayName}
-          subtitle={deviceName}
+        <CameraRow
+          camera={camera}
+          showsMember={showsMember}
           style={[styles.identity, isSingleRow && styles.fill]}
         />
         <View style={[styles.controls, !hasLargeText && styles.singleRow]}>

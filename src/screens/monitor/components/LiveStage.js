@@ -6,6 +6,7 @@ import { Typography } from '@components/ui';
 import { useAdapters } from '@hooks/useAdapters';
 import { useElapsedTime } from '@hooks/useElapsedTime';
 import { useLayout } from '@hooks/useLayout';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { colors, spacing } from '@theme';
 
 const DEFAULT_VIDEO_SIZE = { width: 4, height: 3 };
@@ -29,16 +30,17 @@ const LiveStage = ({ liveView, recording }) => {
   const { isLandscape } = useLayout();
   const [videoSize, setVideoSize] = useState(null);
   const { width, height } = videoSize ?? DEFAULT_VIDEO_SIZE;
+  const aspectRatio = Math.max(1, width / height);
+  const [stageSize, onLayout] = useMeasuredSize();
   const isLive = liveView?.state === 'connected';
 
   return (
     <View
       style={[
         styles.stage,
-        isLandscape
-          ? styles.landscapeStage
-          : { aspectRatio: Math.max(1, width / height) },
+        isLandscape ? styles.landscapeStage : { aspectRatio },
       ]}
+      onLayout={onLayout}
       testID="live-stage"
     >
       {liveView?.track && (
@@ -61,7 +63,7 @@ const LiveStage = ({ liveView, recording }) => {
           </Typography>
         </View>
       )}
-      <View style={styles.labels}>
+      <View style={[styles.labels, { width: stageSize.height * aspectRatio }]}>
         {isLive && (
           <OverlayLabel
             icon="access-point"
@@ -85,10 +87,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   labels: {
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
     justifyContent: 'space-between',
+    maxWidth: '100%',
     padding: spacing.md,
   },
   recordingLabel: { backgroundColor: colors.danger },

@@ -9,7 +9,7 @@ import { getShortName } from '@utils/names';
 import { formatDateTime, formatTime, formatTimer } from '@utils/time';
 
 /** `isOnDark` is the form used below the live view, where no day heading precedes the row. */
-const RecordingRow = ({ recording, isOnDark = false }) => {
+const RecordingRow = ({ recording, showsMember = false, isOnDark = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startedAt, deviceMemberName, deviceName } = recording;
@@ -40,8 +40,8 @@ const RecordingRow = ({ recording, isOnDark = false }) => {
         <Typography variant="subheading" color={isOnDark ? 'onDark' : 'text'}>
           {isOnDark ? formatDateTime(startedAt) : formatTime(startedAt)}
         </Typography>
-        <Typography variant="small" color={mutedColor} numberOfLines={2}>
-          {isOnDark ? deviceName : `${deviceMemberName} · ${deviceName}`}
+        <Typography variant="small" color={mutedColor}>
+          {showsMember ? `${deviceMemberName} · ${deviceName}` : deviceName}
         </Typography>
         <Typography variant="small" color={mutedColor}>
           {t('monitor.recording.startedBy', {

@@ -1,28 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, ListRow, StatusChip } from '@components/ui';
+import { Button, StatusChip } from '@components/ui';
 import { useCurrentMember } from '@store/sessionStore';
 import { useCameraSwitch } from '../useCameraSwitch';
 import { AVAILABILITY_CHIPS } from './cameraAppearance';
+import CameraRow from './CameraRow';
 
-const UnavailableCameraRow = ({ camera }) => {
+const UnavailableCameraRow = ({ camera, showsMember }) => {
   const { t } = useTranslation();
   const { isAdmin } = useCurrentMember();
   const setEnabled = useCameraSwitch();
+  const canEnable = isAdmin && !camera.isEnabled;
 
   return (
-    <ListRow
-      leading={<Avatar member={camera.member} />}
-      title={camera.member.displayName}
-      subtitle={camera.deviceName}
+    <CameraRow
+      camera={camera}
+      showsMember={showsMember}
       accessory={
-        isAdmin && !camera.isEnabled ? (
+        canEnable ? (
           <Button
             label={t('monitor.enable.action')}
             variant="tinted"
             size="small"
             onPress={() => setEnabled(camera, true)}
           />
-        ) : (
+        ) : undefined
+      }
+      statusChip={
+        !canEnable && (
           <StatusChip
             {...AVAILABILITY_CHIPS[camera.availability]}
             label={t(`monitor.availability.${camera.availability}`)}
