@@ -35,16 +35,21 @@ def saved_state():
     return {}
 
 
+def build_insertion(table):
+    """Return a CTE that inserts the rows in the parameter named after `table`."""
+    columns = ", ".join(f'"{column.name}"' for column in table.columns if column.computed is None)
+    return (
+        f"_{table.name} AS (INSERT INTO {table.name} ({columns}) OVERRIDING SYSTEM VALUE"
+        f" SELECT {columns} FROM unnest(CAST(:{table.name} AS {table.name}[])))"
+    )
+
+
 @pytest.fixture
 def populated_group(app, database, saved_state):
     """Populate the group once; later tests reinsert its rows, which is many times faster."""
     tables = db.metadata.tables
     if saved_state:
-        insertions = ", ".join(
-            f"_{name} AS (INSERT INTO {name} OVERRIDING SYSTEM VALUE"
-            f" SELECT * FROM unnest(CAST(:{name} AS {name}[])))"
-            for name in tables
-        )
+        insertions = ", ".join(map(build_insertion, tables.values()))
         with database.begin_transaction() as session:
             session.execute(text(f"WITH {insertions} SELECT 1"), saved_state["rows"])
     else:
