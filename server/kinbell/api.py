@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
-from kinbell.request_bodies import SizeLimitedRequest, drain_refused_body
+from kinbell.request_bodies import SizeLimitedRequest, buffer_json_body, drain_refused_body
 
 ErrorSchema = Schema.from_dict(
     {
@@ -33,6 +33,7 @@ class KinbellApi(Api):
 
 def create_api(app: Flask) -> Api:
     app.request_class = SizeLimitedRequest
+    app.before_request(buffer_json_body)
     app.after_request(drain_refused_body)
     api = KinbellApi(
         app,

@@ -1,10 +1,12 @@
-"""Handling of a request body that the server does not read to its end."""
+"""Reading request bodies, while holding no database connection: a client can be slow."""
 
 from contextlib import suppress
 from typing import Any
 
 import gevent
 from flask import Request, Response, request
+
+from kinbell.extensions import db
 
 DRAIN_TIMEOUT_SECONDS = 3
 DRAIN_CHUNK_BYTES = 64 * 1024
@@ -18,6 +20,12 @@ class SizeLimitedRequest(Request):
         return data
 
 
+def buffer_json_body() -> None:
+    """Receive the body before authorization begins the request's transaction."""
+    if request.is_json:
+        request.get_data()
+
+
 def drain_refused_body(response: Response) -> Response:
     """Before an error `response`, discard the unread body for up to DRAIN_TIMEOUT_SECONDS.
 
@@ -25,6 +33,8 @@ def drain_refused_body(response: Response) -> Response:
     still sending then reports a connection error instead of the response.
     """
     if response.status_code >= 400:
+        # The failed view may still hold the group lock.
+        db.session.close()
         # OSError covers the timeout and a client that has disconnected.
         with suppress(OSError), gevent.Timeout(DRAIN_TIMEOUT_SECONDS, TimeoutError):
             while request.input_stream.read(DRAIN_CHUNK_BYTES):
