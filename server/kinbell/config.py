@@ -9,6 +9,8 @@ from sqlalchemy import make_url
 from kinbell.pools import build_pool_config
 
 MIN_SECRET_KEY_LENGTH = 32
+# Transcoding holds its advisory lock on one connection, and writes on another.
+MIN_POOL_SIZE = 2
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 
@@ -22,6 +24,9 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigurationError(
             f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters."
         )
+    pool_size = int(environment.get("DATABASE_POOL_SIZE", "10"))
+    if pool_size < MIN_POOL_SIZE:
+        raise ConfigurationError(f"DATABASE_POOL_SIZE must be at least {MIN_POOL_SIZE}.")
     database_url = make_url(_get_required_variable(environment, "DATABASE_URL"))
     redis_url = _get_required_variable(environment, "REDIS_URL")
     redis_key_prefix = environment.get("REDIS_KEY_PREFIX", "kinbell")
@@ -31,7 +36,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "MEDIA_DIRECTORY": Path(environment.get("MEDIA_DIRECTORY", "media")).resolve(),
-        **build_pool_config(database_url, int(environment.get("DATABASE_POOL_SIZE", "10"))),
+        **build_pool_config(database_url, pool_size),
         "REDIS_URL": redis_url,
         "REDIS_KEY_PREFIX": redis_key_prefix,
         "RATELIMIT_STORAGE_URI": redis_url,

@@ -5,7 +5,10 @@ keeps their statements prepared: psycopg discards prepared statements at every r
 how a read-only request or poll ends.
 """
 
+from collections.abc import Hashable
+from threading import BoundedSemaphore
 from typing import Any
+from weakref import WeakValueDictionary
 
 import psycopg
 from sqlalchemy import URL
@@ -14,6 +17,8 @@ from kinbell.extensions import db
 
 REALTIME_BIND_KEY = "realtime"
 REALTIME_POOL_SIZE = 10
+# Applies to gateway messages and to socket commands separately, so neither queues behind the other.
+MAX_CONNECTIONS_PER_GROUP = 3
 
 # Without these, a connection to a host that vanished blocks a press for minutes.
 _TCP_TIMEOUTS = {
@@ -22,6 +27,20 @@ _TCP_TIMEOUTS = {
     "keepalives_interval": 1,
     "tcp_user_timeout": 5000,
 }
+
+
+class GroupSemaphores:
+    """Limits each group to `MAX_CONNECTIONS_PER_GROUP` concurrent transactions.
+
+    A transaction holds its connection while it waits for the group lock. Without a limit, one group
+    whose lock is not released would take the whole pool from other groups' presses.
+    """
+
+    def __init__(self) -> None:
+        self._semaphores: WeakValueDictionary[Hashable, BoundedSemaphore] = WeakValueDictionary()
+
+    def __getitem__(self, group_key: Hashable) -> BoundedSemaphore:
+        return self._semaphores.setdefault(group_key, BoundedSemaphore(MAX_CONNECTIONS_PER_GROUP))
 
 
 def build_pool_config(database_url: URL, pool_size: int) -> dict[str, Any]:

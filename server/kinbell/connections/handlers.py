@@ -10,7 +10,7 @@ from kinbell.connections.queue import Priority, submit_row_update
 from kinbell.connections.service import LocalSocket, register_socket, unregister_socket
 from kinbell.extensions import socketio
 from kinbell.groups.access import Actor
-from kinbell.groups.commands import SESSION_ID_KEY
+from kinbell.groups.commands import GROUP_ID_KEY, SESSION_ID_KEY
 from kinbell.realtime.rooms import get_group_room, get_member_room, get_session_room, get_staff_room
 
 # With the handshake's queue, shorter than the ping timeout: a connecting socket reads no pongs.
@@ -27,6 +27,7 @@ def _handle_connect(app: Flask, socket_id: str, environ: dict[str, Any], auth: o
     with app.app_context():
         actor = authenticate_socket(auth)
     environ[SESSION_ID_KEY] = actor.session_id
+    environ[GROUP_ID_KEY] = actor.group_id
     # Rooms are joined before the state is read, so that no event falls between the two.
     for room in _list_rooms(actor):
         socketio.server.enter_room(socket_id, room)

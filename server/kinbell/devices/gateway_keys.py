@@ -34,6 +34,8 @@ _LOCK_KEY_GROUP = (
     .join_from(Group, GatewayKey)
     .where(GatewayKey.secret_digest == bindparam("digest"))
 )
+# The keys that this process has authenticated. A key never changes its group.
+_group_ids_by_digest: dict[str, UUID] = {}
 
 
 @dataclass(frozen=True)
@@ -81,14 +83,21 @@ def revoke_gateway_key(group_id: UUID, key_id: UUID) -> None:
 
 def authenticate_gateway(secret: str) -> UUID:
     """Lock the group of `secret`, note the key's use and return the group's id. Does not commit."""
-    key = lock_selected_group(_LOCK_KEY_GROUP, digest=_compute_secret_digest(secret))
+    digest = _compute_secret_digest(secret)
+    key = lock_selected_group(_LOCK_KEY_GROUP, digest=digest)
     if key is None:
         raise ApiError("unauthorized", "The gateway key is missing, invalid or revoked.", 401)
+    _group_ids_by_digest[digest] = key.group_id
     now = get_current_time()
     if key.last_used_at is None or now - key.last_used_at > USAGE_RESOLUTION:
         db.session.execute(update(GatewayKey).filter_by(id=key.id).values(last_used_at=now))
         _emit_change(key.group_id)
     return key.group_id
+
+
+def get_cached_group_id(secret: str) -> UUID | None:
+    """Return the group that `secret` last authenticated for. The key may since be revoked."""
+    return _group_ids_by_digest.get(_compute_secret_digest(secret))
 
 
 def _compute_secret_digest(secret: str) -> str:

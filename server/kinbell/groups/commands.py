@@ -14,17 +14,20 @@ from sqlalchemy.exc import OperationalError
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
 from kinbell.extensions import socketio
 from kinbell.groups.access import Access, authorize_session
-from kinbell.pools import use_realtime_pool
+from kinbell.pools import GroupSemaphores, use_realtime_pool
 
 logger = logging.getLogger(__name__)
 
 Handler = Callable[..., Any]
 
+# Keys of the socket's WSGI environment, set by its handshake.
 SESSION_ID_KEY = "kinbell.session_id"
+GROUP_ID_KEY = "kinbell.group_id"
 # Counted per session and event name, so that one busy event cannot block another.
 COMMAND_RATE_LIMIT = parse("600 per 10 seconds")
 
 _rate_limiter = FixedWindowRateLimiter(MemoryStorage())
+_group_semaphores = GroupSemaphores()
 
 
 def socket_command(
@@ -42,8 +45,9 @@ def socket_command(
             if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
                 raise RateLimitError(str(COMMAND_RATE_LIMIT))
             use_realtime_pool()
-            actor = authorize_session(session_id, access)
-            return handler(actor, **schema.load({} if payload is None else payload))
+            with _group_semaphores[request.environ[GROUP_ID_KEY]]:
+                actor = authorize_session(session_id, access)
+                return handler(actor, **schema.load({} if payload is None else payload))
 
         @socketio.on(event)
         def acknowledge_command(payload: Any = None, *_extra_arguments: Any) -> dict[str, Any]:

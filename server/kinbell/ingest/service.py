@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
 
 from kinbell.clock import get_current_time
-from kinbell.devices.gateway_keys import authenticate_gateway
+from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
 from kinbell.devices.models import BUTTON_TYPES, Device, DeviceType
 from kinbell.devices.service import consume_test_press, emit_device_update, find_device
 from kinbell.devices.unknown_devices import record_unknown_device
@@ -25,6 +25,7 @@ from kinbell.ingest.schemas import Outcome
 from kinbell.ingest.uplink import Payload, Signal, Uplink
 from kinbell.notices.service import report_fault
 from kinbell.nurse_calls.service import open_routed_nurse_call
+from kinbell.pools import GroupSemaphores
 from kinbell.sensors.kinds import SensorKind
 from kinbell.sensors.readings import Reading, record_readings
 from kinbell.transactions import is_connection_lost
@@ -36,6 +37,8 @@ Parser = Callable[[GatewayMessage], Uplink | None]
 # Longer than a gateway's 5 s timeout: a press still alarms after its sender stops waiting.
 RETRY_TIMEOUT_SECONDS = 30
 RETRY_INTERVAL_SECONDS = 0.1
+
+_group_semaphores = GroupSemaphores()
 
 
 @dataclass(frozen=True)
@@ -70,11 +73,13 @@ def ingest_message(
     Every attempt has the same `received_at`, so the retry of a commit whose reply was lost is
     recognized as a duplicate.
     """
-    group_id = authenticate_gateway(secret)
-    message = GatewayMessage(data, received_at)
-    uplink = parse_uplink(message)
-    outcome = _apply_uplink(group_id, uplink, message) if uplink else Outcome.IGNORED
-    db.session.commit()
+    # Until its group is known, a key has a semaphore of its own.
+    with _group_semaphores[get_cached_group_id(secret) or secret]:
+        group_id = authenticate_gateway(secret)
+        message = GatewayMessage(data, received_at)
+        uplink = parse_uplink(message)
+        outcome = _apply_uplink(group_id, uplink, message) if uplink else Outcome.IGNORED
+        db.session.commit()
     return IngestResult(outcome, message.ignored_fields)
 
 

@@ -1,12 +1,22 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
+from functools import partial
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import text
 
 from kinbell.extensions import db
-from kinbell.pools import use_realtime_pool
+from kinbell.groups.models import Group
+from kinbell.pools import REALTIME_POOL_SIZE, use_realtime_pool
 from tests.support.calls import connect_device
+from tests.support.devices import Gateway
 from tests.support.nurse_calls import Button, fetch_nurse_call
+
+# Shorter than the pool's timeout, after which the blocked operations would fail.
+PRESS_TIMEOUT_SECONDS = 20
+THREAD_START_DELAY_SECONDS = 0.5
 
 
 def query_realtime_pool(database, sql):
@@ -21,9 +31,26 @@ def terminate_idle_realtime_connection(database):
         session.execute(text("SELECT pg_terminate_backend(:pid, 30000)"), {"pid": pid})
 
 
+def press_while_group_is_locked(button, database, group, operations):
+    """Press `button` while each of `operations` waits for the lock of `group`."""
+    with ThreadPoolExecutor(len(operations) + 1) as executor:
+        with database.begin_transaction() as session:
+            session.get(Group, UUID(group.id), with_for_update=True)
+            futures = [executor.submit(operation) for operation in operations]
+            time.sleep(THREAD_START_DELAY_SECONDS)
+            executor.submit(button.press).result(PRESS_TIMEOUT_SECONDS)
+        for future in futures:
+            future.result()
+
+
 @pytest.fixture
 def button(admin, patient):
     return Button(admin, patient)
+
+
+@pytest.fixture
+def other_button(other_group):
+    return Button(other_group.admin, other_group.add_patient())
 
 
 def test_press_does_not_wait_for_the_default_pool(app, button, admin):
@@ -33,6 +60,32 @@ def test_press_does_not_wait_for_the_default_pool(app, button, admin):
         button.press()
 
     assert fetch_nurse_call(admin)["pressCount"] == 1
+
+
+def test_press_does_not_wait_for_the_gateways_of_a_locked_group(
+    group, button, other_group, other_button, database
+):
+    gateways = [Gateway(group.admin) for _ in range(REALTIME_POOL_SIZE)]
+    for gateway in gateways:
+        gateway.send_event(button.device, event="heartbeat")
+    presses = [partial(gateway.press, button.device) for gateway in gateways]
+
+    press_while_group_is_locked(other_button, database, group, presses)
+
+    assert fetch_nurse_call(other_group.admin)["pressCount"] == 1
+    assert fetch_nurse_call(group.admin)["pressCount"] == len(presses)
+
+
+def test_press_does_not_wait_for_the_socket_commands_of_a_locked_group(
+    group, other_group, other_button, database
+):
+    sockets = [group.admin.connect_socket() for _ in range(REALTIME_POOL_SIZE)]
+    payload = {"callId": str(uuid4())}
+    commands = [partial(socket.send_command, "call:end", payload) for socket in sockets]
+
+    press_while_group_is_locked(other_button, database, group, commands)
+
+    assert fetch_nurse_call(other_group.admin)["pressCount"] == 1
 
 
 def test_statements_of_a_press_stay_prepared_after_a_read_only_request(button, admin, database):
