@@ -1,6 +1,7 @@
 """The Bluetooth button that is paired with a patient's device."""
 
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from kinbell.clock import get_current_time
@@ -35,12 +36,21 @@ def record_press(actor: Actor, press_id: UUID, label: str, delay_seconds: int) -
     if find_device(actor.group_id, _get_external_id(actor)) is None:
         register_button(actor, label)
     lock_group(actor.group_id)
-    if db.session.get(BluetoothPress, (actor.session_id, press_id)) is None:
-        db.session.add(BluetoothPress(session_id=actor.session_id, press_id=press_id))
+    record_receipt = partial(_record_receipt, actor.session_id, press_id)
+    if record_receipt():
         button = _get_or_create_button(actor, label)
         button.last_seen_at = get_current_time()
-        trigger_emergency(button, timedelta(seconds=min(delay_seconds, MAX_DELAY_SECONDS)))
+        delay = timedelta(seconds=min(delay_seconds, MAX_DELAY_SECONDS))
+        trigger_emergency(button, delay, record_receipt)
     db.session.commit()
+
+
+def _record_receipt(session_id: UUID, press_id: UUID) -> bool:
+    """Return whether the press is new, not a retry. Does not commit."""
+    if db.session.get(BluetoothPress, (session_id, press_id)):
+        return False
+    db.session.add(BluetoothPress(session_id=session_id, press_id=press_id))
+    return True
 
 
 def _get_or_create_button(actor: Actor, label: str) -> Device:

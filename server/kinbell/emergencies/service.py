@@ -1,6 +1,7 @@
 """Storing a press of an emergency button."""
 
 import logging
+from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID
 
@@ -31,10 +32,12 @@ _SELECT_LATEST_EMERGENCY = (
 )
 
 
-def trigger_emergency(device: Device, delay: timedelta) -> None:
+def trigger_emergency(device: Device, delay: timedelta, record_receipt: Callable[[], bool]) -> None:
     """Store a press of `device`, ring or alert staff, and commit. The caller must commit again.
 
-    `delay` is the time between the press and its arrival at the server.
+    `delay` is the time between the press and its arrival at the server. If the call fails, the
+    transaction is rolled back, and `record_receipt` must store the caller's deduplication row
+    again. It returns false if a copy of the press was committed meanwhile.
     """
     lock_group(device.group_id)
     roster = load_roster(device.patient)
@@ -51,7 +54,8 @@ def trigger_emergency(device: Device, delay: timedelta) -> None:
         logger.exception("Could not start the call of an emergency; alerting without it.")
         db.session.rollback()
         lock_group(device.group_id)
-        notify_staff(_store_press(device, delay, roster), roster, NoCallReason.CALL_FAILED)
+        if record_receipt():
+            notify_staff(_store_press(device, delay, roster), roster, NoCallReason.CALL_FAILED)
     commit_urgently()
 
 

@@ -4,6 +4,7 @@ import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -130,7 +131,7 @@ def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
         open_routed_nurse_call(device, delay)
     else:
         # Also for a sensor: a wristband can have a button, and an admin can pick the wrong type.
-        trigger_emergency(device, delay)
+        trigger_emergency(device, delay, partial(record_receipt, device, signal, uplink.identity))
     return Outcome.PRESS
 
 

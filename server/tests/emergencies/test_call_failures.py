@@ -63,6 +63,26 @@ def test_repeated_press_is_counted_once_if_its_call_fails(button, tv, phone, adm
     assert fetch_nurse_call(admin)["pressCount"] == 2
 
 
+def test_copy_of_a_gateway_press_is_ignored_if_its_call_fails(button, tv, phone, admin, database):
+    with refuse_writes(database, "calls"):
+        button.gateway.press(button.device, eventId="1")
+        button.gateway.press(button.device, eventId="1")
+
+    assert fetch_nurse_call(admin)["pressCount"] == 1
+
+
+def test_copy_of_a_bluetooth_press_is_ignored_if_its_call_fails(
+    tv, phone, patient, admin, database
+):
+    press = {"pressId": str(uuid4()), "label": "Pendant"}
+
+    with refuse_writes(database, "calls"):
+        patient.post("/bluetooth-button/presses", press)
+        patient.post("/bluetooth-button/presses", press)
+
+    assert fetch_nurse_call(admin)["pressCount"] == 1
+
+
 def test_press_of_an_unlisted_bluetooth_button_escalates_if_its_call_fails(
     tv, phone, patient, admin, database
 ):
