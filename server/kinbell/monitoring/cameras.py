@@ -22,6 +22,8 @@ from kinbell.presence.queries import IS_SESSION_ONLINE
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_session_room
 
+CALL_STATUSES = (MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL)
+
 
 class Availability(StrEnum):
     AVAILABLE = "available"
@@ -52,7 +54,6 @@ _SORT_KEYS: dict[CameraOrder, SortKey] = {
     CameraOrder.AVAILABILITY: (_AVAILABILITY_RANK, *_SESSION_SORT_KEY),
     CameraOrder.MEMBER: _SESSION_SORT_KEY,
 }
-_CALL_STATUSES = (MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL)
 
 
 class CameraDisabledError(ApiError):
@@ -115,7 +116,7 @@ def summarize_cameras(group_id: UUID) -> CameraSummary:
     available_count = db.session.execute(
         _select_cameras(group_id)
         .where(
-            _AVAILABILITY.in_([Availability.AVAILABLE.value]), Member.status.not_in(_CALL_STATUSES)
+            _AVAILABILITY.in_([Availability.AVAILABLE.value]), Member.status.not_in(CALL_STATUSES)
         )
         .with_only_columns(func.count())
     ).scalar_one()
@@ -191,4 +192,5 @@ def _load_cameras(group_id: UUID, camera_ids: list[UUID]) -> list[Camera]:
         )
         for session, member, availability, is_online in rows
     ]
-    return sorted(cameras, key=lambda camera: camera_ids.index(camera.session.id))
+    indexes = {camera_id: index for index, camera_id in enumerate(camera_ids)}
+    return sorted(cameras, key=lambda camera: indexes[camera.session.id])

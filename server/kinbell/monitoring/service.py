@@ -6,10 +6,15 @@ from uuid import UUID
 from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.access import Access, Actor, lock_group_as
-from kinbell.groups.models import MemberStatus
 from kinbell.groups.queries import get_group_record
 from kinbell.monitoring.access_log import log_access
-from kinbell.monitoring.cameras import Availability, Camera, CameraDisabledError, get_camera
+from kinbell.monitoring.cameras import (
+    CALL_STATUSES,
+    Availability,
+    Camera,
+    CameraDisabledError,
+    get_camera,
+)
 from kinbell.monitoring.models import AccessAction, EndReason, Stream, StreamKind
 from kinbell.monitoring.recorder_status import lock_recorder_capacity, require_recorder_capacity
 from kinbell.monitoring.streams import (
@@ -25,7 +30,6 @@ from kinbell.realtime.rooms import get_session_room
 
 # The camera encodes and uploads the video once for each viewer.
 MAX_VIEWER_COUNT = 3
-CALL_STATUSES = {MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL}
 
 
 def start_live_view(actor: Actor, stream_id: UUID, camera_id: UUID) -> None:
