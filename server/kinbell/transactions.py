@@ -36,7 +36,7 @@ def defer_until_commit(callback: Callable[[], object]) -> None:
 
 
 def commit_urgently() -> None:
-    """Commit without waiting for the deferred callbacks. The caller must commit again."""
+    """Commit now, and move the deferred callbacks to a new transaction for the caller to commit."""
     callbacks = db.session.info.pop("deferred_callbacks", [])
     db.session.commit()
     socketio.sleep(EMIT_DELAY_SECONDS)
@@ -86,7 +86,7 @@ def is_connection_lost(error: BaseException) -> bool:
     return isinstance(error, DBAPIError) and error.connection_invalidated
 
 
-# Runs before the bus's listener, which sends the messages that these callbacks publish.
+# Inserted before the bus's own `before_commit` hook, which sends what these callbacks publish.
 @event.listens_for(db.session, "before_commit", insert=True)
 def _run_deferred_callbacks(session: Session) -> None:
     if not session.in_nested_transaction():

@@ -20,7 +20,7 @@ from kinbell.calls.transitions import CallEvent, record_transition
 from kinbell.groups.models import Member
 from kinbell.nurse_calls.models import NurseCall
 from kinbell.presence.queries import ReachableDevice
-from kinbell.presence.roster import load_roster
+from kinbell.presence.snapshot import load_presence_snapshot
 
 
 def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
@@ -32,7 +32,7 @@ def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
     if call := find_outgoing_broadcast(patient) or find_active_call(patient):
         claim_leg(call, patient, session_id)
         return call
-    return _ring_staff(call_id, patient, session_id, load_roster(patient).staff_devices)
+    return _ring_staff(call_id, patient, session_id, load_presence_snapshot(patient).staff_devices)
 
 
 def start_broadcast(emergency: NurseCall, session_id: UUID, devices: list[ReachableDevice]) -> None:

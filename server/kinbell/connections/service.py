@@ -28,15 +28,10 @@ local_sockets: dict[str, LocalSocket] = {}
 
 
 def register_socket(socket: LocalSocket) -> None:
-    if not _is_open(socket.id):
-        return
-    local_sockets[socket.id] = socket
-    try:
+    # The socket may have closed while its registration was queued.
+    if _is_open(socket.id):
+        local_sockets[socket.id] = socket
         synchronize_socket(socket.id, socket.group_id)
-    finally:
-        # Flask-SocketIO runs no disconnect handler for a socket that closes while it connects.
-        if not _is_open(socket.id):
-            unregister_socket(socket.id)
 
 
 def unregister_socket(socket_id: str) -> None:

@@ -10,30 +10,32 @@ from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.escalation import escalate_nurse_call
 from kinbell.nurse_calls.mailing import mail_iphone_recipients
 from kinbell.nurse_calls.models import NoCallReason, NurseCall
-from kinbell.presence.roster import Roster
+from kinbell.presence.snapshot import PresenceSnapshot
 from kinbell.push.messages import build_wake_push
 from kinbell.push.service import send_push
 
 
 def dispatch_emergency(
-    emergency: NurseCall, roster: Roster, preferred_session_id: UUID | None
+    emergency: NurseCall, presence: PresenceSnapshot, preferred_session_id: UUID | None
 ) -> None:
     """Start a call for `emergency`, or escalate it. Does not commit."""
-    notify_staff(emergency, roster, _start_call(emergency, roster, preferred_session_id))
+    notify_staff(emergency, presence, _start_call(emergency, presence, preferred_session_id))
 
 
-def notify_staff(emergency: NurseCall, roster: Roster, no_call_reason: NoCallReason | None) -> None:
+def notify_staff(
+    emergency: NurseCall, presence: PresenceSnapshot, no_call_reason: NoCallReason | None
+) -> None:
     """Escalate `emergency` if it has no call, and otherwise announce it. Does not commit."""
     if no_call_reason and emergency.is_open:
         escalate_nurse_call(emergency, no_call_reason)
         return
     emit_nurse_call_change(emergency)
-    if roster.has_iphone_staff:
+    if presence.has_iphone_staff:
         mail_iphone_recipients(emergency)
 
 
 def _start_call(
-    emergency: NurseCall, roster: Roster, preferred_session_id: UUID | None
+    emergency: NurseCall, presence: PresenceSnapshot, preferred_session_id: UUID | None
 ) -> NoCallReason | None:
     """Return None if the emergency now has its own call, and otherwise why it has none."""
     patient = emergency.patient
@@ -41,7 +43,7 @@ def _start_call(
         link_emergency(broadcast, emergency)
         return None
 
-    session_id = _choose_session(roster.online_patient_session_ids, preferred_session_id)
+    session_id = _choose_session(presence.online_patient_session_ids, preferred_session_id)
     if session_id and (incoming_call := find_incoming_call(patient)):
         _exclude_callers(emergency, incoming_call)
         join_call(incoming_call, patient, session_id)
@@ -54,10 +56,10 @@ def _start_call(
         send_push(patient.group_id, [patient.id], build_wake_push())
         return NoCallReason.PATIENT_OFFLINE
 
-    if not roster.staff_devices:
+    if not presence.staff_devices:
         return NoCallReason.NO_STAFF_REACHABLE
 
-    start_broadcast(emergency, session_id, roster.staff_devices)
+    start_broadcast(emergency, session_id, presence.staff_devices)
     return None
 
 

@@ -16,7 +16,7 @@ from kinbell.groups.models import Member, Presence
 from kinbell.groups.queries import lock_group
 from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind
 from kinbell.nurse_calls.service import count_press, create_nurse_call
-from kinbell.presence.roster import Roster, load_roster
+from kinbell.presence.snapshot import PresenceSnapshot, load_presence_snapshot
 from kinbell.transactions import commit_urgently, is_connection_lost, isolate_failure
 
 logger = logging.getLogger(__name__)
@@ -40,12 +40,12 @@ def trigger_emergency(device: Device, delay: timedelta, record_receipt: Callable
     again. It returns false if a copy of the press was committed meanwhile.
     """
     lock_group(device.group_id)
-    roster = load_roster(device.patient)
+    presence = load_presence_snapshot(device.patient)
     try:
         # One flush at the end writes each row once.
         with db.session.no_autoflush:
-            emergency = _store_press(device, delay, roster)
-            dispatch_emergency(emergency, roster, preferred_session_id=device.session_id)
+            emergency = _store_press(device, delay, presence)
+            dispatch_emergency(emergency, presence, preferred_session_id=device.session_id)
         db.session.flush()
     except Exception as error:
         # The caller retries the whole press once the database is back.
@@ -55,7 +55,7 @@ def trigger_emergency(device: Device, delay: timedelta, record_receipt: Callable
         db.session.rollback()
         lock_group(device.group_id)
         if record_receipt():
-            notify_staff(_store_press(device, delay, roster), roster, NoCallReason.CALL_FAILED)
+            notify_staff(_store_press(device, delay, presence), presence, NoCallReason.CALL_FAILED)
     commit_urgently()
 
 
@@ -64,15 +64,17 @@ def resume_emergency(patient: Member, session_id: UUID) -> None:
     emergency = _find_latest_emergency(patient.id)
     if emergency and emergency.is_open and emergency.no_call_reason == NoCallReason.PATIENT_OFFLINE:
         with isolate_failure(f"start the call of emergency {emergency.id}"):
-            dispatch_emergency(emergency, load_roster(patient), preferred_session_id=session_id)
+            dispatch_emergency(
+                emergency, load_presence_snapshot(patient), preferred_session_id=session_id
+            )
 
 
-def _store_press(device: Device, delay: timedelta, roster: Roster) -> NurseCall:
+def _store_press(device: Device, delay: timedelta, presence: PresenceSnapshot) -> NurseCall:
     emergency = _find_latest_emergency(device.patient_id)
     if emergency and (emergency.is_open or _is_responder_calling_back(emergency)):
         count_press(emergency, device)
         return emergency
-    return create_nurse_call(device, NurseCallKind.EMERGENCY, list(roster.staff_ids), delay)
+    return create_nurse_call(device, NurseCallKind.EMERGENCY, list(presence.staff_ids), delay)
 
 
 def _find_latest_emergency(patient_id: UUID) -> NurseCall | None:

@@ -6,6 +6,7 @@ from sqlalchemy import update
 from sqlalchemy.exc import OperationalError
 
 from kinbell.clock import get_current_time
+from kinbell.connections.queue import row_updates
 from kinbell.connections.service import local_sockets
 from kinbell.extensions import socketio
 from kinbell.presence.models import SocketConnection, WebProcess
@@ -90,6 +91,7 @@ def test_socket_that_closes_while_connecting_leaves_the_member_offline(patient, 
 
     with socket_connected.connected_to(close_transport):
         patient.connect_socket()
+    row_updates.join()
 
     assert get_member_row(database, patient).presence == "offline"
 

@@ -29,7 +29,7 @@ _SELECT_DEVICES = (
 
 
 @dataclass
-class Roster:
+class PresenceSnapshot:
     """Sessions and devices are in `PREFERENCE_ORDER`."""
 
     online_patient_session_ids: list[UUID] = field(default_factory=list)
@@ -38,17 +38,17 @@ class Roster:
     has_iphone_staff: bool = False
 
 
-def load_roster(patient: Member) -> Roster:
+def load_presence_snapshot(patient: Member) -> PresenceSnapshot:
     lock_group(patient.group_id)
     parameters = {"group_id": patient.group_id, "patient_id": patient.id}
     rows = db.session.connection().execute(_SELECT_DEVICES, parameters).all()
-    roster = Roster()
+    presence = PresenceSnapshot()
     for member_id, is_patient, session_id, is_online, is_reachable, is_iphone in rows:
         if not is_patient:
-            roster.staff_ids.add(member_id)
-            roster.has_iphone_staff |= bool(is_iphone)
+            presence.staff_ids.add(member_id)
+            presence.has_iphone_staff |= bool(is_iphone)
             if is_reachable:
-                roster.staff_devices.append(ReachableDevice(session_id, member_id, is_online))
+                presence.staff_devices.append(ReachableDevice(session_id, member_id, is_online))
         elif is_online:
-            roster.online_patient_session_ids.append(session_id)
-    return roster
+            presence.online_patient_session_ids.append(session_id)
+    return presence
