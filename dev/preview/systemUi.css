@@ -19,7 +19,7 @@ body:has(.launcher) {
   cursor: pointer;
 
   @media (height < 500px) {
-    margin-right: 64px;
+    inset: auto 64px 64px auto;
   }
 }
 

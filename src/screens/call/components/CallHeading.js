@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Typography } from '@components/ui';
 import { preventWordBreaks } from '@utils/lineBreaks';
 
@@ -16,11 +16,15 @@ const CallHeading = ({ text, isName = false, variant = 'display', style }) => {
       variant={variant}
       color="onDark"
       align="center"
-      style={style}
+      style={[styles.heading, style]}
     >
       {isName ? preventWordBreaks(text) : text}
     </Typography>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: { maxWidth: '100%' },
+});
 
 export default CallHeading;
