@@ -42,6 +42,7 @@ test('ringtones', async ({ createGroup, openDevice, capture, language, t }) => {
   await getButton(page, t('common.retry')).click();
   await capture(page, 'loading');
   await stopStalling();
+  await expect(page.getByText(t('media.ringtones.emptyTitle'))).toBeVisible();
   await capture(page, 'empty');
 
   await addRingtones(NAMES[language].slice(0, 2));
