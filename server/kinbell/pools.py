@@ -1,8 +1,8 @@
-"""The two pools of database connections.
+"""The pools of database connections: the default one, one for presses and one for sockets.
 
-Presses and sockets use the realtime pool, so they never wait behind exports or uploads. It also
-keeps their statements prepared: psycopg discards prepared statements at every rollback, and that is
-how a read-only request or poll ends.
+A press therefore never waits for a connection behind exports, reconnects or answers. Its statements
+also stay prepared: psycopg discards prepared statements at every rollback, and that is how a
+read-only request or a refused command ends.
 """
 
 from collections.abc import Hashable
@@ -15,9 +15,10 @@ from sqlalchemy import URL
 
 from kinbell.extensions import db
 
-REALTIME_BIND_KEY = "realtime"
-REALTIME_POOL_SIZE = 10
-# Applies to gateway messages and to socket commands separately, so neither queues behind the other.
+PRESS_BIND_KEY = "presses"
+PRESS_POOL_SIZE = 5
+SOCKET_BIND_KEY = "sockets"
+SOCKET_POOL_SIZE = 10
 MAX_CONNECTIONS_PER_GROUP = 3
 
 # Without these, a connection to a host that vanished blocks a press for minutes.
@@ -55,22 +56,29 @@ def build_pool_config(database_url: URL, pool_size: int) -> dict[str, Any]:
         "hide_parameters": True,
         "connect_args": _TCP_TIMEOUTS,
     }
-    realtime_options = default_options | {
+    prepared_options = default_options | {
         "url": url,
-        "pool_size": REALTIME_POOL_SIZE,
         "pool_events": [(_configure_planner, "connect")],
-        "connect_args": _TCP_TIMEOUTS | {"prepare_threshold": 0},
+        "connect_args": _TCP_TIMEOUTS | {"prepare_threshold": 1},
     }
     return {
         "SQLALCHEMY_DATABASE_URI": url,
         "SQLALCHEMY_ENGINE_OPTIONS": default_options,
-        "SQLALCHEMY_BINDS": {REALTIME_BIND_KEY: realtime_options},
+        "SQLALCHEMY_BINDS": {
+            PRESS_BIND_KEY: prepared_options | {"pool_size": PRESS_POOL_SIZE},
+            SOCKET_BIND_KEY: prepared_options | {"pool_size": SOCKET_POOL_SIZE},
+        },
     }
 
 
-def use_realtime_pool() -> None:
-    """Bind the current context's session to the realtime pool. Call before its first statement."""
-    db.session().bind = db.engines[REALTIME_BIND_KEY]
+def use_press_pool() -> None:
+    """Call before the first statement of the current context's session."""
+    db.session().bind = db.engines[PRESS_BIND_KEY]
+
+
+def use_socket_pool() -> None:
+    """Call before the first statement of the current context's session."""
+    db.session().bind = db.engines[SOCKET_BIND_KEY]
 
 
 def _configure_planner(connection: psycopg.Connection, _record: object) -> None:

@@ -9,12 +9,9 @@ from sqlalchemy import event
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, SessionTransaction
 
-from kinbell.extensions import db, socketio
+from kinbell.extensions import db
 
 logger = logging.getLogger(__name__)
-
-# Lets the bus listener emit a commit's events before its transaction's greenlet uses the CPU again.
-EMIT_DELAY_SECONDS = 0.005
 
 
 def get_transaction_list(key: str) -> list[Any]:
@@ -28,19 +25,6 @@ def get_transaction_list(key: str) -> list[Any]:
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Call `callback` if the current transaction commits. It must not use the database."""
     get_transaction_list("commit_callbacks").append(callback)
-
-
-def defer_until_commit(callback: Callable[[], object]) -> None:
-    """Call `callback` just before the commit, or before the next one after `commit_urgently`."""
-    get_transaction_list("deferred_callbacks").append(callback)
-
-
-def commit_urgently() -> None:
-    """Commit now, and move the deferred callbacks to a new transaction for the caller to commit."""
-    callbacks = db.session.info.pop("deferred_callbacks", [])
-    db.session.commit()
-    socketio.sleep(EMIT_DELAY_SECONDS)
-    get_transaction_list("deferred_callbacks").extend(callbacks)
 
 
 @contextmanager
@@ -84,14 +68,6 @@ def commit_separately(action: str) -> Iterator[None]:
 def is_connection_lost(error: BaseException) -> bool:
     """Whether `error` ended the whole transaction, which no savepoint survives."""
     return isinstance(error, DBAPIError) and error.connection_invalidated
-
-
-# Inserted before the bus's own `before_commit` hook, which sends what these callbacks publish.
-@event.listens_for(db.session, "before_commit", insert=True)
-def _run_deferred_callbacks(session: Session) -> None:
-    if not session.in_nested_transaction():
-        for callback in session.info.pop("deferred_callbacks", []):
-            callback()
 
 
 @event.listens_for(db.session, "after_commit")

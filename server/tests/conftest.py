@@ -5,7 +5,7 @@ from uuid import uuid4
 import flask_migrate
 import pytest
 
-from kinbell import background
+from kinbell import background, deferral
 from kinbell.app import create_app
 from kinbell.clock import get_current_time
 from kinbell.config import load_config
@@ -60,6 +60,11 @@ def enqueued_tasks(monkeypatch):
     tasks = []
     monkeypatch.setattr(background, "submit_task", lambda *task: tasks.append(task))
     return tasks
+
+
+@pytest.fixture(autouse=True)
+def commit_deferred_writes_at_once(monkeypatch):
+    monkeypatch.setattr(deferral, "spawn_later", lambda _delay, function, *args: function(*args))
 
 
 @pytest.fixture(autouse=True)

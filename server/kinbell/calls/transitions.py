@@ -13,11 +13,11 @@ from kinbell.calls.pushes import push_ring, push_ring_end
 from kinbell.calls.schemas import live_call_schema
 from kinbell.calls.signals import call_changed, deadline_set
 from kinbell.clock import get_current_time
+from kinbell.deferral import defer_write
 from kinbell.groups.queries import lock_group
 from kinbell.presence.signals import call_ringing
 from kinbell.realtime.emitter import emit_on_commit, emit_resource_change
 from kinbell.realtime.rooms import get_member_room, get_staff_room
-from kinbell.transactions import defer_until_commit
 
 
 class CallEvent(StrEnum):
@@ -59,7 +59,7 @@ def record_transition(call: Call, event: CallEvent) -> Iterator[None]:
     update_members = partial(_update_members, call.group_id, call.caller_id, before, after)
     if event == CallEvent.INVITE:
         # An emergency rings first. If its process then dies, the next transition sets the statuses.
-        defer_until_commit(update_members)
+        defer_write(update_members)
     else:
         update_members()
     if after.expires_at and after.expires_at != before.expires_at:

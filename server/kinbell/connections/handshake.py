@@ -9,7 +9,7 @@ from kinbell.auth.sessions import parse_session_token
 from kinbell.errors import ApiError
 from kinbell.extensions import db
 from kinbell.groups.access import Access, Actor, authorize_session
-from kinbell.pools import use_realtime_pool
+from kinbell.pools import use_socket_pool
 
 logger = logging.getLogger(__name__)
 
@@ -35,7 +35,7 @@ def authenticate_socket(auth: object) -> Actor:
 
 
 def _authorize_token(token: object) -> Actor:
-    use_realtime_pool()
+    use_socket_pool()
     actor = authorize_session(parse_session_token(token), Access.MEMBER)
     db.session.commit()
     return actor

@@ -14,7 +14,7 @@ from gevent.event import Event
 from gevent.queue import PriorityQueue
 
 from kinbell.extensions import socketio
-from kinbell.pools import use_realtime_pool
+from kinbell.pools import use_socket_pool
 
 logger = logging.getLogger(__name__)
 
@@ -49,7 +49,7 @@ def _run_updates(app: Flask) -> None:
     for _priority, _sequence_number, update_row, completion in row_updates:
         try:
             with app.app_context():
-                use_realtime_pool()
+                use_socket_pool()
                 update_row()
         except Exception:
             logger.exception("Could not update a socket row; the heartbeat will retry.")

@@ -5,10 +5,10 @@ from flask_smorest import Blueprint
 from kinbell.emergencies import bluetooth
 from kinbell.emergencies.schemas import BluetoothButtonSchema, BluetoothPressSchema
 from kinbell.groups.access import Access, Actor, require_access
-from kinbell.pools import use_realtime_pool
+from kinbell.pools import use_press_pool
 
 blueprint = Blueprint("emergencies", __name__)
-blueprint.before_request(use_realtime_pool)
+blueprint.before_request(use_press_pool)
 
 
 @blueprint.put("/bluetooth-button")

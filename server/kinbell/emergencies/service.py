@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, select
 
 from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.clock import get_current_time
+from kinbell.deferral import commit_urgently
 from kinbell.devices.models import Device
 from kinbell.emergencies.dispatch import dispatch_emergency, notify_staff
 from kinbell.extensions import db
@@ -17,7 +18,7 @@ from kinbell.groups.queries import lock_group
 from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind
 from kinbell.nurse_calls.service import count_press, create_nurse_call
 from kinbell.presence.snapshot import PresenceSnapshot, load_presence_snapshot
-from kinbell.transactions import commit_urgently, is_connection_lost, isolate_failure
+from kinbell.transactions import is_connection_lost, isolate_failure
 
 logger = logging.getLogger(__name__)
 
@@ -33,7 +34,7 @@ _SELECT_LATEST_EMERGENCY = (
 
 
 def trigger_emergency(device: Device, delay: timedelta, record_receipt: Callable[[], bool]) -> None:
-    """Store a press of `device`, ring or alert staff, and commit. The caller must commit again.
+    """Store a press of `device`, ring or alert staff, and commit.
 
     `delay` is the time between the press and its arrival at the server. If the call fails, the
     transaction is rolled back, and `record_receipt` must store the caller's deduplication row

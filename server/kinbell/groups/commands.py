@@ -14,7 +14,7 @@ from sqlalchemy.exc import OperationalError
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
 from kinbell.extensions import socketio
 from kinbell.groups.access import Access, authorize_session
-from kinbell.pools import GroupSemaphores, use_realtime_pool
+from kinbell.pools import GroupSemaphores, use_socket_pool
 
 logger = logging.getLogger(__name__)
 
@@ -44,7 +44,7 @@ def socket_command(
             session_id = request.environ[SESSION_ID_KEY]
             if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
                 raise RateLimitError(str(COMMAND_RATE_LIMIT))
-            use_realtime_pool()
+            use_socket_pool()
             with _group_semaphores[request.environ[GROUP_ID_KEY]]:
                 actor = authorize_session(session_id, access)
                 return handler(actor, **schema.load({} if payload is None else payload))

@@ -12,10 +12,10 @@ from kinbell.ingest.formats.kinbell_json import parse_kinbell_event
 from kinbell.ingest.formats.lorawan import parse_chirpstack_event, parse_things_stack_message
 from kinbell.ingest.schemas import GatewayEventSchema, IngestResultSchema
 from kinbell.ingest.service import IngestResult, Parser, ingest_message
-from kinbell.pools import use_realtime_pool
+from kinbell.pools import use_press_pool
 
 blueprint = Blueprint("ingest", __name__)
-blueprint.before_request(use_realtime_pool)
+blueprint.before_request(use_press_pool)
 
 
 def _build_documentation(body_schema: Any) -> dict[str, Any]:

@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
 
 from kinbell.clock import get_current_time
+from kinbell.deferral import defer_write
 from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
 from kinbell.devices.models import BUTTON_TYPES, Device, DeviceType
 from kinbell.devices.service import consume_test_press, emit_device_update, find_device
@@ -91,14 +92,15 @@ def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Ou
         is_press = payload.signal == Signal.PRESS
         record_unknown_device(group_id, uplink.external_id, uplink.gateway_format, is_press)
         return Outcome.UNKNOWN_DEVICE
-    outcome = _apply_signal(device, _get_signal(device, payload), uplink)
+    outcome = _classify_signal(device, _get_signal(device, payload), uplink)
+    update_status = partial(_update_device_status, group_id, device.id, payload, message)
     if outcome == Outcome.PRESS:
-        # The press is committed, so it neither waits for the rest of the message nor fails with it.
-        lock_group(group_id)
-        device = find_device(group_id, uplink.external_id)
-    if device:
-        _update_device_status(device, payload, message.received_at)
-        record_readings(device, _filter_readings(device, payload, message))
+        defer_write(update_status)
+        # This commits, so the press is stored even if its accompanying readings fail.
+        _commit_press(device, uplink)
+    else:
+        update_status()
+    record_readings(device, _filter_readings(device, payload, message))
     return outcome
 
 
@@ -114,7 +116,8 @@ def _get_signal(device: Device, payload: Payload) -> Signal:
     return Signal.UNDECODABLE if may_be_press else payload.signal
 
 
-def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
+def _classify_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
+    """Record a receipt, a fault or a test press. A real press is left to the caller."""
     if signal in (Signal.HEARTBEAT, Signal.OTHER):
         return Outcome.RECORDED
     if signal == Signal.UNDECODABLE and device.type not in BUTTON_TYPES:
@@ -126,17 +129,29 @@ def _apply_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
         return Outcome.FAULT
     if consume_test_press(device, uplink.occurred_at):
         return Outcome.TEST
+    return Outcome.PRESS
+
+
+def _commit_press(device: Device, uplink: Uplink) -> None:
     delay = get_current_time() - uplink.occurred_at
     if device.type == DeviceType.NURSE_CALL:
         open_routed_nurse_call(device, delay)
     else:
         # Also for a sensor: a wristband can have a button, and an admin can pick the wrong type.
-        trigger_emergency(device, delay, partial(record_receipt, device, signal, uplink.identity))
-    return Outcome.PRESS
+        trigger_emergency(
+            device, delay, partial(record_receipt, device, Signal.PRESS, uplink.identity)
+        )
 
 
-def _update_device_status(device: Device, payload: Payload, received_at: datetime) -> None:
-    device.last_seen_at = received_at
+def _update_device_status(
+    group_id: UUID, device_id: UUID, payload: Payload, message: GatewayMessage
+) -> None:
+    lock_group(group_id)
+    device = db.session.get(Device, device_id)
+    # After a press this runs in a later transaction, by which time the device may be removed.
+    if device is None:
+        return
+    device.last_seen_at = message.received_at
     if payload.signal == Signal.HEARTBEAT:
         device.reports_regularly = True
     if battery := payload.battery:

@@ -9,7 +9,7 @@ from sqlalchemy import text
 
 from kinbell.extensions import db
 from kinbell.groups.models import Group
-from kinbell.pools import REALTIME_POOL_SIZE, use_realtime_pool
+from kinbell.pools import PRESS_POOL_SIZE, SOCKET_POOL_SIZE, use_press_pool, use_socket_pool
 from tests.support.calls import connect_device
 from tests.support.devices import Gateway
 from tests.support.nurse_calls import Button, fetch_nurse_call
@@ -19,14 +19,14 @@ PRESS_TIMEOUT_SECONDS = 20
 THREAD_START_DELAY_SECONDS = 0.5
 
 
-def query_realtime_pool(database, sql):
+def query_pool(database, use_pool, sql):
     with database.begin_transaction() as session:
-        use_realtime_pool()
+        use_pool()
         return session.scalars(text(sql)).all()
 
 
-def terminate_idle_realtime_connection(database):
-    [pid] = query_realtime_pool(database, "SELECT pg_backend_pid()")
+def terminate_idle_socket_pool_connection(database):
+    [pid] = query_pool(database, use_socket_pool, "SELECT pg_backend_pid()")
     with database.begin_transaction() as session:
         session.execute(text("SELECT pg_terminate_backend(:pid, 30000)"), {"pid": pid})
 
@@ -65,7 +65,7 @@ def test_press_does_not_wait_for_the_default_pool(app, button, admin):
 def test_press_does_not_wait_for_the_gateways_of_a_locked_group(
     group, button, other_group, other_button, database
 ):
-    gateways = [Gateway(group.admin) for _ in range(REALTIME_POOL_SIZE)]
+    gateways = [Gateway(group.admin) for _ in range(PRESS_POOL_SIZE)]
     for gateway in gateways:
         gateway.send_event(button.device, event="heartbeat")
     presses = [partial(gateway.press, button.device) for gateway in gateways]
@@ -79,7 +79,7 @@ def test_press_does_not_wait_for_the_gateways_of_a_locked_group(
 def test_press_does_not_wait_for_the_socket_commands_of_a_locked_group(
     group, other_group, other_button, database
 ):
-    sockets = [group.admin.connect_socket() for _ in range(REALTIME_POOL_SIZE)]
+    sockets = [group.admin.connect_socket() for _ in range(SOCKET_POOL_SIZE)]
     payload = {"callId": str(uuid4())}
     commands = [partial(socket.send_command, "call:end", payload) for socket in sockets]
 
@@ -88,18 +88,21 @@ def test_press_does_not_wait_for_the_socket_commands_of_a_locked_group(
     assert fetch_nurse_call(other_group.admin)["pressCount"] == 1
 
 
-def test_statements_of_a_press_stay_prepared_after_a_read_only_request(button, admin, database):
+def test_statements_of_a_press_stay_prepared_after_other_rollbacks(button, admin, database):
     button.press()
 
     admin.get("/nurse-calls/recent")
+    admin.connect_socket().send_command("call:answer", {"callId": str(uuid4())})
 
-    statements = query_realtime_pool(database, "SELECT statement FROM pg_prepared_statements")
+    statements = query_pool(
+        database, use_press_pool, "SELECT statement FROM pg_prepared_statements"
+    )
     assert any(statement.startswith("INSERT INTO nurse_calls") for statement in statements)
 
 
 def test_answer_replaces_a_terminated_connection(admin, patient, database):
     callee = connect_device(patient)
     call = connect_device(admin).invite(callee)
-    terminate_idle_realtime_connection(database)
+    terminate_idle_socket_pool_connection(database)
 
     assert callee.answer(call)["state"] == "active"

@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from kinbell.calls import transitions
+from kinbell import deferral
 from kinbell.calls.models import Call
 from kinbell.calls.signals import call_changed
 from kinbell.extensions import db
@@ -25,10 +25,9 @@ def raise_database_error(_call):
 
 @pytest.fixture
 def call_without_statuses(button, tv, phone, monkeypatch):
-    """A ringing emergency whose press failed between its two commits."""
-    with monkeypatch.context() as patch, pytest.raises(RuntimeError):
-        patch.setattr(transitions, "update_statuses", Mock(side_effect=RuntimeError))
-        button.press()
+    """A ringing emergency whose deferred writes never ran."""
+    monkeypatch.setattr(deferral, "spawn_later", Mock())
+    button.press()
     [call] = phone.socket.receive_events("call:invite")
     return call
 
