@@ -14,8 +14,8 @@ from kinbell.transactions import commit_separately, get_transaction_list
 
 Write = Callable[[], object]
 
-# Lets the bus listener emit the ring before the deferred writes use the CPU.
-BACKGROUND_DELAY_SECONDS = 0.005
+# Lets the ring reach hundreds of sockets before the deferred writes use the CPU.
+BACKGROUND_DELAY_SECONDS = 0.05
 
 # Leaves the CPU to the other presses of a burst.
 _background_semaphore = BoundedSemaphore(2)
