@@ -12,7 +12,8 @@ from kinbell.extensions import db
 from kinbell.groups.invites import emit_invite_change
 from kinbell.groups.members import emit_member_change
 from kinbell.groups.models import Group, Invite, Member, Role
-from kinbell.groups.queries import get_member, list_members, lock_group
+from kinbell.groups.queries import get_member, lock_group
+from kinbell.groups.rosters import list_members
 from kinbell.groups.signals import group_deleted, member_removed
 from kinbell.mail.service import cancel_mail
 

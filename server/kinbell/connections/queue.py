@@ -4,7 +4,6 @@ Thousands of sockets reconnect after an outage. Doing a few at a time leaves the
 the group lock and the CPU available to an emergency press.
 """
 
-import logging
 from collections.abc import Callable
 from enum import IntEnum
 from itertools import count
@@ -14,9 +13,8 @@ from gevent.event import Event
 from gevent.queue import PriorityQueue
 
 from kinbell.extensions import socketio
+from kinbell.logs import log_failure
 from kinbell.pools import use_socket_pool
-
-logger = logging.getLogger(__name__)
 
 WORKER_COUNT = 2
 
@@ -47,11 +45,9 @@ def start_row_update_workers(app: Flask) -> None:
 
 def _run_updates(app: Flask) -> None:
     for _priority, _sequence_number, update_row, completion in row_updates:
-        try:
-            with app.app_context():
-                use_socket_pool()
-                update_row()
-        except Exception:
-            logger.exception("Could not update a socket row; the heartbeat will retry.")
+        # The heartbeat retries a failed update.
+        with log_failure("update a socket row"), app.app_context():
+            use_socket_pool()
+            update_row()
         completion.set()
         row_updates.task_done()

@@ -10,7 +10,8 @@ from kinbell.errors import ApiError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor, get_editable_member
 from kinbell.groups.models import Member, Role
-from kinbell.groups.queries import lock_group, select_members
+from kinbell.groups.queries import lock_group
+from kinbell.groups.rosters import build_member_condition
 from kinbell.realtime.emitter import emit_resource_change
 from kinbell.realtime.rooms import get_group_room
 
@@ -23,7 +24,7 @@ def add_member(
     """Add a member to the current transaction. Does not commit."""
     lock_group(group_id)
     member_count = db.session.execute(
-        select(func.count()).select_from(select_members(group_id).subquery())
+        select(func.count()).where(build_member_condition(group_id))
     ).scalar_one()
     if member_count >= MAX_MEMBER_COUNT:
         raise ApiError("group_full", f"A group has at most {MAX_MEMBER_COUNT} members.")

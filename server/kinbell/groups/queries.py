@@ -1,10 +1,9 @@
 """Group-scoped lookups and the group lock."""
 
-from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Row, Select, bindparam, func, select, true
+from sqlalchemy import Executable, Row, bindparam, func, select, true
 
 from kinbell.errors import NotFoundError
 from kinbell.extensions import db
@@ -62,15 +61,6 @@ def get_member(group_id: UUID, member_id: UUID, role: Role | None = None) -> Mem
     if member.removed_at or (role and member.role != role):
         raise NotFoundError("Member")
     return member
-
-
-def select_members(group_id: UUID, role: Role | None = None) -> Select[Member]:
-    statement = select(Member).where(Member.group_id == group_id, Member.removed_at.is_(None))
-    return statement.where(Member.role == role) if role else statement
-
-
-def list_members(group_id: UUID, role: Role | None = None) -> Sequence[Member]:
-    return db.session.scalars(select_members(group_id, role).order_by(Member.created_at)).all()
 
 
 def find_account_member(account_id: UUID) -> Member | None:

@@ -1,9 +1,11 @@
 """Filters and the sort key that lists of members, and of their rows, have in common."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 
+from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member, Role
 from kinbell.groups.names import build_search_key
@@ -26,6 +28,11 @@ def build_member_condition(
         search_key = select(build_search_key(search)).scalar_subquery()
         conditions.append(func.strpos(Member.search_key, search_key) > 0)
     return and_(*conditions)
+
+
+def list_members(group_id: UUID, role: Role | None = None) -> Sequence[Member]:
+    statement = select(Member).where(build_member_condition(group_id, role))
+    return db.session.scalars(statement.order_by(Member.created_at)).all()
 
 
 def list_visible_members(
