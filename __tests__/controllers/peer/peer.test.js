@@ -35,7 +35,7 @@ function openPeer({ isPolite = false } = {}) {
   };
 }
 
-async function connectPeer() {
+async function negotiateVideo() {
   const context = openPeer();
   await context.peer.negotiateKinds(['video']);
   await context.peer.receiveSignal({
@@ -43,6 +43,11 @@ async function connectPeer() {
     sdp: VIDEO_SDP,
     offerNumber: 1,
   });
+  return context;
+}
+
+async function connectPeer() {
+  const context = await negotiateVideo();
   context.connection.setConnectionState('connected');
   return context;
 }
@@ -51,7 +56,7 @@ it('never offers on the polite side', async () => {
   const { peer, signals } = openPeer({ isPolite: true });
 
   await peer.negotiateKinds(['video', 'audio']);
-  await peer.restartIce();
+  await peer.restartIfInterrupted();
 
   expect(signals).toEqual([]);
 });
@@ -92,6 +97,47 @@ it('repeats an offer that gets no answer', async () => {
   await jest.advanceTimersByTimeAsync(2 * NEGOTIATION_TIMEOUT_MS);
 
   expect(countIceRestarts()).toBe(2);
+});
+
+it('repeats an unanswered offer if the transport connected during its creation', async () => {
+  const { peer, connection, countIceRestarts } = await negotiateVideo();
+  const createOffer = connection.createOffer.bind(connection);
+  jest.spyOn(connection, 'createOffer').mockImplementationOnce(options => {
+    connection.setConnectionState('connected');
+    return createOffer(options);
+  });
+  await peer.negotiateKinds(['video', 'audio']);
+
+  await jest.advanceTimersByTimeAsync(NEGOTIATION_TIMEOUT_MS);
+
+  expect(countIceRestarts()).toBe(1);
+});
+
+describe('restartIfInterrupted', () => {
+  it('repeats an unanswered offer of a connected transport', async () => {
+    const { peer, countIceRestarts } = await connectPeer();
+    await peer.negotiateKinds(['video', 'audio']);
+
+    await peer.restartIfInterrupted();
+
+    expect(countIceRestarts()).toBe(1);
+  });
+
+  it('restarts a transport that has not connected', async () => {
+    const { peer, countIceRestarts } = await negotiateVideo();
+
+    await peer.restartIfInterrupted();
+
+    expect(countIceRestarts()).toBe(1);
+  });
+
+  it('leaves an established connection unchanged', async () => {
+    const { peer, countIceRestarts } = await connectPeer();
+
+    await peer.restartIfInterrupted();
+
+    expect(countIceRestarts()).toBe(0);
+  });
 });
 
 it('restarts ICE when the transport stays disconnected', async () => {

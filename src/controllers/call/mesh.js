@@ -172,14 +172,8 @@ export function createMesh({ webrtc, sendSignal, onError }) {
       }
     },
 
-    /** Skips the retry delay of connections whose signals were lost while the socket was down. */
     restartInterruptedPeers() {
-      const { peers } = useCallMediaStore.getState();
-      for (const [key, { peer }] of linksByKey) {
-        if (peers[key]?.state !== 'connected') {
-          peer.restartIce();
-        }
-      }
+      linksByKey.forEach(({ peer }) => peer.restartIfInterrupted());
     },
   };
 }

@@ -39,6 +39,7 @@ export function createPeer({
   const remoteTracks = new Set();
   const queuedCandidates = [];
   let lastOfferNumber = 0;
+  let lastAnsweredOfferNumber = 0;
   let state = 'connecting';
   let restartTimer;
   let isClosed = false;
@@ -115,7 +116,8 @@ export function createPeer({
         return;
       }
       await applyRemoteDescription(signal);
-      cancelIceRestartIfConnected();
+      lastAnsweredOfferNumber = signal.offerNumber;
+      cancelIceRestartIfEstablished();
     },
     async candidate({ candidate }) {
       if (connection.remoteDescription) {
@@ -138,11 +140,13 @@ export function createPeer({
     restartTimer = setTimeout(restartIce, delayMs);
   }
 
-  function cancelIceRestartIfConnected() {
-    if (
-      connection.connectionState === 'connected' &&
-      connection.signalingState === 'stable'
-    ) {
+  /** Compares offer numbers, because `signalingState` is still 'stable' while an offer is being created. */
+  const isEstablished = () =>
+    connection.connectionState === 'connected' &&
+    lastAnsweredOfferNumber === lastOfferNumber;
+
+  function cancelIceRestartIfEstablished() {
+    if (isEstablished()) {
       clearTimeout(restartTimer);
     }
   }
@@ -160,7 +164,7 @@ export function createPeer({
     }
     const { connectionState } = connection;
     if (connectionState === 'connected') {
-      cancelIceRestartIfConnected();
+      cancelIceRestartIfEstablished();
       setState('connected');
     } else if (['disconnected', 'failed'].includes(connectionState)) {
       scheduleIceRestart(
@@ -209,7 +213,12 @@ export function createPeer({
     receiveSignal: signal =>
       enqueueNegotiation(() => signalHandlers[signal.type](signal)),
 
-    restartIce,
+    /** Skips the retry delay, for signals that were lost while the socket was down. */
+    async restartIfInterrupted() {
+      if (!isEstablished()) {
+        await restartIce();
+      }
+    },
 
     readStatistics: async () =>
       summarizeStatistics(await connection.getStats()),
