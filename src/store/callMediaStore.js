@@ -23,6 +23,19 @@ export const useCallMediaStore = create(() => ({
 
 export const getPeerKey = (callId, sessionId) => `${callId}:${sessionId}`;
 
+export const updatePeerStatus = (key, changes) =>
+  useCallMediaStore.setState(({ peers }) => ({
+    peers: {
+      ...peers,
+      [key]: { ...INITIAL_PEER_STATUS, ...peers[key], ...changes },
+    },
+  }));
+
+export const removePeerStatus = key =>
+  useCallMediaStore.setState(({ peers: { [key]: removed, ...peers } }) => ({
+    peers,
+  }));
+
 export const selectPeerStatus = ({ peers }, call, participant) =>
   peers[getPeerKey(call.id, participant.sessionId)] ?? INITIAL_PEER_STATUS;
 

@@ -1,4 +1,4 @@
-import { UNANSWERED_CLOSE_DELAY_MS } from '@controllers/call/mesh';
+import { UNANSWERED_CLOSE_DELAY_MS } from '@controllers/call/linkClosing';
 import { useCallMediaStore } from '@store/callMediaStore';
 import {
   buildActiveCall,

@@ -11,6 +11,7 @@ import { createCameraFlips, FLIP_FAILURE_SIGNAL } from './cameraFlips';
 import { createCommands, RACE_ERROR_CODES } from './commands';
 import { createMesh } from './mesh';
 import { createReconnection } from './reconnection';
+import { createSignalRouter } from './signalRouter';
 import { createStatusReporter } from './statusReporter';
 import { createSystemResources } from './systemResources';
 
@@ -49,6 +50,7 @@ export function createCallController({ adapters }) {
     sendSignal,
     onError: recordError,
   });
+  const signalRouter = createSignalRouter({ mesh, sendSignal });
   const callMedia = createCallMedia({ adapters, mesh });
   const cameraFlips = createCameraFlips({ callMedia, sendSignal });
   const statusReporter = createStatusReporter(sendBestEffort);
@@ -75,7 +77,7 @@ export function createCallController({ adapters }) {
     if (signal.data.type === FLIP_FAILURE_SIGNAL) {
       cameraFlips.handleFlipFailure();
     } else {
-      mesh.receiveSignal(signal);
+      signalRouter.routeSignal(signal);
     }
   }
 
