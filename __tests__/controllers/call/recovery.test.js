@@ -6,6 +6,7 @@ import {
 } from '@store/callStore';
 import {
   buildActiveCall,
+  buildBroadcast,
   buildCall,
   buildJoinedLeg,
   buildRingingCall,
@@ -20,6 +21,7 @@ import {
   disconnectSocket,
   listSentPayloads,
   receiveCall,
+  receiveEvent,
   reconnectSocket,
   runAction,
   startCallController,
@@ -140,6 +142,20 @@ it('reports on reconnect a mute that was set offline', async () => {
   await reconnectSocket([call]);
 
   expect(listSentPayloads('call:media')).toMatchObject([{ audio: 'off' }]);
+});
+
+it('gives the ICE servers to a connection that opened before the call list', async () => {
+  const { webrtc } = startCallController(haru);
+  const call = buildBroadcast(haru);
+  const iceServers = [{ urls: ['turn:turn.example'] }];
+  await receiveEvent('call:invite', call);
+
+  await receiveEvent('call:state', { calls: [call], iceServers });
+
+  expect(webrtc.connections[0].configuration).toEqual({
+    iceServers,
+    bundlePolicy: 'max-bundle',
+  });
 });
 
 describe('after an app restart', () => {

@@ -16,6 +16,10 @@ class FakePeerConnection extends EventTarget {
     this.configuration = configuration;
   }
 
+  setConfiguration(configuration) {
+    this.configuration = configuration;
+  }
+
   addTransceiver(kind, { direction }) {
     const sender = {
       track: null,

@@ -24,8 +24,10 @@ export function createMesh({ webrtc, sendSignal, onError }) {
   return {
     findLink: key => linksByKey.get(key),
 
+    /** On a new socket, a call's event can open a link before the ICE servers arrive. */
     setIceServers(nextIceServers) {
       iceServers = nextIceServers;
+      linksByKey.forEach(({ peer }) => peer.setIceServers(iceServers));
     },
 
     /** `tracks` is `{ video, audio }`; a null track sends nothing. */

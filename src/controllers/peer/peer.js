@@ -5,6 +5,12 @@ export const DISCONNECTED_TIMEOUT_MS = 2000;
 /** Signals are not buffered while a socket is down, so an offer or its answer can be lost. */
 export const NEGOTIATION_TIMEOUT_MS = 6000;
 
+/** With one bundled transport, a kind that is added later needs no ICE or DTLS handshake. */
+const buildConfiguration = iceServers => ({
+  iceServers,
+  bundlePolicy: 'max-bundle',
+});
+
 /**
  * Wraps one RTCPeerConnection. The impolite side creates every offer and the polite side
  * only answers, so offers never collide.
@@ -29,11 +35,9 @@ export function createPeer({
   onStateChange,
   onError,
 }) {
-  // With one bundled transport, a kind that is added later needs no ICE or DTLS handshake.
-  const connection = webrtc.createPeerConnection({
-    iceServers,
-    bundlePolicy: 'max-bundle',
-  });
+  const connection = webrtc.createPeerConnection(
+    buildConfiguration(iceServers),
+  );
   const offeredKinds = new Set();
   const localTracks = { audio: null, video: null };
   const remoteTracks = new Set();
@@ -212,6 +216,10 @@ export function createPeer({
 
     receiveSignal: signal =>
       enqueueNegotiation(() => signalHandlers[signal.type](signal)),
+
+    /** Takes effect when ICE next starts or restarts. */
+    setIceServers: nextIceServers =>
+      connection.setConfiguration(buildConfiguration(nextIceServers)),
 
     /** Skips the retry delay, for signals that were lost while the socket was down. */
     async restartIfInterrupted() {
