@@ -23,6 +23,7 @@ import {
   receiveCall,
   receiveEvent,
   reconnectSocket,
+  refuseCommand,
   runAction,
   startCallController,
 } from '../../support/callHarness';
@@ -178,6 +179,22 @@ describe('after an app restart', () => {
     await acknowledgeCommand('call:rejoin', call);
 
     expect(webrtc.connections[0].getSentKinds()).toEqual([]);
+  });
+
+  it('does not apply mute and video off to the next call if the rejoin is lost', async () => {
+    const { webrtc } = startCallController(maria);
+    await reconnectSocket([
+      buildCall([
+        buildJoinedLeg(ken),
+        buildJoinedLeg(maria, { audio: 'off', video: 'off' }),
+      ]),
+    ]);
+    await refuseCommand('call:rejoin', 'offline');
+    await reconnectSocket([]);
+
+    await receiveCall(buildActiveCall([haru, maria], { id: 'call-2' }));
+
+    expect(webrtc.connections[0].getSentKinds()).toEqual(['video', 'audio']);
   });
 
   it("sends a notification's answer once the call list has arrived", async () => {

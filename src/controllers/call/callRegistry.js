@@ -3,9 +3,16 @@ import { useSessionStore } from '@store/sessionStore';
 import { toDeviceCall } from './deviceCall';
 import { announceCallEnd, announceDepartures } from './outcomes';
 
+/** After an app restart, only the server's `leg` has the user's choices. */
+const readMediaChoices = leg => ({
+  ...(leg.audio === 'off' && { isMuted: true }),
+  ...(leg.video === 'off' && { isVideoOff: true }),
+});
+
 function storeCall(call) {
+  const isStored = Boolean(findCall(call.id));
   useCallStore.setState(({ calls }) => {
-    const nextCalls = findCall(call.id)
+    const nextCalls = isStored
       ? calls.map(other => (other.id === call.id ? call : other))
       : [...calls, call];
     return {
@@ -13,6 +20,7 @@ function storeCall(call) {
         (first, second) => first.isHolding - second.isHolding,
       ),
       outcome: null,
+      ...(call.isJoined && !isStored && readMediaChoices(call.self)),
     };
   });
 }

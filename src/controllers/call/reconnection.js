@@ -19,7 +19,7 @@ export function createReconnection({ registry, commands }) {
   }
 
   function restoreCall(serverCall) {
-    const { id, isJoined, self } = toDeviceCall(
+    const { id, isJoined } = toDeviceCall(
       serverCall,
       useSessionStore.getState(),
     );
@@ -28,10 +28,6 @@ export function createReconnection({ registry, commands }) {
       commands.leaveCall(id);
     } else if (isJoined && !findCall(id)) {
       // The app restarted during the call.
-      useCallStore.setState({
-        isMuted: self.audio === 'off',
-        isVideoOff: self.video === 'off',
-      });
       commands.rejoinCall(id);
     } else {
       registry.applyCall(serverCall);
