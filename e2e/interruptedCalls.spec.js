@@ -11,6 +11,7 @@ import { loadApp, VIEWPORTS } from './support/devices';
 import { expect, test as base } from './support/fixtures';
 import { getButton } from './support/locators';
 import {
+  expectLiveMedia,
   expectMediaBetween,
   expectMediaReleased,
   expectNoMediaSent,
@@ -103,6 +104,22 @@ test('a call that was hung up while offline stays ended', async ({
 
   await expectMediaReleased(tv);
   await expectMediaReleased(phone);
+});
+
+test('a muted party who restarts the app stays muted', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv } = await establishCall({ createGroup, openDevice, t });
+  await getButton(phone, 'Mute').click();
+  await expect(tv.getByText('No sound')).toBeVisible();
+
+  await phone.reload();
+
+  await expectLiveMedia(phone);
+  await expectLiveMedia(tv, { kinds: ['video'] });
+  await expect(tv.getByText('No sound')).toBeVisible();
 });
 
 test('staff whose socket dropped while ringing can still answer', async ({

@@ -43,6 +43,7 @@ export function startCallController(member) {
   queryClient.setQueryData(['members'], [maria, ken, haru, edith]);
   startedController = createCallController({ adapters });
   startedController.start();
+  dispatchSocketEvent('call:state', { calls: [], iceServers: [] });
   return { controller: startedController, adapters, webrtc: adapters.webrtc };
 }
 
@@ -62,7 +63,10 @@ export const receiveEvent = (event, payload) =>
 export const receiveCall = call => receiveEvent('call:update', call);
 
 export const disconnectSocket = () =>
-  runAction(() => useConnectionStore.setState({ isConnected: false }));
+  runAction(() => {
+    useConnectionStore.setState({ isConnected: false });
+    dispatchSocketEvent('disconnect');
+  });
 
 export const reconnectSocket = calls =>
   runAction(() => {

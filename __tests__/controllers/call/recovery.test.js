@@ -168,6 +168,17 @@ describe('after an app restart', () => {
     expect(listSentPayloads('call:rejoin')).toEqual([{ callId: 'call-1' }]);
   });
 
+  it('rejoins although an update precedes the call list', async () => {
+    startCallController(maria);
+    const call = buildActiveCall([maria, haru]);
+    await disconnectSocket();
+
+    await receiveCall(call);
+    await reconnectSocket([call]);
+
+    expect(listSentPayloads('call:rejoin')).toEqual([{ callId: 'call-1' }]);
+  });
+
   it('keeps mute and video off', async () => {
     const { webrtc } = startCallController(maria);
     const call = buildCall([

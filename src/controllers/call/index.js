@@ -15,7 +15,7 @@ import { createSignalRouter } from './signalRouter';
 import { createStatusReporter } from './statusReporter';
 import { createSystemResources } from './systemResources';
 
-/** Each of these events carries the whole call. */
+/** Each of these events carries the whole call, as `call:update` does. */
 const CALL_EVENTS = [
   'call:invite',
   'call:answer',
@@ -23,7 +23,6 @@ const CALL_EVENTS = [
   'call:hold',
   'call:end',
   'call:missed',
-  'call:update',
 ];
 
 /**
@@ -114,7 +113,9 @@ export function createCallController({ adapters }) {
         ...CALL_EVENTS.map(event =>
           subscribeToEvent(event, registry.applyCall),
         ),
+        subscribeToEvent('call:update', reconnection.applyCallUpdate),
         subscribeToEvent('call:state', handleCallList),
+        subscribeToEvent('disconnect', reconnection.invalidateCallList),
         subscribeToEvent('call:iceServers', ({ iceServers }) =>
           mesh.setIceServers(iceServers),
         ),

@@ -7,6 +7,7 @@ import { toDeviceCall } from './deviceCall';
 /** Reconciles this device with the list of calls that the server sends on every connect. */
 export function createReconnection({ registry, commands }) {
   let deferredAnswerCallId = null;
+  let hasCallList = false;
 
   function dropUnlistedCalls(serverCalls) {
     const listedIds = serverCalls.map(({ id }) => id);
@@ -35,7 +36,19 @@ export function createReconnection({ registry, commands }) {
   }
 
   return {
+    /** Going online updates this device's calls before the list is sent. Storing an unknown one would skip its rejoin. */
+    applyCallUpdate(serverCall) {
+      if (hasCallList || findCall(serverCall.id)) {
+        registry.applyCall(serverCall);
+      }
+    },
+
+    invalidateCallList() {
+      hasCallList = false;
+    },
+
     applyCallList(serverCalls) {
+      hasCallList = true;
       dropUnlistedCalls(serverCalls);
       serverCalls.forEach(restoreCall);
       if (deferredAnswerCallId) {
