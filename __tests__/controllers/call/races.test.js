@@ -16,6 +16,7 @@ import {
   listCallIds,
   listSentPayloads,
   receiveCall,
+  receiveEvent,
   receiveOffer,
   reconnectSocket,
   runAction,
@@ -33,6 +34,22 @@ it('keeps an outgoing call when a call list crosses its invite', async () => {
   await acknowledgeCommand('call:invite', buildBroadcast(haru, { id: callId }));
 
   expect(listCallIds()).toEqual([callId]);
+});
+
+it('restores an outgoing call whose acknowledgement overtook an earlier call list', async () => {
+  const { controller } = startCallController(haru);
+  await runAction(controller.startBroadcast);
+  const [{ callId }] = listSentPayloads('call:invite');
+  const call = buildBroadcast(haru, { id: callId });
+  await acknowledgeCommand('call:invite', call);
+  await reconnectSocket([]);
+
+  await receiveEvent('call:invite', call);
+
+  expect(useCallStore.getState()).toMatchObject({
+    calls: [{ id: callId }],
+    outcome: null,
+  });
 });
 
 it('does not ring for an invite that arrives after the end of its call', async () => {

@@ -34,6 +34,13 @@ function removeCall(callId) {
   });
 }
 
+/** Ends a call whose last transition this device did not receive. A later event can restore it. */
+function dropCall(callId) {
+  const call = findCall(callId);
+  removeCall(callId);
+  announceCallEnd(call, { ...call, endReason: 'disconnected' });
+}
+
 /** Stores `call` while it involves this device, and tells the user who left or why it ended. */
 function applyTransition(call) {
   const previous = findCall(call.id);
@@ -94,14 +101,14 @@ export function createCallRegistry() {
     markCallLeft: callId => leftCallIds.add(callId),
     hasLeftCall: callId => leftCallIds.has(callId),
 
-    /** Ends a call whose last transition this device did not receive. */
-    dropCall(callId) {
-      const call = findCall(callId);
-      if (call.isJoined) {
+    dropCall,
+
+    /** Like `dropCall`, for a call in which the server may still list this device as joined. */
+    leaveCallOffline(callId) {
+      if (findCall(callId).isJoined) {
         leftCallIds.add(callId);
       }
-      removeCall(callId);
-      announceCallEnd(call, { ...call, endReason: 'disconnected' });
+      dropCall(callId);
     },
 
     /** Does nothing if the server's call has replaced the provisional one. */

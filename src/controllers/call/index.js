@@ -57,7 +57,7 @@ export function createCallController({ adapters }) {
     statusReporter,
     createSystemResources(adapters),
     createAutoAnswerTimer(commands.answerCall),
-    createOfflineTimer(registry.dropCall),
+    createOfflineTimer(registry.leaveCallOffline),
   ];
   let unsubscribers = [];
 
