@@ -1,4 +1,5 @@
 import { STABLE_MEDIA_DELAY_MS } from '@controllers/call/callTimers';
+import { REPORT_RETRY_DELAY_MS } from '@controllers/call/statusReporter';
 import {
   buildCall,
   buildJoinedLeg,
@@ -10,6 +11,7 @@ import {
   connectCall,
   listSentPayloads,
   receiveCall,
+  refuseCommand,
   runAction,
 } from '../../support/callHarness';
 
@@ -42,6 +44,31 @@ describe('the connection report', () => {
       callId: 'call-1',
       isMediaConnected: false,
     });
+  });
+
+  it('is repeated if the server could not store it', async () => {
+    await connectCall();
+    await advanceTime(STABLE_MEDIA_DELAY_MS);
+    await refuseCommand('call:connection', 'unavailable');
+
+    await advanceTime(REPORT_RETRY_DELAY_MS);
+
+    expect(listSentPayloads('call:connection')).toHaveLength(2);
+  });
+
+  it('is not repeated once the server has stored it', async () => {
+    await connectCall();
+    await advanceTime(STABLE_MEDIA_DELAY_MS);
+    await receiveCall(
+      buildCall([
+        buildJoinedLeg(maria, { isMediaConnected: true }),
+        buildJoinedLeg(haru),
+      ]),
+    );
+
+    await advanceTime(REPORT_RETRY_DELAY_MS);
+
+    expect(listSentPayloads('call:connection')).toHaveLength(1);
   });
 
   it('is sent once for stable media', async () => {

@@ -2,6 +2,9 @@ import { useCallMediaStore } from '@store/callMediaStore';
 import { useCallStore } from '@store/callStore';
 import { createStableMediaTimer } from './callTimers';
 
+/** The server ends a leg that has not reported connected media for 20 s. */
+export const REPORT_RETRY_DELAY_MS = 5000;
+
 function describeOwnMedia(
   { isMuted, isVideoOff, isForeground },
   { audioFailure, videoFailure },
@@ -17,6 +20,7 @@ function describeOwnMedia(
 export function createStatusReporter(sendReport) {
   // The reports that are unanswered. A new version of the call or `reset` permits a repeat.
   let sentReportKeys = new Set();
+  let retryTimer;
   // Connected media is reported late, because the report acknowledges an emergency, and the
   // resulting events and renders would delay the first frame.
   const stableMediaTimer = createStableMediaTimer(synchronize);
@@ -53,6 +57,15 @@ export function createStatusReporter(sendReport) {
     const newReports = dueReports.filter(({ key }) => !sentReportKeys.has(key));
     sentReportKeys = new Set(dueReports.map(({ key }) => key));
     newReports.forEach(({ event, payload }) => sendReport(event, payload));
+    if (newReports.length > 0) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(repeatDueReports, REPORT_RETRY_DELAY_MS);
+    }
+  }
+
+  function repeatDueReports() {
+    sentReportKeys.clear();
+    synchronize();
   }
 
   return { synchronize, reset: () => sentReportKeys.clear() };
