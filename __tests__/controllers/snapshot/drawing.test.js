@@ -164,6 +164,26 @@ test('no snapshot is requested for a call that has just been answered', async ()
   expect(listSentPayloads('snapshot:sync')).toEqual([]);
 });
 
+test('the snapshot is requested for a call that was answered while offline', async () => {
+  await joinCall(haru, buildRingingCall(maria, haru));
+  await disconnectSocket();
+
+  await receiveEvent('connect');
+  await reconnectSocket([buildActiveCall([maria, haru])]);
+
+  expect(listSentPayloads('snapshot:sync')).toEqual([{ callId: 'call-1' }]);
+});
+
+test('the snapshot is requested when the server resends its state on an open socket', async () => {
+  await joinCall(haru, buildRingingCall(maria, haru));
+  const call = buildActiveCall([maria, haru]);
+  await receiveCall(call);
+
+  await receiveEvent('call:state', { calls: [call], iceServers: [] });
+
+  expect(listSentPayloads('snapshot:sync')).toEqual([{ callId: 'call-1' }]);
+});
+
 test('a patient’s snapshot closes when the last staff member leaves', async () => {
   await openSnapshot(haru, buildActiveCall([maria, haru, edith]));
 

@@ -93,7 +93,8 @@ export const createSnapshotController = ({ adapters }) => {
     start() {
       unsubscribers = [
         useCallStore.subscribe(handleCallChange),
-        subscribeToEvent('connect', requestState),
+        // The call list follows any gap in the events. The call controller starts first and has applied it.
+        subscribeToEvent('call:state', requestState),
         subscribeToEvent('snapshot:state', handleState),
         subscribeToEvent('snapshot:request', handleCaptureRequest),
         subscribeToChange('stroke'),
