@@ -49,3 +49,15 @@ it('keeps the facing mode when the device has one camera', async () => {
 
   expect(media.getState().facingMode).toBe('user');
 });
+
+it('starts with the front camera after a release during a flip', async () => {
+  const { media } = createMedia();
+  await media.setKinds(['video']);
+  const flipping = media.flipCamera();
+  media.release();
+  await flipping;
+
+  await media.setKinds(['video']);
+
+  expect(media.getState().videoTrack.facingMode).toBe('user');
+});

@@ -89,17 +89,17 @@ export function createLocalMedia({ webrtc, onChange, videoFormat }) {
 
     /** Rejects when the device has one camera. Does nothing while the camera is closed. */
     async flipCamera() {
-      if (!sources.video.track) {
+      const { track } = sources.video;
+      if (!track) {
         return;
       }
       const nextFacingMode = facingMode === 'user' ? 'environment' : 'user';
-      await webrtc.switchCamera(
-        sources.video.track,
-        nextFacingMode,
-        videoFormat,
-      );
-      facingMode = nextFacingMode;
-      onChange(getState());
+      await webrtc.switchCamera(track, nextFacingMode, videoFormat);
+      // The camera may have been released during the switch.
+      if (sources.video.track === track) {
+        facingMode = nextFacingMode;
+        onChange(getState());
+      }
     },
 
     /** Releases both devices. The next `setKinds` starts with the front camera. */
