@@ -185,6 +185,9 @@ test('a device with one camera reports a failed flip', async () => {
 describe('on a staff device', () => {
   const receiveOwnStream = () => receiveStream({ cameraId: getSessionId(ken) });
 
+  const listRequestedModes = () =>
+    listSentPayloads('monitor:cameraMode').map(({ isOn }) => isOn);
+
   async function startCameraMode() {
     const harness = startMonitorController(ken);
     await runAction(harness.monitor.enterCameraMode);
@@ -222,6 +225,36 @@ describe('on a staff device', () => {
       { isOn: true },
       { isOn: true },
     ]);
+  });
+
+  test('a lost end of camera mode is reported after a reconnection', async () => {
+    const { monitor } = await startCameraMode();
+    await runAction(monitor.dismissQuietWatch);
+    await refuseCommand('monitor:cameraMode', 'offline');
+
+    await receiveEvent('monitor:state', { streamIds: [] });
+
+    expect(listRequestedModes()).toEqual([true, false, false]);
+  });
+
+  test('an acknowledged end of camera mode is not repeated', async () => {
+    const { monitor } = await startCameraMode();
+    await runAction(monitor.dismissQuietWatch);
+    await acknowledgeCommand('monitor:cameraMode');
+
+    await receiveEvent('monitor:state', { streamIds: [] });
+
+    expect(listRequestedModes()).toEqual([true, false]);
+  });
+
+  test('an unacknowledged start of camera mode is withdrawn after a reconnection', async () => {
+    const { monitor } = startMonitorController(ken);
+    await runAction(() => monitor.enterCameraMode().catch(() => {}));
+    await refuseCommand('monitor:cameraMode', 'offline');
+
+    await receiveEvent('monitor:state', { streamIds: [] });
+
+    expect(listRequestedModes()).toEqual([true, false]);
   });
 
   test('camera mode ends if monitoring was disabled while offline', async () => {

@@ -7,13 +7,40 @@ const requestCameraMode = () =>
   sendCommand('monitor:cameraMode', { isOn: true });
 
 /** The consent that a staff member gives on their own device. It is never persisted. */
-export function createCameraMode(signaling) {
+export function createCameraMode(crashReporter) {
+  // True while the server may have the mode on although this device has it off.
+  let needsOffReport = false;
+
   const isOn = () => useMonitorStore.getState().isCameraMode;
+
+  async function reportOff() {
+    needsOffReport = true;
+    try {
+      await sendCommand('monitor:cameraMode', { isOn: false });
+      needsOffReport = false;
+    } catch (error) {
+      if (!isConnectionError(error)) {
+        crashReporter.recordError(error);
+      }
+    }
+  }
 
   function exit() {
     if (isOn()) {
       useMonitorStore.setState({ isCameraMode: false });
-      signaling.reportCameraModeOff();
+      reportOff();
+    }
+  }
+
+  async function restoreCameraMode() {
+    try {
+      await requestCameraMode();
+    } catch (error) {
+      // After a connection error, the next connection restores it.
+      if (!isConnectionError(error)) {
+        exit();
+        showErrorToast(error);
+      }
     }
   }
 
@@ -23,23 +50,22 @@ export function createCameraMode(signaling) {
 
     /** Rejects if the server refuses. */
     async enter() {
-      await requestCameraMode();
-      useMonitorStore.setState({ isCameraMode: true });
-    },
-
-    /** The server clears the mode when the socket is lost. */
-    async restore() {
-      if (!isOn()) {
-        return;
-      }
+      needsOffReport = false;
       try {
         await requestCameraMode();
       } catch (error) {
-        // After a connection error, the next connection restores it.
-        if (!isConnectionError(error)) {
-          exit();
-          showErrorToast(error);
-        }
+        needsOffReport = isConnectionError(error);
+        throw error;
+      }
+      useMonitorStore.setState({ isCameraMode: true });
+    },
+
+    /** The server clears the mode when the device goes offline, but not when a new socket replaces a lost one first. */
+    async synchronize() {
+      if (isOn()) {
+        await restoreCameraMode();
+      } else if (needsOffReport) {
+        await reportOff();
       }
     },
   };

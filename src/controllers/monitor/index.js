@@ -39,7 +39,7 @@ export function createMonitorController({ adapters }) {
   const signaling = createSignaling(adapters.crashReporter);
   const camera = createCameraSide({ adapters, signaling });
   const viewer = createViewerSide({ adapters, signaling });
-  const cameraMode = createCameraMode(signaling);
+  const cameraMode = createCameraMode(adapters.crashReporter);
   let unsubscribers = [];
 
   /** Returns the end reason if this device must not send video now. */
@@ -90,7 +90,7 @@ export function createMonitorController({ adapters }) {
     streamIds
       .filter(id => !localIds.includes(id))
       .forEach(id => signaling.reportStop(id, 'disconnected'));
-    cameraMode.restore();
+    cameraMode.synchronize();
   }
 
   function handleDisconnect() {

@@ -10,7 +10,5 @@ export function createSignaling(crashReporter) {
       sendBestEffort('monitor:signal', { streamId, data }),
     reportStop: (streamId, reason) =>
       sendBestEffort('monitor:stop', { streamId, reason }),
-    reportCameraModeOff: () =>
-      sendBestEffort('monitor:cameraMode', { isOn: false }),
   };
 }
