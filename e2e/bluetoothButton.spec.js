@@ -1,4 +1,5 @@
 import {
+  expectAcknowledgedBy,
   openButtonSetup,
   pairBluetoothButton,
   pressBluetoothButton,
@@ -29,9 +30,7 @@ test(
     await answerAsStaff(phone, t);
     await expect(getHeading(otherPhone, 'Answered by Maria')).toBeVisible();
     await expectMediaBetween(phone, tv);
-    expect(await admin.api.get('/nurse-calls/recent')).toMatchObject([
-      { state: 'acknowledged', ackBy: admin.id },
-    ]);
+    await expectAcknowledgedBy(admin);
   },
 );
 

@@ -19,6 +19,9 @@ import {
   readPeerStatistics,
 } from './support/media';
 import { getMemberRow, openMemberSheet } from './support/people';
+import { deferTimeouts } from './support/states';
+
+const AUTO_ANSWER_DELAY_MS = 2000;
 
 test(
   'auto-answer connects a call with no touch on the TV',
@@ -33,13 +36,13 @@ test(
       phone.waitForResponse(response => response.request().method() === 'PUT'),
       sheet.getByRole('switch', { name: /Auto-answer my calls/ }).click(),
     ]);
+    const runAutoAnswer = await deferTimeouts(tv, AUTO_ANSWER_DELAY_MS);
 
-    await Promise.all([
-      getSound(tv, 'chime').waitFor({ state: 'attached' }),
-      getHeading(tv, 'Maria is calling').waitFor(),
-      getButton(sheet, 'Call').click(),
-    ]);
+    await getButton(sheet, 'Call').click();
 
+    await expect(getSound(tv, 'chime')).toBeAttached();
+    await expect(getHeading(tv, 'Maria is calling')).toBeVisible();
+    await runAutoAnswer();
     await expectMediaBetween(phone, tv);
   },
 );
@@ -193,6 +196,8 @@ test('flipping a remote device with one camera says so', async ({
   t,
 }) => {
   const { phone } = await establishCall({ createGroup, openDevice, t });
+  // A device ignores a flip until its camera has opened.
+  await expectLiveMedia(phone);
 
   await getButton(phone, 'Flip theirs').click();
 

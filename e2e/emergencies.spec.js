@@ -1,4 +1,5 @@
 import {
+  expectAcknowledgedBy,
   getAlertDetail,
   getFullScreenAlert,
   openRouting,
@@ -142,6 +143,7 @@ test('after an answered emergency call the responder can close the alert at once
   await button.press();
   await getButton(phone, 'Answer').click();
   await expectMediaBetween(phone, tv);
+  await expectAcknowledgedBy(admin);
 
   await getButton(phone, 'Hang up').click();
   await getButton(phone, 'Close alert').click();

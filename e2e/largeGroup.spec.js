@@ -20,6 +20,7 @@ async function openDeviceList({ createGroup, openDevice, t }) {
     });
   }
   const phone = await openDevice(admin);
+  await expect(phone.getByTestId('member-row').first()).toBeVisible();
   await openDevices(phone, t);
   await expect(getVisibleText(phone, 'Button 1')).toBeVisible();
   return phone;

@@ -10,6 +10,16 @@ const getBanner = page => page.getByTestId('family-message');
 
 const getPlayer = page => page.locator('video[data-player]');
 
+/** Keeps the short sample from ending, which would remove its player. */
+const loopVideos = page =>
+  page.evaluate(() =>
+    document.addEventListener(
+      'play',
+      ({ target }) => target.toggleAttribute('loop', true),
+      { capture: true },
+    ),
+  );
+
 async function openComposer(phone, patient, t) {
   const sheet = await openMemberSheet(phone, patient);
   await getButton(sheet, t('people.sheet.message')).click();
@@ -49,6 +59,7 @@ test('a video message plays on the TV without a touch', async ({
     createGroup,
     openDevice,
   });
+  await loopVideos(tv);
 
   await openComposer(phone, patients[0], t);
   await chooseFiles(getButton(phone, 'Choose'), 'video');
@@ -65,13 +76,11 @@ test('a video gives way to a call', async ({ createGroup, openDevice, t }) => {
     createGroup,
     openDevice,
   });
+  await loopVideos(tv);
   await postMessage(admin, patients[0], {
     videoId: await uploadSample(admin, 'video', 'video'),
   });
-  // Looping keeps the short video from ending by itself.
-  await getPlayer(tv).evaluate(video => video.toggleAttribute('loop'), null, {
-    timeout: TRANSCODING_TIMEOUT_MS,
-  });
+  await expect(getPlayer(tv)).toBeVisible({ timeout: TRANSCODING_TIMEOUT_MS });
 
   await startCall(phone, patients[0], t);
 

@@ -13,6 +13,12 @@ export const getFullScreenAlert = page => page.getByTestId('full-screen-alert');
 
 export const getAlertDetail = page => page.getByTestId('alert-detail');
 
+/** Waits for the acknowledgement of the only emergency. An answer causes it some time after the media connects. */
+export const expectAcknowledgedBy = staff =>
+  expect
+    .poll(() => staff.api.get('/nurse-calls/recent'))
+    .toMatchObject([{ state: 'acknowledged', ackBy: staff.id }]);
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function openRouting(page, t) {
