@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from flask import request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_migrate import Migrate
@@ -28,3 +29,9 @@ limiter = Limiter(get_remote_address)
 mail = VerifyingMail()
 migrate = Migrate()
 socketio = SocketIO()
+
+
+@limiter.request_filter
+def _is_press_request() -> bool:
+    """Exempt presses: the limiter probes an unresponsive Redis even for a route with no limit."""
+    return request.blueprint in ("emergencies", "ingest")
