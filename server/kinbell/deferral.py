@@ -5,7 +5,7 @@ from threading import BoundedSemaphore
 
 from flask import current_app
 from flask.ctx import AppContext
-from gevent import spawn_later
+from gevent import sleep, spawn_later
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
@@ -14,6 +14,8 @@ from kinbell.transactions import commit_separately, get_transaction_list
 
 Write = Callable[[], object]
 
+# Lets the bus listener send the ring before the sender's reply is built.
+REPLY_DELAY_SECONDS = 0.005
 # Lets the ring reach hundreds of sockets before the deferred writes use the CPU.
 BACKGROUND_DELAY_SECONDS = 0.05
 
@@ -30,6 +32,7 @@ def commit_urgently() -> None:
     """Commit now, and leave the deferred writes to a transaction in the background."""
     writes = db.session.info.pop("deferred_writes", [])
     db.session.commit()
+    sleep(REPLY_DELAY_SECONDS)
     spawn_later(BACKGROUND_DELAY_SECONDS, _commit_writes, current_app.app_context(), writes)
 
 

@@ -32,12 +32,19 @@ def call_all_staff(patient: Member, session_id: UUID, call_id: UUID) -> Call:
     if call := find_outgoing_broadcast(patient) or find_active_call(patient):
         claim_leg(call, patient, session_id)
         return call
+    leave_held_calls(patient)
     return _ring_staff(call_id, patient, session_id, load_presence_snapshot(patient).staff_devices)
 
 
 def start_broadcast(emergency: NurseCall, session_id: UUID, devices: list[ReachableDevice]) -> None:
-    """Ring `devices` from the patient's device `session_id`. Does not commit."""
+    """Ring `devices` from the device `session_id` of a patient in no call. Does not commit."""
     _ring_staff(uuid4(), emergency.patient, session_id, devices, emergency)
+
+
+def leave_held_calls(patient: Member) -> None:
+    """End the legs of `patient`, who has no active call. Does not commit."""
+    for leg in list_joined_legs(patient):
+        hang_up(leg)
 
 
 def link_emergency(call: Call, emergency: NurseCall) -> None:
@@ -61,8 +68,6 @@ def _ring_staff(
     devices: list[ReachableDevice],
     emergency: NurseCall | None = None,
 ) -> Call:
-    for leg in list_joined_legs(patient):
-        hang_up(leg)
     call = build_call(call_id, patient, CallKind.BROADCAST)
     add_live_call(call)
     with record_transition(call, CallEvent.INVITE):

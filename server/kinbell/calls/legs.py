@@ -39,6 +39,7 @@ def ring_leg(call: Call, member: Member, invited_by_id: UUID | None = None) -> C
     leg = call.find_participant(member.id)
     if leg is None:
         leg = CallParticipant(
+            call_id=call.id,
             member_id=member.id,
             member=member,
             call_created_at=call.created_at,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, true
 
 from kinbell.calls.models import Call, CallKind, CallParticipant, CallState
 from kinbell.errors import ApiError, NotFoundError
@@ -13,6 +13,13 @@ from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.transactions import get_transaction_list
 
 _SELECT_LIVE_CALLS = select(Call).filter_by(group_id=bindparam("group_id"), ended_at=None)
+# Also true if the patient has left a call that continues.
+HAS_PATIENT_LIVE_CALL = _SELECT_LIVE_CALLS.where(
+    # A scalar subquery, because the planner would turn EXISTS into a scan of the patient's history.
+    select(true())
+    .where(CallParticipant.call_id == Call.id, CallParticipant.member_id == bindparam("patient_id"))
+    .scalar_subquery()
+).exists()
 
 
 def list_live_calls(group_id: UUID) -> list[Call]:
@@ -21,7 +28,7 @@ def list_live_calls(group_id: UUID) -> list[Call]:
 
 
 def add_live_call(call: Call) -> None:
-    _load_calls_once(call.group_id).append(call)
+    _get_cached_calls(call.group_id).append(call)
     db.session.add(call)
 
 
@@ -66,11 +73,16 @@ def find_active_call(member: Member) -> Call | None:
 def _load_calls_once(group_id: UUID) -> list[Call]:
     """Return the calls that have been live in this transaction; the lock keeps them current."""
     loaded_group_ids = get_transaction_list("loaded_call_group_ids")
-    calls = get_transaction_list(f"calls:{group_id}")
+    calls = _get_cached_calls(group_id)
     if group_id not in loaded_group_ids:
         lock_group(group_id)
         live_calls = db.session.scalars(_SELECT_LIVE_CALLS, {"group_id": group_id})
+        calls += [call for call in live_calls if call not in calls]
         # Sorted here: ORDER BY can make the planner scan the history index.
-        calls.extend(sorted(live_calls, key=lambda call: call.created_at))
+        calls.sort(key=lambda call: call.created_at)
         loaded_group_ids.append(group_id)
     return calls
+
+
+def _get_cached_calls(group_id: UUID) -> list[Call]:
+    return get_transaction_list(f"calls:{group_id}")

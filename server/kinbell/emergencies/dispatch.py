@@ -3,9 +3,10 @@
 from uuid import UUID
 
 from kinbell.calls.answers import join_call
-from kinbell.calls.broadcasts import link_emergency, start_broadcast
+from kinbell.calls.broadcasts import leave_held_calls, link_emergency, start_broadcast
 from kinbell.calls.models import Call
 from kinbell.calls.queries import find_active_call, find_incoming_call, find_outgoing_broadcast
+from kinbell.emergencies.context import EmergencyContext
 from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.escalation import escalate_nurse_call
 from kinbell.nurse_calls.mailing import mail_iphone_recipients
@@ -16,10 +17,10 @@ from kinbell.push.service import send_push
 
 
 def dispatch_emergency(
-    emergency: NurseCall, presence: PresenceSnapshot, preferred_session_id: UUID | None
+    emergency: NurseCall, context: EmergencyContext, preferred_session_id: UUID | None
 ) -> None:
     """Start a call for `emergency`, or escalate it. Does not commit."""
-    notify_staff(emergency, presence, _start_call(emergency, presence, preferred_session_id))
+    notify_staff(emergency, context.presence, _start_call(emergency, context, preferred_session_id))
 
 
 def notify_staff(
@@ -35,22 +36,22 @@ def notify_staff(
 
 
 def _start_call(
-    emergency: NurseCall, presence: PresenceSnapshot, preferred_session_id: UUID | None
+    emergency: NurseCall, context: EmergencyContext, preferred_session_id: UUID | None
 ) -> NoCallReason | None:
     """Return None if the emergency now has its own call, and otherwise why it has none."""
-    patient = emergency.patient
-    if broadcast := find_outgoing_broadcast(patient):
-        link_emergency(broadcast, emergency)
-        return None
-
+    patient, presence = emergency.patient, context.presence
     session_id = _choose_session(presence.online_patient_session_ids, preferred_session_id)
-    if session_id and (incoming_call := find_incoming_call(patient)):
-        _exclude_callers(emergency, incoming_call)
-        join_call(incoming_call, patient, session_id)
-        return NoCallReason.PATIENT_IN_CALL
 
-    if active_call := find_active_call(patient):
-        return None if active_call.nurse_call_id == emergency.id else NoCallReason.PATIENT_IN_CALL
+    if context.has_live_call:
+        if call := find_outgoing_broadcast(patient):
+            link_emergency(call, emergency)
+            return None
+        if session_id and (call := find_incoming_call(patient)):
+            _exclude_callers(emergency, call)
+            join_call(call, patient, session_id)
+            return NoCallReason.PATIENT_IN_CALL
+        if call := find_active_call(patient):
+            return None if call.nurse_call_id == emergency.id else NoCallReason.PATIENT_IN_CALL
 
     if session_id is None:
         send_push(patient.group_id, [patient.id], build_wake_push())
@@ -59,6 +60,8 @@ def _start_call(
     if not presence.staff_devices:
         return NoCallReason.NO_STAFF_REACHABLE
 
+    if context.has_live_call:
+        leave_held_calls(patient)
     start_broadcast(emergency, session_id, presence.staff_devices)
     return None
 

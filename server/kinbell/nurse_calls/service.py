@@ -37,6 +37,8 @@ def create_nurse_call(
         is_escalated=False,
         alert_count=0,
         next_alert_at=now,
+        note="",
+        created_at=now,
     )
     _set_source(nurse_call, device)
     db.session.add(nurse_call)

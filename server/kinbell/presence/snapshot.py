@@ -1,6 +1,8 @@
 """Everyone whom a patient's call for help involves, read in one statement."""
 
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -18,7 +20,7 @@ from kinbell.presence.queries import (
 )
 
 _IS_PATIENT = Member.id == bindparam("patient_id")
-_SELECT_DEVICES = (
+SELECT_PRESENCE = (
     select(
         Member.id, _IS_PATIENT, DeviceSession.id, IS_SESSION_ONLINE, IS_SESSION_REACHABLE, IS_IPHONE
     )
@@ -41,9 +43,13 @@ class PresenceSnapshot:
 def load_presence_snapshot(patient: Member) -> PresenceSnapshot:
     lock_group(patient.group_id)
     parameters = {"group_id": patient.group_id, "patient_id": patient.id}
-    rows = db.session.connection().execute(_SELECT_DEVICES, parameters).all()
+    return build_presence_snapshot(db.session.connection().execute(SELECT_PRESENCE, parameters))
+
+
+def build_presence_snapshot(rows: Iterable[Sequence[Any]]) -> PresenceSnapshot:
+    """Each of `rows` starts with the columns of `SELECT_PRESENCE`."""
     presence = PresenceSnapshot()
-    for member_id, is_patient, session_id, is_online, is_reachable, is_iphone in rows:
+    for member_id, is_patient, session_id, is_online, is_reachable, is_iphone, *_ in rows:
         if not is_patient:
             presence.staff_ids.add(member_id)
             presence.has_iphone_staff |= bool(is_iphone)

@@ -1,5 +1,7 @@
 """A press while the patient is in no other call."""
 
+from unittest.mock import ANY
+
 from kinbell.calls.models import Call
 from tests.support.calls import connect_device, get_member_row, get_participant
 from tests.support.nurse_calls import (
@@ -155,6 +157,21 @@ def test_press_with_no_staff_reachable_escalates_at_once(button, tv):
     button.press()
 
     assert get_escalation(receive_nurse_call(tv.socket)) == ("open", True, "noStaffReachable")
+
+
+def test_press_inserts_the_emergency_and_its_call_in_one_statement(button, tv, phone, database):
+    with database.record_statements() as statements:
+        button.press()
+
+    [statement] = [statement for statement in statements if "INSERT INTO nurse_calls" in statement]
+    assert "INSERT INTO calls" in statement
+
+
+def test_stored_call_equals_the_call_that_rang(ringing_call, admin):
+    [state] = admin.connect_socket().receive_events("call:state")
+
+    [stored_call] = state["calls"]
+    assert stored_call == ringing_call | {"serverTime": ANY}
 
 
 def count_press_statements(group, staff_count):
