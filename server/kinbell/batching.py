@@ -34,8 +34,9 @@ def _build_statement(*models: type[Base]) -> Executable:
     """PostgreSQL checks foreign keys at the end of the statement, so any order is valid."""
     statement = select()
     for index, model in enumerate(models):
-        values = {key: bindparam(name) for key, name in _get_parameter_names(model, index).items()}
-        statement = statement.add_cte(insert(model).values(values).cte())
+        names = _get_parameter_names(model, index)
+        insertion = insert(model).values({key: bindparam(name) for key, name in names.items()})
+        statement = statement.add_cte(insertion.cte())
     return statement
 
 
