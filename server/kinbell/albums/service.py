@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select, update
 
 from kinbell.albums.models import Album, Photo, Snapshot
 from kinbell.clock import get_current_time
 from kinbell.extensions import db
 from kinbell.groups.access import Actor, get_visible_patient
+from kinbell.groups.models import Group
 from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.media.library import attach_media, delete_media, get_own_upload
 from kinbell.media.models import Media, MediaKind
@@ -56,6 +57,7 @@ def delete_album(actor: Actor, album_id: UUID) -> None:
     delete_media(Media.id.in_(select(Photo.media_id).where(Photo.album_id == album.id)))
     emit_album_change(album.group_id, album.patient_id)
     db.session.delete(album)
+    update_group_photo_count(actor.group_id)
     db.session.commit()
 
 
@@ -107,7 +109,16 @@ def update_album_summary(album: Album, added_count: int) -> None:
     album.photo_count += added_count
     album.cover_media_id = newest_photo.media_id if newest_photo else None
     album.updated_at = (newest_photo or album).created_at
+    update_group_photo_count(album.group_id)
     emit_album_change(album.group_id, album.patient_id)
+
+
+def update_group_photo_count(group_id: UUID) -> None:
+    """Store the sum of the albums' counts, which is read more often than it changes."""
+    total = select(func.coalesce(func.sum(Album.photo_count), 0)).where(Album.group_id == group_id)
+    db.session.execute(
+        update(Group).filter_by(id=group_id).values(photo_count=total.scalar_subquery())
+    )
 
 
 def emit_album_change(group_id: UUID, patient_id: UUID) -> None:

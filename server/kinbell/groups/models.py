@@ -41,6 +41,8 @@ class Group(Record):
     time_zone: Mapped[str] = mapped_column(default="UTC")
     phone_number: Mapped[str] = mapped_column(default="")
     conference_url: Mapped[str] = mapped_column(default="")
+    # Derived from the albums by the albums package, under the group lock.
+    photo_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class GroupRecord(Record):

@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from kinbell.extensions import db
 from tests.support.devices import add_device
+from tests.support.media import add_photo, create_album
 
 
 def fetch_column_types(database):
@@ -14,6 +15,14 @@ def fetch_column_types(database):
     )
     with database.begin_transaction() as session:
         return set(session.execute(statement))
+
+
+def repeat_upgrade(app, from_revision):
+    with app.app_context():
+        flask_migrate.downgrade(revision=from_revision)
+        flask_migrate.upgrade()
+        # Pooled connections hold statements that were prepared for the dropped objects.
+        db.engine.dispose()
 
 
 def test_migrations_match_the_models(database):
@@ -26,13 +35,17 @@ def test_migrations_match_the_models(database):
 def test_members_of_revision_0001_become_searchable(app, admin, patient):
     device = add_device(admin, patient)
 
-    with app.app_context():
-        flask_migrate.downgrade(revision="0001")
-        flask_migrate.upgrade()
-        # Pooled connections hold statements that were prepared for the dropped collation.
-        db.engine.dispose()
+    repeat_upgrade(app, from_revision="0001")
 
     assert admin.get("/devices?search=HARU").json == [device]
+
+
+def test_photos_of_revision_0002_are_counted(app, admin, patient):
+    add_photo(admin, create_album(admin, patient))
+
+    repeat_upgrade(app, from_revision="0002")
+
+    assert admin.get("/summary").json["photoCount"] == 1
 
 
 def test_columns_of_revision_0001_keep_their_types(app, database):

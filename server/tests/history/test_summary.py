@@ -1,8 +1,10 @@
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from kinbell.albums.models import Album
+import pytest
+
 from kinbell.clock import get_current_time
+from tests.support.media import add_photo, create_album
 
 
 def test_new_group_has_no_figures(admin):
@@ -35,18 +37,37 @@ def test_time_to_answer_is_the_median(admin, caller, callee, move_to):
     assert admin.get("/summary").json["medianAnswerSeconds"] == 8
 
 
-def test_photo_count_sums_the_albums(admin, patient, database):
-    for photo_count in (2, 3):
-        album = Album(
-            group_id=UUID(admin.group_id),
-            patient_id=UUID(patient.member_id),
-            title="Garden",
-            photo_count=photo_count,
-            updated_at=get_current_time(),
-        )
-        database.insert_row(album)
+@pytest.fixture
+def photo(admin, patient):
+    return add_photo(admin, create_album(admin, patient))
 
-    assert admin.get("/summary").json["photoCount"] == 5
+
+def fetch_photo_count(client):
+    return client.get("/summary").json["photoCount"]
+
+
+def test_photo_count_covers_all_albums(photo, admin, patient):
+    add_photo(admin, create_album(admin, patient))
+
+    assert fetch_photo_count(admin) == 2
+
+
+def test_deleted_photo_is_not_counted(photo, admin):
+    admin.delete(f"/photos/{photo['id']}")
+
+    assert fetch_photo_count(admin) == 0
+
+
+def test_photo_of_a_deleted_album_is_not_counted(photo, admin):
+    admin.delete(f"/albums/{photo['albumId']}")
+
+    assert fetch_photo_count(admin) == 0
+
+
+def test_photo_of_a_removed_patient_is_not_counted(photo, admin, patient):
+    admin.delete(f"/members/{patient.member_id}")
+
+    assert fetch_photo_count(admin) == 0
 
 
 def test_expired_message_is_not_counted(admin, patient, advance_time):
