@@ -1,45 +1,51 @@
-"""Inserting rows of several tables in one statement, where a flush sends one for each table."""
+"""Sending new rows and bus messages in one statement, instead of one for each table and the bus."""
 
 from functools import cache
+from typing import Any, NamedTuple
 
-from sqlalchemy import Executable, bindparam, insert, select
+from sqlalchemy import Executable, bindparam, insert
 
 from kinbell.extensions import db
 from kinbell.models import Base
+from kinbell.realtime.bus import NOTIFY_STATEMENT, pop_notify_parameters
 
 
-def insert_pending_rows(*models: type[Base]) -> None:
-    """Insert the session's pending objects of `models`, and remove them from the session.
+class _RowLayout(NamedTuple):
+    model: type[Base]
+    column_keys: tuple[str, ...]
 
-    Unlike a flush, this applies no column default and copies no key from a relationship. No object
-    that stays in the session may refer to the inserted ones, and later changes to them are lost.
+
+def insert_and_notify(*models: type[Base]) -> None:
+    """Insert the session's pending objects of `models`, and send the queued bus messages.
+
+    Unlike a flush, this applies no Python default and copies no key from a relationship. The
+    objects leave the session, so no other object may refer to them, and later changes are lost.
     """
     rows = [row for row in db.session.new if isinstance(row, models)]
-    if not rows:
-        return
-    parameters = {
-        name: getattr(row, key)
-        for index, row in enumerate(rows)
-        for key, name in _get_parameter_names(type(row), index).items()
-    }
-    db.session.connection().execute(_build_statement(*map(type, rows)), parameters)
+    parameters: dict[str, Any] = pop_notify_parameters()
+    layouts = []
+    for index, row in enumerate(rows):
+        values = _get_column_values(row)
+        parameters |= {f"{key}_{index}": value for key, value in values.items()}
+        layouts.append(_RowLayout(type(row), tuple(values)))
+    db.session.connection().execute(_build_statement(*layouts), parameters)
     for row in rows:
         # Expunging a parent cascades to its children.
         if row in db.session:
             db.session.expunge(row)
 
 
+def _get_column_values(row: Base) -> dict[str, Any]:
+    """Omit nulls: psycopg parses a statement anew each time if it has over 50 parameters."""
+    values = ((column.key, vars(row).get(column.key)) for column in row.__table__.columns)
+    return {key: value for key, value in values if value is not None}
+
+
 @cache
-def _build_statement(*models: type[Base]) -> Executable:
+def _build_statement(*layouts: _RowLayout) -> Executable:
     """PostgreSQL checks foreign keys at the end of the statement, so any order is valid."""
-    statement = select()
-    for index, model in enumerate(models):
-        names = _get_parameter_names(model, index)
-        insertion = insert(model).values({key: bindparam(name) for key, name in names.items()})
+    statement = NOTIFY_STATEMENT
+    for index, (model, column_keys) in enumerate(layouts):
+        insertion = insert(model).values({key: bindparam(f"{key}_{index}") for key in column_keys})
         statement = statement.add_cte(insertion.cte())
     return statement
-
-
-@cache
-def _get_parameter_names(model: type[Base], row_index: int) -> dict[str, str]:
-    return {column.key: f"{column.key}_{row_index}" for column in model.__table__.columns}

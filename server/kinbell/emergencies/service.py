@@ -5,7 +5,7 @@ from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID
 
-from kinbell.batching import insert_pending_rows
+from kinbell.batching import insert_and_notify
 from kinbell.calls.models import Call, CallParticipant
 from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.deferral import commit_urgently
@@ -68,7 +68,7 @@ def _store_and_dispatch_press(device: Device, delay: timedelta, context: Emergen
         dispatch_emergency(emergency, context, preferred_session_id=device.session_id)
     # A stored call could refer to the new rows, which only a flush handles.
     if not context.has_live_call:
-        insert_pending_rows(NurseCall, Call, CallParticipant)
+        insert_and_notify(NurseCall, Call, CallParticipant)
     db.session.flush()
 
 

@@ -14,7 +14,7 @@ from typing import Any
 
 import psycopg
 from flask import Flask
-from sqlalchemy import event, text
+from sqlalchemy import bindparam, event, func, select
 from sqlalchemy.orm import Session
 
 from kinbell.extensions import db, socketio
@@ -31,9 +31,7 @@ CHANNEL = "kinbell"
 MAX_CHUNK_LENGTH = 7900  # A NOTIFY payload must be shorter than 8000 bytes.
 RECONNECT_DELAY_SECONDS = 0.2
 
-_NOTIFY_STATEMENT = text(
-    "SELECT pg_notify(:channel, chunk) FROM string_to_table(:chunks, chr(10)) AS chunk"
-)
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, func.string_to_table(bindparam("chunks"), "\n")))
 _subscribers: defaultdict[str, list[Subscriber]] = defaultdict(list)
 
 listener_connected = Event()
@@ -57,16 +55,19 @@ def publish_on_commit(topic: str, message: Any) -> None:
     get_transaction_list("bus_messages").append((topic, message))
 
 
-@event.listens_for(db.session, "before_commit")
-def _send_messages(session: Session) -> None:
-    messages = session.info.get("bus_messages")
-    if not messages or session.in_nested_transaction():
-        return
-    body = json.dumps(messages, separators=(",", ":"))
+def pop_notify_parameters() -> dict[str, str]:
+    """Remove the transaction's queued messages, and encode them for `NOTIFY_STATEMENT`."""
+    body = json.dumps(db.session.info.pop("bus_messages", []), separators=(",", ":"))
     parts = [body[i : i + MAX_CHUNK_LENGTH] for i in range(0, len(body), MAX_CHUNK_LENGTH)]
     # The prefix is the number of chunks that follow.
-    chunks = "\n".join(f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts))
-    session.connection().execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "chunks": chunks})
+    chunks = [f"{len(parts) - index - 1}:{part}" for index, part in enumerate(parts)]
+    return {"chunks": "\n".join(chunks)}
+
+
+@event.listens_for(db.session, "before_commit")
+def _send_messages(session: Session) -> None:
+    if session.info.get("bus_messages") and not session.in_nested_transaction():
+        session.connection().execute(NOTIFY_STATEMENT, pop_notify_parameters())
 
 
 class Listener:

@@ -2,7 +2,7 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from kinbell.batching import insert_pending_rows
+from kinbell.batching import insert_and_notify
 from kinbell.calls.legs import build_call, join_leg
 from kinbell.calls.models import Call, CallKind, CallParticipant
 from kinbell.groups.models import Group, Member
@@ -16,7 +16,7 @@ def test_parent_and_child_are_inserted_in_one_statement(database, patient):
         join_leg(call, member, uuid4())
         session.add(call)
         with database.record_statements() as statements:
-            insert_pending_rows(Call, CallParticipant)
+            insert_and_notify(Call, CallParticipant)
             session.flush()
 
     assert len(statements) == 1
@@ -28,7 +28,7 @@ def test_object_of_another_model_stays_pending(database):
         group = Group(name="Pending")
         session.add(group)
 
-        insert_pending_rows(Call)
+        insert_and_notify(Call)
 
         assert list(session.new) == [group]
 
@@ -37,8 +37,4 @@ def test_object_of_another_model_stays_pending(database):
 def test_batched_model_has_no_default_that_null_would_silently_replace(model):
     columns = model.__table__.columns
 
-    assert [
-        column.key
-        for column in columns
-        if column.nullable and (column.default or column.server_default)
-    ] == []
+    assert [column.key for column in columns if column.nullable and column.default] == []
