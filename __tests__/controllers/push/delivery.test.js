@@ -1,5 +1,7 @@
+import { silenceAlerts, storeAlert } from '@store/alertStore';
 import { useConnectionStore } from '@store/connectionStore';
 import { clearSession, setSession } from '@store/sessionStore';
+import { buildAlert } from '../../support/alerts';
 import { buildPatient, buildSession } from '../../support/factories';
 import {
   buildAlertMessage,
@@ -193,6 +195,27 @@ describe('with the app open', () => {
     setAppState('background');
 
     expect(listRinging()).toEqual([]);
+  });
+
+  it('does not ring when the user leaves after silencing the alert', async () => {
+    openApp();
+    await deliverMessage(buildAlertMessage());
+    silenceAlerts([buildAlert({ id: 'alert-1' })]);
+
+    setAppState('background');
+
+    expect(listRinging()).toEqual([]);
+  });
+
+  it('rings for the next round of a silenced alert', async () => {
+    openApp();
+    silenceAlerts([buildAlert({ id: 'alert-1' })]);
+    setAppState('background');
+
+    await deliverMessage(buildAlertMessage());
+    storeAlert(buildAlert({ id: 'alert-1', alertCount: 2 }));
+
+    expect(listRinging()).toHaveLength(1);
   });
 
   it('rings a test alert through the notification', async () => {

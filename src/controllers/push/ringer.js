@@ -1,4 +1,5 @@
 import { reconnectNow } from '@api/socket';
+import { useAlertStore } from '@store/alertStore';
 import {
   removeExpiredRings,
   removeRing,
@@ -30,6 +31,11 @@ export const createRinger = ({ notifications, crashReporter }) => {
     return ring;
   };
 
+  const stopRinging = id => {
+    removeRing(id);
+    return notifications.cancel(id);
+  };
+
   const transferRing = ring =>
     canRingInApp()
       ? notifications.cancel(ring.id)
@@ -43,6 +49,18 @@ export const createRinger = ({ notifications, crashReporter }) => {
       .getState()
       .rings.filter(ring => ring.notification);
     Promise.all(rings.map(transferRing)).catch(crashReporter.recordError);
+  });
+
+  // An alert that was silenced in the app must not ring again when the user leaves the app.
+  useAlertStore.subscribe(({ silencedCountsById }, previous) => {
+    for (const ring of usePushStore.getState().rings) {
+      const alertId = ring.notification?.payload.nurseCallId;
+      if (
+        silencedCountsById[alertId] !== previous.silencedCountsById[alertId]
+      ) {
+        stopRinging(ring.id).catch(crashReporter.recordError);
+      }
+    }
   });
 
   return {
@@ -62,10 +80,7 @@ export const createRinger = ({ notifications, crashReporter }) => {
 
     wakeScreen: id => beginRing(id),
 
-    stopRinging(id) {
-      removeRing(id);
-      return notifications.cancel(id);
-    },
+    stopRinging,
 
     isRinging: () =>
       usePushStore.getState().rings.some(ring => ring.deadline > Date.now()),
