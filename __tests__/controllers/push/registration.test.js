@@ -1,5 +1,9 @@
 import { subscribeToEvent } from '@api/socket';
-import { createPushController } from '@controllers/push';
+import {
+  createPushController,
+  REGISTRATION_RETRY_DELAY_MS,
+} from '@controllers/push';
+import { useConnectionStore } from '@store/connectionStore';
 import { clearSession, setSession } from '@store/sessionStore';
 import {
   buildPatient,
@@ -10,6 +14,9 @@ import { createFakeAdapters } from '../../support/fakes';
 import { refuseWith, stubApi } from '../../support/stubApi';
 
 jest.mock('@api/socket', () => ({ subscribeToEvent: jest.fn(() => () => {}) }));
+jest.useFakeTimers();
+
+afterEach(() => jest.clearAllTimers());
 
 const TOKEN_REPLY = { pushToken: 'push-token' };
 
@@ -67,6 +74,20 @@ it('retries a failed registration on the next connection', async () => {
 
   await connectSocket();
   await connectSocket();
+
+  expect(pushGateway.registration).toMatchObject(TOKEN_REPLY);
+});
+
+it('retries a failed registration while the socket stays connected', async () => {
+  const reply = jest
+    .fn()
+    .mockReturnValueOnce(refuseWith(503, 'unavailable'))
+    .mockReturnValue(TOKEN_REPLY);
+  const { connectSocket, pushGateway } = startController({ reply });
+  useConnectionStore.setState({ isConnected: true });
+  await connectSocket();
+
+  await jest.advanceTimersByTimeAsync(REGISTRATION_RETRY_DELAY_MS);
 
   expect(pushGateway.registration).toMatchObject(TOKEN_REPLY);
 });

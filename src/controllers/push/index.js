@@ -3,8 +3,11 @@ import { shallow } from 'zustand/shallow';
 import { isConnectionError, resolveServerUrl } from '@api/client';
 import { putPushRegistration } from '@api/services/push';
 import { subscribeToEvent } from '@api/socket';
+import { useConnectionStore } from '@store/connectionStore';
 import { resetPushStore, usePushStore } from '@store/pushStore';
 import { useSessionStore } from '@store/sessionStore';
+
+export const REGISTRATION_RETRY_DELAY_MS = 10_000;
 
 const buildReport = ({ canOpenFromBackground, ...settings }, { isTv }) =>
   // A TV shows no notifications; it alerts by opening the app.
@@ -21,6 +24,7 @@ export const createPushController = ({ adapters }) => {
     systemSettings,
   } = adapters;
   let reportedSettings = null;
+  let retryTimer;
   let unsubscribers = [];
 
   const registerDevice = async () => {
@@ -47,10 +51,20 @@ export const createPushController = ({ adapters }) => {
     }
   };
 
+  /** Without a socket, the next connection registers again. */
+  const scheduleRetry = () => {
+    clearTimeout(retryTimer);
+    if (useConnectionStore.getState().isConnected) {
+      retryTimer = setTimeout(updateRegistration, REGISTRATION_RETRY_DELAY_MS);
+    }
+  };
+
   const updateRegistration = () =>
     registerDevice().catch(error => {
-      // The next connection registers again, and the API client handles a 401.
-      if (!isConnectionError(error) && error.status !== 401) {
+      if (isConnectionError(error)) {
+        scheduleRetry();
+      } else if (error.status !== 401) {
+        // The API client handles a 401.
         crashReporter.recordError(error);
       }
     });
@@ -79,6 +93,7 @@ export const createPushController = ({ adapters }) => {
 
     stop() {
       unsubscribers.forEach(unsubscribe => unsubscribe());
+      clearTimeout(retryTimer);
       reportedSettings = null;
       resetPushStore();
       pushGateway.unregister();
