@@ -44,11 +44,17 @@ export const storeAlert = alert =>
     }),
   }));
 
+/** An HTTP response can overtake `nurseCalls`, so a newer copy of a listed alert is kept. */
 export const replaceAlerts = ({ nurseCalls, serverTime }) =>
-  useAlertStore.setState({
-    alertsById: Object.fromEntries(nurseCalls.map(alert => [alert.id, alert])),
+  useAlertStore.setState(({ alertsById }) => ({
+    alertsById: Object.fromEntries(
+      nurseCalls.map(alert => [
+        alert.id,
+        pickNewerAlert(alertsById[alert.id], alert),
+      ]),
+    ),
     clockOffsetMs: Date.parse(serverTime) - Date.now(),
-  });
+  }));
 
 /** Silences `alerts` on this device until the server's next round of alerts. */
 export const silenceAlerts = alerts =>

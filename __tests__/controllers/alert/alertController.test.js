@@ -54,6 +54,20 @@ test('the state on reconnect replaces what changed while offline', () => {
   expect(getOpenAlerts()).toEqual([missedAlert]);
 });
 
+test('a state that was read before the user’s acknowledgement does not reopen the alert', async () => {
+  stubApi({
+    [ACKNOWLEDGE_ROUTE]: buildAcknowledgedAlert(alert, { ackBy: 'staff-1' }),
+  });
+  await controller.acknowledgeAlert(alert.id);
+
+  handlers['nurse:state']({
+    nurseCalls: [alert],
+    serverTime: new Date().toISOString(),
+  });
+
+  expect(getOpenAlerts()).toEqual([]);
+});
+
 test('an emergency sorts before an older nurse call', () => {
   const nurseCall = buildAlert({
     kind: 'nurseCall',
