@@ -25,3 +25,20 @@ test('a change does not create data for a failed query', async () => {
 
   expect(queryClient.getQueryData(queryKey)).toBeUndefined();
 });
+
+test('a change does not cancel an invalidation', async () => {
+  queryClient.setQueryData(queryKey, { count: 1 });
+  await queryClient.invalidateQueries({ queryKey });
+
+  await updateCachedQueries(['values'], markAsLive);
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
+test('a change does not restart the stale time', async () => {
+  queryClient.setQueryData(queryKey, { count: 1 }, { updatedAt: 1 });
+
+  await updateCachedQueries(['values'], markAsLive);
+
+  expect(queryClient.getQueryState(queryKey).dataUpdatedAt).toBe(1);
+});

@@ -1,8 +1,12 @@
 import { queryClient } from './queryClient';
 
 const updateCachedQuery = async (query, applyChange) => {
-  const updateData = () =>
-    queryClient.setQueryData(query.queryKey, data => data && applyChange(data));
+  const updateData = () => {
+    if (query.state.data) {
+      // `setQueryData` would mark the whole query as fresh, and so cancel a refetch that is due.
+      query.setState({ data: applyChange(query.state.data) });
+    }
+  };
   updateData();
   if (query.state.fetchStatus === 'fetching') {
     await Promise.allSettled([query.promise]);

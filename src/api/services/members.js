@@ -38,7 +38,12 @@ export const useFirstMemberPage = ({ enabled }) =>
 /** The query's data is null if `memberId` is not in the group. */
 export const useMember = memberId => {
   const select = members => members.find(({ id }) => id === memberId) ?? null;
-  const listQuery = useQuery({ ...memberListQuery, select });
+  const listQuery = useQuery({
+    ...memberListQuery,
+    select,
+    // An alert mounts this on every staff phone at once.
+    refetchOnMount: query => query.state.isInvalidated,
+  });
   const isListMissing = listQuery.data === undefined;
   const memberQuery = useMemberSubset(
     { memberId },
