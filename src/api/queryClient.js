@@ -1,18 +1,28 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { useConnectionStore } from '@store/connectionStore';
+import { isConnectionError } from './ApiError';
 
 const OFFLINE_COPY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 // Increase this when the shape of a saved query changes, to discard the older copy.
 const OFFLINE_COPY_VERSION = '2';
+export const FAILED_QUERY_RETRY_INTERVAL_MS = 30_000;
+
+/** A socket that stays connected triggers no refetch, and a patient's screen has no Retry button. */
+const getRetryInterval = query =>
+  isConnectionError(query.state.error) &&
+  useConnectionStore.getState().isConnected
+    ? FAILED_QUERY_RETRY_INTERVAL_MS
+    : false;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // `always` makes an offline request fail visibly instead of pausing.
-    // A failed query is retried by the user, or when the socket reconnects.
     queries: {
       networkMode: 'always',
       retry: false,
+      refetchInterval: getRetryInterval,
       gcTime: OFFLINE_COPY_LIFETIME_MS,
     },
     mutations: { networkMode: 'always' },
