@@ -8,6 +8,7 @@ import { subscribeToEvent } from '@api/socket';
 import { i18n } from '@i18n';
 import { setSession, useSessionStore } from '@store/sessionStore';
 import { subscribeToPresence } from './presence';
+import { subscribeToResynchronization } from './resynchronization';
 
 // A request renews the session, and an idle TV may make no other.
 const SESSION_RENEWAL_INTERVAL_MS = 12 * 60 * 60 * 1000;
@@ -44,6 +45,8 @@ export const startSynchronization = ({ crashReporter }) => {
       refreshSession();
       refreshQueries();
     }),
+    // The preceding `resource:change` has already started the refetch of the members.
+    subscribeToResynchronization(() => refreshQueries({ fetchStatus: 'idle' })),
     subscribeToEvent('resource:change', ({ resource }) => {
       refreshQueries({ queryKey: [resource] });
       if (resource === 'members') {
