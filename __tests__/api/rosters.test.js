@@ -63,6 +63,18 @@ test('a refresh finds a row that has moved onto a loaded page', async () => {
   await waitFor(() => expect(result.current.data[0]).toEqual(devices[0]));
 });
 
+test('reaching the end of the list does not cancel a refresh that has just started', async () => {
+  const { devices, result } = await renderFirstPage();
+  devices.reverse();
+
+  act(() => {
+    refreshRosters();
+    result.current.loadMore();
+  });
+
+  await waitFor(() => expect(result.current.data[0]).toEqual(devices[0]));
+});
+
 test('a live change reaches a row on a later page', async () => {
   const { devices, result } = await renderFirstPage();
   const changedDevice = { ...devices.at(-1), isBatteryLow: true };

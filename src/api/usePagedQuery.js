@@ -2,6 +2,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fetchPage, selectItems } from './pages';
 
+// `isFetching` is as of the last render, so a refetch may have started since.
+const NEXT_PAGE_OPTIONS = { cancelRefetch: false };
+
 /** Queries a paged route. Its data is the items loaded so far, and `loadMore` suits `onEndReached`. */
 export const usePagedQuery = ({ path, params, ...queryOptions }) => {
   const query = useInfiniteQuery({
@@ -19,14 +22,14 @@ export const usePagedQuery = ({ path, params, ...queryOptions }) => {
   const isNextPageDue = itemsAtEnd === data && canFetchNextPage && !isError;
   useEffect(() => {
     if (isNextPageDue) {
-      fetchNextPage();
+      fetchNextPage(NEXT_PAGE_OPTIONS);
     }
   }, [fetchNextPage, isNextPageDue]);
 
   const loadMore = () => {
     setItemsAtEnd(data);
     if (canFetchNextPage) {
-      fetchNextPage();
+      fetchNextPage(NEXT_PAGE_OPTIONS);
     }
   };
   return { ...query, loadMore };
