@@ -1,4 +1,5 @@
 import { apiClient } from '@api/client';
+import { queryClient } from '@api/queryClient';
 import { getRuntime, prepareRuntime } from '@controllers/runtime';
 import { useButtonStore } from '@store/buttonStore';
 import {
@@ -48,4 +49,31 @@ test('an unredeemed invite code is not offered to the next user', async () => {
   clearSession();
 
   expect(usePendingInviteStore.getState().code).toBe('');
+});
+
+test('an offline copy that outlasted a sign-out is removed at the next start', async () => {
+  const firstRun = createDependencies();
+  await getRuntime(firstRun).ready;
+  setSession(buildSession(buildPatient()));
+  for (const resource of ['albums', 'members']) {
+    await queryClient.prefetchQuery({
+      queryKey: [resource],
+      queryFn: () => [],
+      meta: { persist: true },
+    });
+  }
+  await jest.advanceTimersByTimeAsync(5_000);
+  clearSession();
+  // The process ends before the persister's throttled write.
+  await jest.advanceTimersByTimeAsync(0);
+  const savedCopy = await firstRun.adapters.storage.getItem('queries');
+  const secondRun = createDependencies();
+  await secondRun.adapters.storage.setItem('queries', savedCopy);
+
+  await getRuntime(secondRun).ready;
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(await secondRun.adapters.storage.getItem('queries')).not.toContain(
+    'members',
+  );
 });

@@ -62,6 +62,9 @@ export const createSessionController = ({
       unsubscribeFromSession = useSessionStore.subscribe(handleSessionChange);
       if (useSessionStore.getState().member) {
         startFeatures();
+      } else {
+        // The offline copy is written with a delay, so it can outlast a sign-out.
+        queryClient.removeQueries();
       }
     },
 
