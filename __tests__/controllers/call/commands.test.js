@@ -14,10 +14,12 @@ import {
 import {
   acknowledgeCommand,
   connectCall,
+  disconnectSocket,
   getToastMessage,
   listCallIds,
   listSentPayloads,
   receiveCall,
+  reconnectSocket,
   refuseCommand,
   runAction,
   startCallController,
@@ -87,6 +89,72 @@ describe('invite', () => {
 
     expect(listSentPayloads('call:end')).toContainEqual({ callId: 'call-1' });
     expect(listCallIds()).toEqual([]);
+  });
+
+  describe('that is hung up and never acknowledged', () => {
+    async function loseCommands() {
+      await refuseCommand('call:invite', 'offline');
+      await refuseCommand('call:end', 'offline');
+      await disconnectSocket();
+    }
+
+    it('leaves the crossing call into which the server merged it', async () => {
+      const { controller } = await inviteKen();
+      await receiveCall(buildRingingCall(ken, maria));
+      await runAction(controller.hangUp);
+      await loseCommands();
+
+      await reconnectSocket([buildActiveCall([ken, maria])]);
+
+      expect(listSentPayloads('call:end')).toContainEqual({ callId: 'call-1' });
+      expect(listCallIds()).toEqual([]);
+    });
+
+    it('does not join the crossing call for an update that precedes the call list', async () => {
+      const { controller } = await inviteKen();
+      await receiveCall(buildRingingCall(ken, maria));
+      await runAction(controller.hangUp);
+      await loseCommands();
+
+      await receiveCall(buildActiveCall([ken, maria]));
+
+      expect(selectCurrentCall(useCallStore.getState())).toBeUndefined();
+    });
+
+    it('does not rejoin a crossing call that it never received', async () => {
+      const { controller } = await inviteKen();
+      await runAction(controller.hangUp);
+      await loseCommands();
+
+      await reconnectSocket([buildActiveCall([ken, maria])]);
+
+      expect(listSentPayloads('call:rejoin')).toEqual([]);
+    });
+
+    it("lets the user answer the callee's own call", async () => {
+      const { controller } = await inviteKen();
+      await runAction(controller.hangUp);
+      await loseCommands();
+      await reconnectSocket([buildRingingCall(ken, maria)]);
+
+      await runAction(() => controller.answerCall('call-1'));
+      await acknowledgeCommand('call:answer', buildActiveCall([ken, maria]));
+
+      expect(selectCurrentCall(useCallStore.getState()).id).toBe('call-1');
+    });
+
+    it('lets the user call the callee again', async () => {
+      const { controller } = await inviteKen();
+      await runAction(controller.hangUp);
+      await loseCommands();
+      await reconnectSocket([]);
+
+      await runAction(() => controller.startCall([ken.id]));
+      const { callId } = listSentPayloads('call:invite').at(-1);
+      await receiveCall(buildActiveCall([maria, ken], { id: callId }));
+
+      expect(selectCurrentCall(useCallStore.getState()).state).toBe('active');
+    });
   });
 });
 

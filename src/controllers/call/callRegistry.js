@@ -61,6 +61,18 @@ export function createCallRegistry() {
   const versionsByCallId = new Map();
   const hiddenCallIds = new Set();
   const leftCallIds = new Set();
+  // The server may have merged a cancelled invite into a call from one of these members.
+  let cancelledCalleeIds = [];
+
+  const isMergedInvite = call =>
+    !findCall(call.id)?.isJoined &&
+    call.joinedOthers.some(({ memberId }) =>
+      cancelledCalleeIds.includes(memberId),
+    );
+
+  /** Returns whether `call` lists this device as joined although the user has hung up. */
+  const predatesHangUp = call =>
+    call.isJoined && (leftCallIds.has(call.id) || isMergedInvite(call));
 
   /** Ignores `serverCall` if it is stale, or predates the user's decline or hang-up. */
   function applyCall(serverCall) {
@@ -75,8 +87,7 @@ export function createCallRegistry() {
     const call = toDeviceCall(serverCall, session);
     // A command's result arrives twice: as its acknowledgement and as an event.
     const isDuplicate = findCall(id)?.version === version;
-    const isDismissed =
-      hiddenCallIds.has(id) || (leftCallIds.has(id) && call.isJoined);
+    const isDismissed = hiddenCallIds.has(id) || predatesHangUp(call);
     if (!isDuplicate && !isDismissed) {
       leftCallIds.delete(id);
       applyTransition(call);
@@ -98,8 +109,20 @@ export function createCallRegistry() {
     },
 
     /** Ignores the call's updates for as long as they list this device as joined, across reconnections. */
-    markCallLeft: callId => leftCallIds.add(callId),
+    markCallLeft(callId) {
+      const call = findCall(callId);
+      leftCallIds.add(callId);
+      if (call?.isProvisional) {
+        cancelledCalleeIds = call.ringingOthers.map(({ memberId }) => memberId);
+      }
+    },
     hasLeftCall: callId => leftCallIds.has(callId),
+    predatesHangUp,
+
+    /** Call before the user joins a call, which may be with a callee of the cancelled invite. */
+    clearCancelledInvite() {
+      cancelledCalleeIds = [];
+    },
 
     dropCall,
 
@@ -122,6 +145,7 @@ export function createCallRegistry() {
       versionsByCallId.clear();
       hiddenCallIds.clear();
       leftCallIds.clear();
+      cancelledCalleeIds = [];
     },
   };
 }

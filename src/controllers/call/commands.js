@@ -52,6 +52,7 @@ export function createCommands(registry) {
     if (hasProvisionalCall()) {
       return;
     }
+    registry.clearCancelledInvite();
     const callId = uuid.v4();
     const callees = calleeIds && listCachedMembers(calleeIds);
     registry.applyCall(
@@ -81,6 +82,7 @@ export function createCommands(registry) {
     async answerCall(callId) {
       // A notification can answer a call that has ended, and no event then says so.
       const onError = findCall(callId) ? showErrorUnlessRace : showErrorToast;
+      registry.clearCancelledInvite();
       useCallStore.setState({ answeringCallId: callId });
       await runCommand('call:answer', { callId }, onError);
       if (useCallStore.getState().answeringCallId === callId) {

@@ -20,16 +20,13 @@ export function createReconnection({ registry, commands }) {
   }
 
   function restoreCall(serverCall) {
-    const { id, isJoined } = toDeviceCall(
-      serverCall,
-      useSessionStore.getState(),
-    );
-    if (isJoined && registry.hasLeftCall(id)) {
+    const call = toDeviceCall(serverCall, useSessionStore.getState());
+    if (registry.predatesHangUp(call)) {
       // This device left while offline.
-      commands.leaveCall(id);
-    } else if (isJoined && !findCall(id)) {
+      commands.leaveCall(call.id);
+    } else if (call.isJoined && !findCall(call.id)) {
       // The app restarted during the call.
-      commands.rejoinCall(id);
+      commands.rejoinCall(call.id);
     } else {
       registry.applyCall(serverCall);
     }
