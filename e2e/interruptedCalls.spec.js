@@ -19,54 +19,62 @@ import {
 import { goOffline } from './support/states';
 
 function redirectWebSockets(port) {
+  window.socketPort = port;
   window.WebSocket = class extends window.WebSocket {
     constructor(url, ...args) {
-      super(Object.assign(new URL(url), { port }), ...args);
+      super(Object.assign(new URL(url), { port: window.socketPort }), ...args);
     }
   };
 }
 
 const test = base.extend({
-  /** A further web process on the same database, which a test can stop without affecting other tests. */
-  socketServer: async ({ openPage, baseURL }, use, testInfo) => {
-    const options = {
-      env: { ...process.env, PUBLIC_URL: baseURL },
-      port: await findFreePort(),
-      writeLog: createLogWriter(testInfo.outputPath('server.log')),
-    };
-    let service = await startWebServer(options);
-    await use({
-      stop: () => service.stop(),
-      async start() {
-        service = await startWebServer(options);
-      },
-      async openDevice({ session }, { kind = 'phone' } = {}) {
-        const page = await openPage(VIEWPORTS[kind]);
-        await page.addInitScript(redirectWebSockets, options.port);
-        await loadApp(page, { session, kind, locale: 'en' });
-        return page;
-      },
+  /** Starts a further web process on the same database, which a test can stop without affecting other tests. */
+  startSocketServer: async ({ openPage, baseURL }, use, testInfo) => {
+    const env = { ...process.env, PUBLIC_URL: baseURL };
+    const writeLog = createLogWriter(testInfo.outputPath('server.log'));
+    const services = [];
+    await use(async () => {
+      const port = await findFreePort();
+      const service = await startWebServer({ env, port, writeLog });
+      services.push(service);
+      return {
+        stop: () => service.stop(),
+        async openDevice({ session }, { kind = 'phone' } = {}) {
+          const page = await openPage(VIEWPORTS[kind]);
+          await page.addInitScript(redirectWebSockets, port);
+          await loadApp(page, { session, kind, locale: 'en' });
+          return page;
+        },
+        /** Sends the next reconnection of `page` to this process. */
+        redirectDevice: page =>
+          page.evaluate(socketPort => {
+            window.socketPort = socketPort;
+          }, port),
+      };
     });
-    await service.stop();
+    await Promise.all(services.map(service => service.stop()));
   },
 });
 
 test('a server restart does not interrupt the media', async ({
   createGroup,
-  socketServer,
+  startSocketServer,
   t,
 }) => {
+  const oldServer = await startSocketServer();
   const { phone, tv } = await establishCall({
     createGroup,
-    openDevice: socketServer.openDevice,
+    openDevice: oldServer.openDevice,
     t,
   });
   await expectMediaBetween(phone, tv);
+  // It boots first, so that its start-up time does not count against the 20 s reconnection period.
+  const newServer = await startSocketServer();
 
-  await socketServer.stop();
+  await oldServer.stop();
   await expect(phone.getByText('Reconnecting…')).toBeVisible();
   await expectMediaBetween(phone, tv);
-  await socketServer.start();
+  await Promise.all([phone, tv].map(newServer.redirectDevice));
 
   await expect(tv.getByText('Reconnecting…')).toBeHidden();
   await expectMediaBetween(phone, tv);

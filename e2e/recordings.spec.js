@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { resolvePythonTool } from '../scripts/lib/paths';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
@@ -28,6 +30,19 @@ const decodeVideoFile = path =>
     execFileSync(resolvePythonTool('python'), ['-c', DECODE_SCRIPT, path]),
   );
 
+/** A recorder that lags behind the camera loses the frames that it has not read when it stops. */
+async function waitForWrittenFrames(admin, patient) {
+  const camera = await admin.api.get(`/cameras/${patient.session.sessionId}`);
+  const spoolDirectory = join(process.env.MEDIA_DIRECTORY, 'recorder');
+  await expect(() => {
+    const fileName = readdirSync(spoolDirectory).find(name =>
+      name.startsWith(camera.recording.id),
+    );
+    const video = decodeVideoFile(join(spoolDirectory, fileName));
+    expect(video.frameCount).toBeGreaterThanOrEqual(RECORDED_FRAME_COUNT);
+  }).toPass({ timeout: 45_000 });
+}
+
 async function startRecordedWatch(fixtures, groupOptions) {
   const scenario = await startQuietWatch(fixtures, groupOptions);
   await startRecording(scenario, fixtures.t);
@@ -38,11 +53,12 @@ test(
   'a long press ends a 10-minute recording, which is listed and decodes',
   { tag: '@acceptance-10' },
   async ({ createGroup, openDevice, t }) => {
-    const { admin, phone } = await startRecordedWatch({
+    const { admin, patients, phone } = await startRecordedWatch({
       createGroup,
       openDevice,
       t,
     });
+    await waitForWrittenFrames(admin, patients[0]);
 
     await longPressPicture(phone);
 
