@@ -1,26 +1,21 @@
-"""Signed-in devices as cameras: their availability, and the switches that decide it."""
+"""Lookups of signed-in devices as cameras, with their availability."""
 
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, delete, func, select
+from sqlalchemy import Select, case, func, select
 
 from kinbell.auth.models import DeviceSession
-from kinbell.errors import ApiError, NotFoundError
+from kinbell.errors import NotFoundError
 from kinbell.extensions import db
-from kinbell.groups.access import Actor
 from kinbell.groups.models import Member, MemberStatus, Role
-from kinbell.groups.queries import lock_group
 from kinbell.groups.rosters import MEMBER_SORT_KEY, build_member_condition
-from kinbell.monitoring.access_log import log_access
-from kinbell.monitoring.models import AccessAction, EnabledCamera, EndReason, Stream, StreamKind
-from kinbell.monitoring.streams import emit_camera_change, end_streams, list_active_streams
+from kinbell.monitoring.models import EnabledCamera, Stream, StreamKind
+from kinbell.monitoring.streams import list_active_streams
 from kinbell.paging import RosterPage, SortKey, fetch_roster_page
 from kinbell.presence.queries import IS_SESSION_ONLINE
-from kinbell.realtime.emitter import emit_on_commit
-from kinbell.realtime.rooms import get_session_room
 
 CALL_STATUSES = (MemberStatus.RINGING, MemberStatus.HELD, MemberStatus.IN_CALL)
 
@@ -54,11 +49,6 @@ _SORT_KEYS: dict[CameraOrder, SortKey] = {
     CameraOrder.AVAILABILITY: (_AVAILABILITY_RANK, *_SESSION_SORT_KEY),
     CameraOrder.MEMBER: _SESSION_SORT_KEY,
 }
-
-
-class CameraDisabledError(ApiError):
-    def __init__(self) -> None:
-        super().__init__("camera_disabled", "Monitoring is not enabled for this device.", 403)
 
 
 @dataclass(frozen=True)
@@ -123,43 +113,6 @@ def summarize_cameras(group_id: UUID) -> CameraSummary:
     streams = list_active_streams(group_id)
     recording_count = sum(stream.kind == StreamKind.RECORDING for stream in streams)
     return CameraSummary(available_count, recording_count)
-
-
-def set_camera_enabled(actor: Actor, camera_id: UUID, is_enabled: bool) -> Camera:
-    lock_group(actor.group_id)
-    camera = get_camera(actor.group_id, camera_id)
-    if is_enabled and not camera.is_enabled:
-        db.session.add(EnabledCamera(session_id=camera_id))
-        log_access(actor.member, AccessAction.ENABLED, camera.session)
-        emit_camera_change(actor.group_id)
-    elif camera.is_enabled and not is_enabled:
-        disable_camera(actor.group_id, camera_id, EndReason.DISABLED)
-        log_access(actor.member, AccessAction.DISABLED, camera.session)
-    camera = get_camera(actor.group_id, camera_id)
-    db.session.commit()
-    return camera
-
-
-def disable_camera(group_id: UUID, camera_id: UUID, reason: EndReason) -> None:
-    """End the camera's streams and refuse new ones. Does not commit."""
-    end_streams(group_id, lambda stream: stream.camera_id == camera_id, reason)
-    db.session.execute(delete(EnabledCamera).where(EnabledCamera.session_id == camera_id))
-    emit_on_commit("monitor:disabled", {}, [get_session_room(camera_id)])
-    emit_camera_change(group_id)
-
-
-def set_camera_mode(actor: Actor, is_on: bool) -> None:
-    lock_group(actor.group_id)
-    if camera := db.session.get(EnabledCamera, actor.session_id):
-        camera.is_in_camera_mode = is_on
-        emit_camera_change(actor.group_id)
-    elif is_on:
-        raise CameraDisabledError
-    if not is_on:
-        end_streams(
-            actor.group_id, lambda stream: stream.camera_id == actor.session_id, EndReason.TOUCHED
-        )
-    db.session.commit()
 
 
 def _select_cameras(

@@ -7,7 +7,7 @@ from kinbell.auth.models import DeviceSession
 from kinbell.extensions import db
 from kinbell.groups.models import Member
 from kinbell.groups.signals import member_removed, session_joined, session_revoked
-from kinbell.monitoring.cameras import disable_camera
+from kinbell.monitoring.camera_settings import disable_camera
 from kinbell.monitoring.models import EnabledCamera, EndReason, Stream
 from kinbell.monitoring.recordings import emit_recording_change
 from kinbell.monitoring.streams import emit_camera_change, end_streams

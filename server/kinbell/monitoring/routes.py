@@ -6,7 +6,7 @@ from flask_smorest import Blueprint
 from werkzeug import Response
 
 from kinbell.groups.access import Access, Actor, require_access
-from kinbell.monitoring import access_log, cameras, recordings
+from kinbell.monitoring import access_log, camera_settings, cameras, recordings
 from kinbell.monitoring.cameras import Camera
 from kinbell.monitoring.models import AccessLogEntry, Recording
 from kinbell.monitoring.schemas import (
@@ -57,7 +57,7 @@ def get_camera(actor: Actor, camera_id: UUID) -> Camera:
 @blueprint.response(200, CameraSchema)
 def set_camera_enabled(actor: Actor, camera_id: UUID, is_enabled: bool) -> Camera:
     """Enable or disable monitoring of a device session. Disabling ends its streams."""
-    return cameras.set_camera_enabled(actor, camera_id, is_enabled)
+    return camera_settings.set_camera_enabled(actor, camera_id, is_enabled)
 
 
 @blueprint.get("/camera-access-log")

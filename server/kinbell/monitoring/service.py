@@ -8,13 +8,8 @@ from kinbell.extensions import db
 from kinbell.groups.access import Access, Actor, lock_group_as
 from kinbell.groups.queries import get_group_record
 from kinbell.monitoring.access_log import log_access
-from kinbell.monitoring.cameras import (
-    CALL_STATUSES,
-    Availability,
-    Camera,
-    CameraDisabledError,
-    get_camera,
-)
+from kinbell.monitoring.camera_settings import CameraDisabledError
+from kinbell.monitoring.cameras import CALL_STATUSES, Availability, Camera, get_camera
 from kinbell.monitoring.models import AccessAction, EndReason, Stream, StreamKind
 from kinbell.monitoring.recorder_status import lock_recorder_capacity, require_recorder_capacity
 from kinbell.monitoring.streams import (
