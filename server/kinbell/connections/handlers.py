@@ -7,7 +7,12 @@ from flask import Flask
 
 from kinbell.connections.handshake import authenticate_socket
 from kinbell.connections.queue import Priority, submit_row_update
-from kinbell.connections.service import LocalSocket, register_socket, unregister_socket
+from kinbell.connections.service import (
+    LocalSocket,
+    local_sockets,
+    register_socket,
+    unregister_socket,
+)
 from kinbell.extensions import socketio
 from kinbell.groups.access import Actor
 from kinbell.groups.commands import GROUP_ID_KEY, SESSION_ID_KEY
@@ -33,13 +38,17 @@ def _handle_connect(app: Flask, socket_id: str, environ: dict[str, Any], auth: o
         socketio.server.enter_room(socket_id, room)
     socket = LocalSocket(socket_id, actor.group_id, actor.session_id, actor.member.is_staff)
     priority = Priority.STAFF_CONNECT if socket.is_staff else Priority.PATIENT_CONNECT
-    registration = submit_row_update(priority, partial(register_socket, socket))
+    registration = submit_row_update(priority, socket.group_id, partial(register_socket, socket))
     # Under load the socket is accepted first, and its presence and state follow.
     registration.wait(REGISTRATION_WAIT_SECONDS)
 
 
 def _handle_disconnect(socket_id: str, _reason: str) -> None:
-    submit_row_update(Priority.DISCONNECT, partial(unregister_socket, socket_id))
+    # A socket that is not registered has no row, and its queued registration will store none.
+    if socket := local_sockets.get(socket_id):
+        submit_row_update(
+            Priority.DISCONNECT, socket.group_id, partial(unregister_socket, socket_id)
+        )
 
 
 def _list_rooms(actor: Actor) -> list[str]:
