@@ -31,6 +31,8 @@ MAX_CONCURRENT_GROUP_COUNT = 8
 RECENT_END_PERIOD = timedelta(seconds=5)
 # Lets the query use the index on `created_at`.
 MAX_CALL_AGE = timedelta(hours=1)
+# The app keeps these queries mounted. It refetches the others when their screen opens.
+RESYNCHRONIZED_RESOURCES = ("members", "group", "notices", "messages", "ringtones")
 
 
 @retry(
@@ -59,7 +61,8 @@ def resynchronize_sockets(app: Flask) -> None:
     )
     for socket in sockets:
         with app.app_context():
-            emit_resource_change("members", [socket.id])
+            for resource in RESYNCHRONIZED_RESOURCES:
+                emit_resource_change(resource, [socket.id])
             synchronize_socket(socket.id, socket.group_id)
 
 

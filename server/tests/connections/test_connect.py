@@ -90,6 +90,15 @@ def test_resynchronization_resends_the_state(app, admin, patient):
     assert [live_call["id"] for live_call in callee.receive_state()["calls"]] == [call["id"]]
 
 
+@pytest.mark.parametrize("resource", ["members", "group", "notices", "messages", "ringtones"])
+def test_resynchronization_repeats_a_resource_change_that_may_be_missed(app, staff, resource):
+    socket = staff.connect_socket()
+
+    resynchronization.resynchronize_sockets(app)
+
+    assert {"resource": resource} in socket.receive_events("resource:change")
+
+
 def test_resynchronization_survives_a_database_error(app, patient, monkeypatch):
     def fail_once(*_arguments):
         monkeypatch.setattr(resynchronization, "synchronize_socket", synchronize_socket)
