@@ -2,8 +2,10 @@
 
 from uuid import UUID
 
+from sqlalchemy import exists, select
+
 from kinbell.calls.endings import leave_call, stop_ringing
-from kinbell.calls.models import Call, CallParticipant, CallState, EndReason
+from kinbell.calls.models import Call, CallParticipant, CallState, EndReason, ParticipantState
 from kinbell.calls.queries import get_call, list_joined_legs, list_live_calls
 from kinbell.calls.ringing_devices import (
     MAX_EARLY_SESSION_COUNT,
@@ -15,6 +17,18 @@ from kinbell.errors import ApiError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
+from kinbell.groups.queries import lock_group
+from kinbell.presence.models import SocketConnection
+from kinbell.transactions import commit_separately
+
+_HAS_PARTY_SOCKET = exists().where(
+    CallParticipant.call_id == Call.id,
+    CallParticipant.state == ParticipantState.JOINED,
+    SocketConnection.session_id == CallParticipant.session_id,
+)
+_SELECT_ORPHANED_CALLS = (
+    select(Call).filter_by(ended_at=None, expires_at=None).where(~_HAS_PARTY_SOCKET)
+)
 
 
 def rejoin_call(actor: Actor, call_id: UUID) -> Call:
@@ -66,6 +80,27 @@ def handle_device_revoked(member: Member, session_id: UUID) -> None:
         leave_call(leg, EndReason.DISCONNECTED)
     for call in list_live_calls(member.group_id):
         _update_ringing(call, member, may_ring_by_push=True)
+
+
+def suspend_orphaned_calls() -> None:
+    """Start the reconnect timeout of each live call that has no deadline and no socket row.
+
+    A socket can join a call before its row is stored. If it closes or its process dies meanwhile,
+    `handle_device_offline` is never called for it.
+    """
+    statement = _SELECT_ORPHANED_CALLS.with_only_columns(Call.group_id)
+    for group_id in set(db.session.scalars(statement)):
+        with commit_separately(f"suspend the orphaned calls of group {group_id}"):
+            lock_group(group_id)
+            calls = db.session.scalars(_SELECT_ORPHANED_CALLS.filter_by(group_id=group_id))
+            for call in calls.all():
+                _mark_parties_offline(call)
+
+
+def _mark_parties_offline(call: Call) -> None:
+    with record_transition(call, CallEvent.UPDATE):
+        for leg in call.joined_participants:
+            leg.is_online = False
 
 
 def _list_device_legs(member: Member, session_id: UUID) -> list[CallParticipant]:

@@ -5,14 +5,17 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import OperationalError
 
+from kinbell.calls.models import Call
 from kinbell.clock import get_current_time
+from kinbell.connections import handlers
 from kinbell.connections.queue import row_updates
-from kinbell.connections.service import local_sockets
+from kinbell.connections.service import local_sockets, register_socket
 from kinbell.extensions import socketio
 from kinbell.presence.models import SocketConnection, WebProcess
 from kinbell.presence.service import delete_sockets
 from kinbell.presence.signals import socket_connected
 from tests.support.calls import connect_device, establish_call, get_member_row, get_participant
+from tests.support.push import register_push
 
 
 @pytest.fixture
@@ -29,6 +32,16 @@ def run_polls(advance_time):
             advance_time(seconds=1)
 
     return run_polls
+
+
+@pytest.fixture
+def unregistered_call_sockets(advance_time, admin, patient, monkeypatch):
+    """The sockets of an active call, whose registrations are still queued."""
+    sockets = []
+    monkeypatch.setattr(handlers, "register_socket", sockets.append)
+    register_push(patient)
+    establish_call(connect_device(admin), connect_device(patient))
+    return sockets
 
 
 def receive_presence(socket):
@@ -134,3 +147,24 @@ def test_held_party_on_a_killed_process_may_reconnect(admin, patient, database, 
 
     call = holder.receive_latest(call)
     assert (call["state"], get_participant(call, held_party)["isReconnecting"]) == ("held", True)
+
+
+@pytest.mark.usefixtures("unregistered_call_sockets")
+def test_call_ends_if_no_socket_of_its_parties_is_ever_stored(database, run_polls):
+    run_polls(21)
+
+    call = database.fetch_one(Call)
+    assert (call.state, call.end_reason) == ("ended", "disconnected")
+
+
+def test_call_continues_if_the_sockets_of_its_parties_are_stored_late(
+    unregistered_call_sockets, database, run_polls
+):
+    run_polls(10)
+
+    with database.begin_transaction():
+        for socket in unregistered_call_sockets:
+            register_socket(socket)
+    run_polls(20)
+
+    assert database.fetch_one(Call).state == "active"
