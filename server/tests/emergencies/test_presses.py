@@ -4,9 +4,11 @@ from unittest.mock import ANY
 
 from kinbell.calls.models import Call
 from tests.support.calls import connect_device, get_member_row, get_participant
+from tests.support.devices import fetch_sensor
 from tests.support.nurse_calls import (
     Button,
     acknowledge_nurse_call,
+    close_nurse_call,
     fetch_nurse_call,
     get_escalation,
     list_nurse_calls,
@@ -119,6 +121,25 @@ def test_press_after_an_acknowledgement_rings_again(ringing_call, button, tv, ph
     }
 
 
+def test_press_after_closure_links_the_ringing_call_to_a_new_emergency(
+    ringing_call, button, phone, admin
+):
+    close_nurse_call(admin, fetch_nurse_call(admin))
+
+    button.press()
+
+    emergency = receive_nurse_call(phone.socket)
+    assert (emergency["state"], emergency["pressCount"]) == ("open", 1)
+    assert phone.receive_latest(ringing_call)["nurseCallId"] == emergency["id"]
+
+
+def test_press_with_a_reading_rings_and_stores_the_reading(button, tv, phone, admin):
+    button.gateway.press(button.device, readings=[{"kind": "pulse", "value": 70}])
+
+    assert len(phone.socket.receive_events("call:invite")) == 1
+    assert fetch_sensor(admin)["value"] == 70
+
+
 def test_press_with_no_patient_device_online_escalates_at_once(button, phone):
     button.press()
 
@@ -140,6 +161,15 @@ def test_call_starts_when_the_patient_device_comes_online(button, patient, phone
 
     [call] = phone.socket.receive_events("call:invite")
     assert call["nurseCallId"] == fetch_nurse_call(admin)["id"]
+
+
+def test_closed_emergency_does_not_ring_when_the_device_returns(button, patient, phone, admin):
+    button.press()
+    close_nurse_call(admin, fetch_nurse_call(admin))
+
+    connect_device(patient)
+
+    assert phone.receive_calls() == []
 
 
 def test_acknowledged_emergency_does_not_ring_when_the_device_returns(

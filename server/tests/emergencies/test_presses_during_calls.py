@@ -3,13 +3,16 @@
 import pytest
 
 from kinbell.presence.signals import call_ringing
-from tests.support.calls import establish_call
+from tests.support.calls import connect_device, establish_call, get_participant
+from tests.support.failures import refuse_writes
 from tests.support.nurse_calls import (
     acknowledge_nurse_call,
+    close_nurse_call,
     fetch_nurse_call,
     get_escalation,
     receive_nurse_call,
 )
+from tests.support.push import register_push
 
 
 @pytest.fixture
@@ -97,6 +100,17 @@ def test_call_long_after_the_acknowledgement_is_no_call_back(
     assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
 
 
+def test_call_after_the_emergency_is_closed_is_no_call_back(
+    acknowledged_emergency, button, tv, phone, other_phone, admin
+):
+    close_nurse_call(admin, acknowledged_emergency)
+    phone.invite(tv)
+
+    button.press()
+
+    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
+
+
 def test_press_in_a_connected_call_back_alerts_all_staff(
     acknowledged_emergency, button, tv, phone, other_phone
 ):
@@ -133,6 +147,76 @@ def test_press_ends_a_held_call_and_rings_all_staff(button, tv, phone, other_pho
     [call] = other_phone.socket.receive_events("call:invite")
     assert phone.receive_latest(held_call)["state"] == "ended"
     assert (call["kind"], call["state"]) == ("broadcast", "ringing")
+
+
+def test_press_in_a_held_call_rings_for_the_open_emergency(ringing_call, button, tv, phone):
+    tv.end(ringing_call)
+    phone.hold(establish_call(phone, tv))
+
+    button.press()
+
+    call = phone.socket.receive_events("call:invite")[-1]
+    assert (call["state"], call["nurseCallId"]) == ("ringing", ringing_call["nurseCallId"])
+
+
+def test_held_call_continues_if_the_emergency_call_fails(button, tv, phone, admin, database):
+    held_call = phone.hold(establish_call(phone, tv))
+
+    with refuse_writes(database, "calls", "kind = 'broadcast'"):
+        button.press()
+
+    assert phone.receive_latest(held_call)["state"] == "held"
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "callFailed")
+
+
+def test_press_in_a_three_party_call_alerts_all_staff(button, tv, phone, other_phone, admin):
+    establish_call(phone, tv, other_phone)
+
+    button.press()
+
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "patientInCall")
+
+
+def test_press_ends_only_the_patients_leg_of_a_held_three_party_call(
+    button, tv, phone, other_phone
+):
+    held_call = phone.hold(establish_call(phone, tv, other_phone))
+
+    button.press()
+
+    call = phone.receive_latest(held_call)
+    assert (call["state"], get_participant(call, tv)["state"]) == ("held", "left")
+
+
+def test_press_rings_after_the_patient_left_a_call_that_continues(
+    button, tv, phone, other_phone, admin
+):
+    tv.end(establish_call(phone, tv, other_phone))
+
+    button.press()
+
+    call = phone.socket.receive_events("call:invite")[-1]
+    assert call["nurseCallId"] == fetch_nurse_call(admin)["id"]
+
+
+def test_press_does_not_answer_a_call_that_rings_only_by_push(button, patient, phone, admin):
+    register_push(patient)
+    call = phone.invite(patient)
+
+    button.press()
+
+    assert phone.receive_latest(call)["state"] == "ringing"
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "patientOffline")
+
+
+def test_device_that_comes_online_after_a_press_answers_the_ringing_call(button, patient, phone):
+    register_push(patient)
+    call = phone.invite(patient)
+    button.press()
+
+    connect_device(patient)
+
+    assert phone.receive_latest(call)["state"] == "active"
 
 
 def test_press_rings_staff_who_are_in_another_call(button, tv, phone, other_phone):
