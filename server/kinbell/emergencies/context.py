@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Executable, bindparam, false, select
 
 from kinbell.calls.queries import HAS_PATIENT_LIVE_CALL
 from kinbell.clock import get_current_time
@@ -32,6 +32,9 @@ _CURRENT_EMERGENCY_ID = (
 _SELECT_CONTEXT = SELECT_PRESENCE.add_columns(
     _CURRENT_EMERGENCY_ID.label("emergency_id"), HAS_PATIENT_LIVE_CALL.label("has_live_call")
 )
+_SELECT_FALLBACK_CONTEXT = SELECT_PRESENCE.add_columns(
+    _CURRENT_EMERGENCY_ID.label("emergency_id"), false().label("has_live_call")
+)
 
 
 @dataclass(frozen=True)
@@ -44,13 +47,22 @@ class EmergencyContext:
 
 
 def load_emergency_context(patient: Member) -> EmergencyContext:
+    return _load_context(patient, _SELECT_CONTEXT)
+
+
+def load_fallback_context(patient: Member) -> EmergencyContext:
+    """Reads no call table, because that may be what failed. `has_live_call` is always false."""
+    return _load_context(patient, _SELECT_FALLBACK_CONTEXT)
+
+
+def _load_context(patient: Member, statement: Executable) -> EmergencyContext:
     lock_group(patient.group_id)
     parameters = {
         "group_id": patient.group_id,
         "patient_id": patient.id,
         "acknowledged_since": get_current_time() - CALL_BACK_PERIOD,
     }
-    rows = db.session.connection().execute(_SELECT_CONTEXT, parameters).all()
+    rows = db.session.connection().execute(statement, parameters).all()
     # The patient always has a row, and the added columns are the same in every row.
     emergency_id, has_live_call = rows[0].emergency_id, rows[0].has_live_call
     emergency = db.session.get(NurseCall, emergency_id) if emergency_id else None

@@ -14,6 +14,7 @@ from kinbell.emergencies.context import (
     SELECT_UNCLOSED_EMERGENCIES,
     EmergencyContext,
     load_emergency_context,
+    load_fallback_context,
 )
 from kinbell.emergencies.dispatch import dispatch_emergency, notify_staff
 from kinbell.extensions import db
@@ -36,16 +37,15 @@ def trigger_emergency(device: Device, delay: timedelta, record_receipt: Callable
     transaction is rolled back, and `record_receipt` must store the caller's deduplication row
     again. It returns false if a copy of the press was committed meanwhile.
     """
-    context = load_emergency_context(device.patient)
     try:
-        _store_and_dispatch_press(device, delay, context)
+        _store_and_dispatch_press(device, delay, load_emergency_context(device.patient))
     except Exception as error:
         # The caller retries the whole press once the database is back.
         if is_connection_lost(error):
             raise
         logger.exception("Could not start the call of an emergency; alerting without it.")
         db.session.rollback()
-        context = load_emergency_context(device.patient)
+        context = load_fallback_context(device.patient)
         if record_receipt():
             emergency = _store_press(device, delay, context)
             notify_staff(emergency, context.presence, NoCallReason.CALL_FAILED)

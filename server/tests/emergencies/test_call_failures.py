@@ -11,7 +11,7 @@ from kinbell.calls.models import Call
 from kinbell.calls.signals import call_changed
 from kinbell.extensions import db
 from tests.support.calls import connect_device, get_member_row
-from tests.support.failures import refuse_writes
+from tests.support.failures import hide_table, refuse_writes
 from tests.support.nurse_calls import fetch_nurse_call, get_escalation, receive_nurse_call
 
 
@@ -49,6 +49,13 @@ def test_press_escalates_if_a_row_of_its_call_is_refused(
     table_name, button, tv, phone, admin, database
 ):
     with refuse_writes(database, table_name):
+        button.press()
+
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "callFailed")
+
+
+def test_press_escalates_if_calls_cannot_be_read(button, tv, phone, admin, database):
+    with hide_table(database, "calls"):
         button.press()
 
     assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "callFailed")

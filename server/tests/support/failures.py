@@ -28,3 +28,15 @@ def refuse_writes(database, table_name, condition="true"):
     finally:
         with database.begin_transaction() as session:
             session.execute(text(f"ALTER TABLE {table_name} DROP CONSTRAINT refused"))
+
+
+@contextmanager
+def hide_table(database, table_name):
+    """Make every statement that names `table_name` fail."""
+    with database.begin_transaction() as session:
+        session.execute(text(f"ALTER TABLE {table_name} RENAME TO hidden"))
+    try:
+        yield
+    finally:
+        with database.begin_transaction() as session:
+            session.execute(text(f"ALTER TABLE hidden RENAME TO {table_name}"))
