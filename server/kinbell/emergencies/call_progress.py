@@ -31,10 +31,12 @@ def apply_call_change(call: Call) -> None:
 
 def _get_no_call_reason(call: Call) -> NoCallReason:
     is_ended_by_patient = call.ended_by_id == call.caller_id
+    # If the responder goes offline, the patient's leg can be the first to time out.
+    are_staff_online = all(leg.is_online for leg in call.participants if leg.member.is_staff)
     match call.end_reason:
         case EndReason.CANCELLED | EndReason.HUNG_UP if is_ended_by_patient:
             return NoCallReason.PATIENT_HUNG_UP
-        case EndReason.DISCONNECTED if is_ended_by_patient:
+        case EndReason.DISCONNECTED if is_ended_by_patient and are_staff_online:
             return NoCallReason.PATIENT_OFFLINE
         case _ if call.answered_at:
             return NoCallReason.MEDIA_FAILED

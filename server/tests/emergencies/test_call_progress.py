@@ -93,6 +93,17 @@ def test_staff_hanging_up_before_media_connects_escalates(ringing_call, phone):
     assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "mediaFailed")
 
 
+def test_responder_going_offline_is_not_reported_as_the_patient(
+    advance_time, ringing_call, phone, admin
+):
+    phone.answer(ringing_call)
+    phone.disconnect()
+
+    advance_time(seconds=20)
+
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", True, "mediaFailed")
+
+
 def test_late_answer_has_its_full_time_to_connect(advance_time, ringing_call, phone, admin):
     advance_time(seconds=29)
     phone.answer(ringing_call)
