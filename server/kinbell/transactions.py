@@ -6,7 +6,8 @@ from contextlib import contextmanager
 from typing import Any
 
 from sqlalchemy import event
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import Session, SessionTransaction
 
 from kinbell.extensions import db
@@ -68,6 +69,11 @@ def commit_separately(action: str) -> Iterator[None]:
 def is_connection_lost(error: BaseException) -> bool:
     """Whether `error` ended the whole transaction, which no savepoint survives."""
     return isinstance(error, DBAPIError) and error.connection_invalidated
+
+
+def is_transient_error(error: BaseException) -> bool:
+    # The group lock's idle timeout closes the connection with an InternalError.
+    return is_connection_lost(error) or isinstance(error, OperationalError | PoolTimeoutError)
 
 
 @event.listens_for(db.session, "after_commit")

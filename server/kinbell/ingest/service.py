@@ -1,36 +1,23 @@
-"""What a gateway's message does: alarm, record readings, or mark a device as heard."""
+"""The transaction of a gateway's message, which is retried while the database is unavailable."""
 
 import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
-from functools import partial
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import SQLAlchemyError
 from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
 
-from kinbell.clock import get_current_time
-from kinbell.deferral import defer_write
 from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
-from kinbell.devices.models import BUTTON_TYPES, Device, DeviceType
-from kinbell.devices.service import consume_test_press, emit_device_update, find_device
-from kinbell.devices.unknown_devices import record_unknown_device
-from kinbell.emergencies.service import trigger_emergency
 from kinbell.extensions import db
-from kinbell.groups.queries import lock_group
-from kinbell.ingest.deduplication import record_receipt
-from kinbell.ingest.formats.enocean_profiles import decode_telegram
+from kinbell.ingest.backlog import add_to_backlog
 from kinbell.ingest.message import GatewayMessage
+from kinbell.ingest.processing import apply_uplink, is_press
 from kinbell.ingest.schemas import Outcome
-from kinbell.ingest.uplink import Payload, Signal, Uplink
-from kinbell.notices.service import report_fault
-from kinbell.nurse_calls.service import open_routed_nurse_call
+from kinbell.ingest.uplink import Uplink
 from kinbell.pools import GroupSemaphores
-from kinbell.sensors.kinds import SensorKind
-from kinbell.sensors.readings import Reading, record_readings
-from kinbell.transactions import is_connection_lost
+from kinbell.transactions import is_transient_error
 
 logger = logging.getLogger(__name__)
 
@@ -49,9 +36,18 @@ class IngestResult:
     ignored_fields: dict[str, Any]
 
 
-def _is_transient_error(error: BaseException) -> bool:
-    # The group lock's idle timeout closes the connection with an InternalError.
-    return is_connection_lost(error) or isinstance(error, OperationalError)
+def ingest_message(
+    secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
+) -> IngestResult:
+    """Commit one message. If the retries fail, add a press to the backlog, and raise."""
+    try:
+        return _commit_message(secret, data, received_at, parse_uplink)
+    except SQLAlchemyError as error:
+        if is_transient_error(error):
+            uplink = parse_uplink(GatewayMessage(data, received_at))
+            if uplink and is_press(uplink):
+                add_to_backlog(secret, uplink, received_at)
+        raise
 
 
 def _prepare_retry(state: RetryCallState) -> None:
@@ -61,13 +57,13 @@ def _prepare_retry(state: RetryCallState) -> None:
 
 
 @retry(
-    retry=retry_if_exception(_is_transient_error),
+    retry=retry_if_exception(is_transient_error),
     stop=stop_after_delay(RETRY_TIMEOUT_SECONDS),
     wait=wait_fixed(RETRY_INTERVAL_SECONDS),
     before_sleep=_prepare_retry,
     reraise=True,
 )
-def ingest_message(
+def _commit_message(
     secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
 ) -> IngestResult:
     """Authenticate, parse, apply and commit one message.
@@ -79,96 +75,9 @@ def ingest_message(
     with _group_semaphores[get_cached_group_id(secret) or secret]:
         group_id = authenticate_gateway(secret)
         message = GatewayMessage(data, received_at)
-        uplink = parse_uplink(message)
-        outcome = _apply_uplink(group_id, uplink, message) if uplink else Outcome.IGNORED
+        if uplink := parse_uplink(message):
+            outcome = apply_uplink(group_id, uplink, received_at, message.ignored_fields)
+        else:
+            outcome = Outcome.IGNORED
         db.session.commit()
     return IngestResult(outcome, message.ignored_fields)
-
-
-def _apply_uplink(group_id: UUID, uplink: Uplink, message: GatewayMessage) -> Outcome:
-    device = find_device(group_id, uplink.external_id)
-    payload = _decode_content(uplink, device)
-    if device is None:
-        is_press = payload.signal == Signal.PRESS
-        record_unknown_device(group_id, uplink.external_id, uplink.gateway_format, is_press)
-        return Outcome.UNKNOWN_DEVICE
-    outcome = _classify_signal(device, _get_signal(device, payload), uplink)
-    update_status = partial(_update_device_status, group_id, device.id, payload, message)
-    if outcome == Outcome.PRESS:
-        defer_write(update_status)
-        # This commits, so the press is stored even if its accompanying readings fail.
-        _commit_press(device, uplink)
-    else:
-        update_status()
-    record_readings(device, _filter_readings(device, payload, message))
-    return outcome
-
-
-def _decode_content(uplink: Uplink, device: Device | None) -> Payload:
-    if isinstance(uplink.content, Payload):
-        return uplink.content
-    profile = device.enocean_profile if device else None
-    return decode_telegram(uplink.content, profile, uplink.occurred_at)
-
-
-def _get_signal(device: Device, payload: Payload) -> Signal:
-    may_be_press = payload.has_unknown_field and device.type in BUTTON_TYPES
-    return Signal.UNDECODABLE if may_be_press else payload.signal
-
-
-def _classify_signal(device: Device, signal: Signal, uplink: Uplink) -> Outcome:
-    """Record a receipt, a fault or a test press. A real press is left to the caller."""
-    if signal in (Signal.HEARTBEAT, Signal.OTHER):
-        return Outcome.RECORDED
-    if signal == Signal.UNDECODABLE and device.type not in BUTTON_TYPES:
-        return Outcome.IGNORED
-    if not record_receipt(device, signal, uplink.identity):
-        return Outcome.DUPLICATE
-    if signal == Signal.UNDECODABLE:
-        report_fault(device)
-        return Outcome.FAULT
-    if consume_test_press(device, uplink.occurred_at):
-        return Outcome.TEST
-    return Outcome.PRESS
-
-
-def _commit_press(device: Device, uplink: Uplink) -> None:
-    delay = get_current_time() - uplink.occurred_at
-    if device.type == DeviceType.NURSE_CALL:
-        open_routed_nurse_call(device, delay)
-    else:
-        # Also for a sensor: a wristband can have a button, and an admin can pick the wrong type.
-        trigger_emergency(
-            device, delay, partial(record_receipt, device, Signal.PRESS, uplink.identity)
-        )
-
-
-def _update_device_status(
-    group_id: UUID, device_id: UUID, payload: Payload, message: GatewayMessage
-) -> None:
-    lock_group(group_id)
-    device = db.session.get(Device, device_id)
-    # After a press this runs in a later transaction, by which time the device may be removed.
-    if device is None:
-        return
-    device.last_seen_at = message.received_at
-    if payload.signal == Signal.HEARTBEAT:
-        device.reports_regularly = True
-    if battery := payload.battery:
-        device.battery_percent = battery.percent
-        device.battery_volts = battery.volts
-        if battery.is_low is not None:
-            device.is_battery_low = battery.is_low
-    emit_device_update(device)
-
-
-def _filter_readings(device: Device, payload: Payload, message: GatewayMessage) -> list[Reading]:
-    """Drop a room's temperature, which would be reported as hypothermia."""
-    readings = [
-        reading
-        for reading in payload.readings
-        if reading.kind != SensorKind.TEMPERATURE or device.type == DeviceType.VITAL
-    ]
-    if len(readings) < len(payload.readings):
-        message.ignored_fields["readings"] = ["Only a vital device can report temperature."]
-    return readings

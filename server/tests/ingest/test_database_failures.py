@@ -9,18 +9,18 @@ from sqlalchemy.exc import DBAPIError, OperationalError
 
 from kinbell.extensions import db
 from kinbell.groups import queries
-from kinbell.ingest import service
+from kinbell.ingest import processing
 from tests.support.devices import count_presses, format_time_ago
 from tests.support.live_server import TIMEOUT_SECONDS
 
 
 def test_press_survives_a_terminated_connection(gateway, button, database, monkeypatch):
     def terminate_connection(*_arguments):
-        monkeypatch.setattr(service, "consume_test_press", consume_test_press)
+        monkeypatch.setattr(processing, "consume_test_press", consume_test_press)
         db.session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
-    consume_test_press = service.consume_test_press
-    monkeypatch.setattr(service, "consume_test_press", terminate_connection)
+    consume_test_press = processing.consume_test_press
+    monkeypatch.setattr(processing, "consume_test_press", terminate_connection)
 
     assert gateway.send_event(button, event="press").json["outcome"] == "press"
     assert count_presses(database) == 1
@@ -40,11 +40,11 @@ def test_press_passes_a_frozen_holder_of_the_group_lock(app, group, gateway, but
 
 def test_press_survives_a_pause_of_its_own_process(gateway, button, database, monkeypatch):
     def pause_once(*_arguments):
-        monkeypatch.setattr(service, "consume_test_press", consume_test_press)
+        monkeypatch.setattr(processing, "consume_test_press", consume_test_press)
         time.sleep(1)
 
-    consume_test_press = service.consume_test_press
-    monkeypatch.setattr(service, "consume_test_press", pause_once)
+    consume_test_press = processing.consume_test_press
+    monkeypatch.setattr(processing, "consume_test_press", pause_once)
     monkeypatch.setattr(queries, "LOCK_IDLE_TIMEOUT", "500ms")
 
     assert gateway.press(button).json["outcome"] == "press"
@@ -52,7 +52,7 @@ def test_press_survives_a_pause_of_its_own_process(gateway, button, database, mo
 
 
 def test_press_survives_a_failure_to_store_its_readings(gateway, button, database, monkeypatch):
-    monkeypatch.setattr(service, "record_readings", Mock(side_effect=RuntimeError))
+    monkeypatch.setattr(processing, "record_readings", Mock(side_effect=RuntimeError))
 
     with pytest.raises(RuntimeError):
         gateway.press(button, readings=[{"kind": "pulse", "value": 70}])
