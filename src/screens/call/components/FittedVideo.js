@@ -5,11 +5,21 @@ import { useAdapters } from '@hooks/useAdapters';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
 
 const MIN_VISIBLE_FRACTION = 0.4;
+// A tighter crop cuts off the top of a head.
+const MIN_VISIBLE_HEIGHT_FRACTION = 0.7;
 
 /** Returns whether filling the tile would crop away most of the picture. False until both sizes are known. */
 function isHeavilyCropped(tile, video) {
   const ratio = tile.width / tile.height / (video.width / video.height);
   return Math.min(ratio, 1 / ratio) < MIN_VISIBLE_FRACTION;
+}
+
+/** Returns the width at which the picture reaches its tightest crop. Undefined until both sizes are known. */
+function getMaxWidth(tile, video) {
+  const uncroppedWidth = (tile.height * video.width) / video.height;
+  return uncroppedWidth
+    ? uncroppedWidth / MIN_VISIBLE_HEIGHT_FRACTION
+    : undefined;
 }
 
 /** Fills its parent with a member's video. A tap switches between filling and showing the whole picture. */
@@ -30,7 +40,10 @@ const FittedVideo = ({ memberId, track }) => {
       onPress={() => setChosenFit(objectFit === 'cover' ? 'contain' : 'cover')}
       style={StyleSheet.absoluteFill}
     >
-      <SnapshotSource memberId={memberId} style={StyleSheet.absoluteFill}>
+      <SnapshotSource
+        memberId={memberId}
+        style={[styles.picture, { maxWidth: getMaxWidth(tileSize, videoSize) }]}
+      >
         <VideoView
           track={track}
           objectFit={objectFit}
@@ -41,5 +54,9 @@ const FittedVideo = ({ memberId, track }) => {
     </Pressable>
   );
 };
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', flex: 1, width: '100%' },
+});
 
 export default FittedVideo;
