@@ -104,6 +104,26 @@ test('a nurse call is called back from a closed app', async ({
   await expectMediaBetween(phone, tv);
 });
 
+test('Call back from a closed app dials a patient who is offline', async ({
+  createGroup,
+  openDevice,
+}) => {
+  const { admin, patients } = await createGroup();
+  await admin.api.patch(`/members/${patients[0].id}`, {
+    phoneNumber: '202 555 0117',
+  });
+  const button = await addButton(admin, patients[0]);
+  const phone = await openDevice(admin);
+  await closeApp(phone);
+  const requestedUrls = [];
+  phone.on('request', request => requestedUrls.push(request.url()));
+
+  await button.press();
+  await pressAction(phone, 'Call back');
+
+  await expect.poll(() => requestedUrls).toContain('tel:2025550117');
+});
+
 test("a patient's closed app opens and auto-answers", async ({
   createGroup,
   openDevice,

@@ -1,12 +1,14 @@
+import { Linking } from 'react-native';
 import { getRuntime } from '@controllers/runtime';
 import { navigateTo } from '@utils/navigation';
+import { buildPatient } from '../../support/factories';
 import {
   buildAlertMessage,
   buildCallMessage,
   openApp,
   setUpClosedApp,
 } from '../../support/push';
-import { stubApi } from '../../support/stubApi';
+import { refuseWith, stubApi } from '../../support/stubApi';
 
 jest.mock('@utils/navigation');
 jest.mock('@controllers/runtime', () => ({
@@ -16,8 +18,8 @@ jest.mock('@controllers/runtime', () => ({
 
 const { listRinging, notifications, pushGateway } = setUpClosedApp();
 const controllers = {
-  call: { answerCall: jest.fn() },
-  alert: { acknowledgeAlert: jest.fn(), callPatientBack: jest.fn() },
+  call: { answerCall: jest.fn(), startCall: jest.fn() },
+  alert: { acknowledgeAlert: jest.fn() },
 };
 
 const deliverAndPress = async (message, actionId) => {
@@ -52,15 +54,87 @@ it('acknowledges the alert', async () => {
   expect(controllers.alert.acknowledgeAlert).toHaveBeenCalledWith('alert-1');
 });
 
-it('calls the patient back once the socket has connected', async () => {
-  const press = deliverAndPress(buildAlertMessage(), 'callBack');
-  await jest.advanceTimersByTimeAsync(1_000);
-  expect(controllers.alert.callPatientBack).not.toHaveBeenCalled();
+describe('Call back', () => {
+  const stubPatient = fields =>
+    stubApi({
+      'GET /members': [
+        buildPatient({
+          id: 'patient-1',
+          phoneNumber: '202 555 0117',
+          ...fields,
+        }),
+      ],
+    });
 
-  openApp();
-  await press;
+  const pressCallBack = async () => {
+    const press = deliverAndPress(buildAlertMessage(), 'callBack');
+    await jest.advanceTimersByTimeAsync(1_000);
+    openApp();
+    await press;
+  };
 
-  expect(controllers.alert.callPatientBack).toHaveBeenCalledWith('alert-1');
+  beforeEach(() => {
+    Linking.openURL.mockReset();
+    controllers.call.startCall.mockClear();
+    controllers.alert.acknowledgeAlert
+      .mockReset()
+      .mockResolvedValue({ patientId: 'patient-1' });
+  });
+
+  it('calls an online patient once the socket has connected', async () => {
+    stubPatient({ presence: 'idle' });
+    const press = deliverAndPress(buildAlertMessage(), 'callBack');
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(controllers.call.startCall).not.toHaveBeenCalled();
+
+    openApp();
+    await press;
+
+    expect(controllers.call.startCall).toHaveBeenCalledWith(['patient-1']);
+  });
+
+  it('acknowledges and dials an offline patient', async () => {
+    stubPatient({ presence: 'offline' });
+
+    await pressCallBack();
+
+    expect(controllers.alert.acknowledgeAlert).toHaveBeenCalledWith('alert-1');
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:2025550117');
+    expect(controllers.call.startCall).not.toHaveBeenCalled();
+  });
+
+  it('tries a video call if an offline patient has no number', async () => {
+    stubPatient({ presence: 'offline', phoneNumber: null });
+
+    await pressCallBack();
+
+    expect(controllers.call.startCall).toHaveBeenCalledWith(['patient-1']);
+  });
+
+  it('tries a video call if the device has no dialer', async () => {
+    stubPatient({ presence: 'offline' });
+    Linking.openURL.mockRejectedValue(new Error('No activity handles tel:.'));
+
+    await pressCallBack();
+
+    expect(controllers.call.startCall).toHaveBeenCalledWith(['patient-1']);
+  });
+
+  it('tries a video call if the presence request fails', async () => {
+    stubApi({ 'GET /members': refuseWith(500, 'internal_server_error') });
+
+    await pressCallBack();
+
+    expect(controllers.call.startCall).toHaveBeenCalledWith(['patient-1']);
+  });
+
+  it('calls nobody if the acknowledgement fails', async () => {
+    controllers.alert.acknowledgeAlert.mockResolvedValue(null);
+
+    await pressCallBack();
+
+    expect(controllers.call.startCall).not.toHaveBeenCalled();
+  });
 });
 
 it('stops the sound, but keeps the alert until the server ends it', async () => {

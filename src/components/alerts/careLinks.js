@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import { i18n } from '@i18n';
 import { showToast } from '@store/toastStore';
+import { buildPhoneUrl } from '@utils/urls';
 
 const MAP_URL_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
 
@@ -18,5 +19,4 @@ const openLink = async url => {
 export const openMap = address =>
   openLink(MAP_URL_PREFIX + encodeURIComponent(address));
 
-export const openDialer = phoneNumber =>
-  openLink(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`);
+export const openDialer = phoneNumber => openLink(buildPhoneUrl(phoneNumber));

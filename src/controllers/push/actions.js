@@ -2,6 +2,7 @@ import { rejectCall } from '@api/services/push';
 import { useConnectionStore } from '@store/connectionStore';
 import { useSessionStore } from '@store/sessionStore';
 import { navigateTo } from '@utils/navigation';
+import { callBackByVideoOrPhone } from './callBack';
 
 const SOCKET_TIMEOUT_MS = 10_000;
 
@@ -45,9 +46,9 @@ export const runAction = async ({ actionId, payload }, startControllers) => {
         payload.nurseCallId,
       );
     case 'callBack': {
-      const { alert } = await startControllers();
+      const controllers = await startControllers();
       await waitForSocket();
-      return alert.callPatientBack(payload.nurseCallId);
+      return callBackByVideoOrPhone(controllers, payload.nurseCallId);
     }
     case 'default':
       return openPayloadScreen(payload);
