@@ -2,6 +2,7 @@ import { getFullScreenAlert } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { addButton } from './support/gateway';
 import { getButton } from './support/locators';
+import { expectLiveMedia } from './support/media';
 
 async function pressButtons(admin, patients) {
   for (const patient of patients) {
@@ -48,4 +49,21 @@ test('when two calls ring at once, the alert banner and both callers do not over
     expect(badge.y).toBeGreaterThanOrEqual(banner.y + banner.height);
     expect(label.y).toBeGreaterThanOrEqual(badge.y + badge.height);
   }).toPass({ timeout: 15_000 });
+});
+
+test('staff switch to the second of two ringing emergencies and answer it', async ({
+  createGroup,
+  openDevice,
+}) => {
+  const { admin, patients } = await createGroup({ patientCount: 2 });
+  const [phone, , secondTv] = await Promise.all([
+    openDevice(admin),
+    ...patients.map(patient => openDevice(patient, { kind: 'tv' })),
+  ]);
+  await pressButtons(admin, patients);
+
+  await getButton(phone, 'Switch: Edith Moore also needs help').click();
+  await getButton(phone, 'Answer Edith').click();
+
+  await expectLiveMedia(secondTv);
 });

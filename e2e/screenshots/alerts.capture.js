@@ -125,6 +125,8 @@ test('during a call', async ({
   await pressButton(patients[2]);
   await expect(phone.getByTestId('waiting-call')).toBeVisible();
   await capture(phone, 'with-two-incoming-calls');
+  await phone.getByTestId('waiting-call').click();
+  await capture(phone, 'with-second-call-selected');
 });
 
 test('patient notices', async ({ createGroup, openDevice, capture, t }) => {

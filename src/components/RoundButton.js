@@ -50,6 +50,7 @@ const RoundButton = ({
         variant={isLarge ? 'subheading' : 'small'}
         color="onDark"
         align="center"
+        numberOfLines={isLarge ? 2 : undefined}
         maxFontSizeMultiplier={MAX_CAPTION_SCALE}
       >
         {label}

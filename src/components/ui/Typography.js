@@ -29,19 +29,23 @@ const getFontWeight = variant => {
   return fontWeight === '500' && i18n.language === 'ja' ? '700' : fontWeight;
 };
 
+export const useMaxFontScale = variant =>
+  Math.min(getMaxFontScale(variant), useContext(FontScaleLimitContext));
+
 /** `color` is a key of the theme's `colors`, or a colour value taken from the theme. */
 const Typography = ({
   variant = 'body',
   color = 'text',
   align,
   numberOfLines,
+  maxFontSizeMultiplier = Infinity,
   style,
   ...textProps
 }) => {
-  const fontScaleLimit = useContext(FontScaleLimitContext);
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), fontScaleLimit)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, maxFontSizeMultiplier)}
       numberOfLines={numberOfLines}
       textBreakStrategy={getBreakStrategy(variant, align, numberOfLines)}
       // iOS cannot balance lines. This strategy moves a second word down to a last line of one word.

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, Touchable, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { useVoiceOverAnnouncement } from '@hooks/useVoiceOverAnnouncement';
 import { sizes, spacing } from '@theme';
 import {
@@ -16,6 +17,7 @@ import FullScreenAlert from './FullScreenAlert';
 /** A banner above the call. Pressing it opens the full-screen alert. */
 const InCallAlert = ({ alerts }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const [alert, ...otherAlerts] = alerts;
   const tone = ALERT_TONES[alert.kind];
@@ -31,12 +33,14 @@ const InCallAlert = ({ alerts }) => {
   ) : (
     <CallBanner tone={tone} testID="in-call-alert">
       <Touchable onPress={() => setIsExpanded(true)} style={styles.row}>
-        <IconTile
-          icon={ALERT_ICONS[alert.kind]}
-          tone={tone}
-          size={36}
-          isFilled
-        />
+        {!hasLargeText && (
+          <IconTile
+            icon={ALERT_ICONS[alert.kind]}
+            tone={tone}
+            size={36}
+            isFilled
+          />
+        )}
         <View style={styles.texts}>
           <Typography variant="bodyStrong" style={styles.text}>
             {headline}

@@ -1,38 +1,41 @@
 import { useState } from 'react';
 import ActiveCallScreen from './ActiveCallScreen';
 import CallOutcomeScreen from './CallOutcomeScreen';
-import IncomingCallScreen from './IncomingCallScreen';
+import IncomingCalls from './IncomingCalls';
 import OutgoingCallScreen from './OutgoingCallScreen';
 import WaitingCallBadge from './WaitingCallBadge';
 
 const StaffCallView = ({ currentCall, incomingCalls, outcome }) => {
   const [expandedCallId, setExpandedCallId] = useState(null);
-  const [call, waitingCall] = currentCall
-    ? [currentCall, ...incomingCalls]
-    : incomingCalls;
-  if (!call) {
+  const [incomingCall] = incomingCalls;
+  if (!currentCall && incomingCall) {
+    // A new key discards the user's selection, so that an emergency replaces an ordinary call.
+    return (
+      <IncomingCalls key={incomingCall.isEmergency} calls={incomingCalls} />
+    );
+  }
+  if (!currentCall) {
     return outcome && <CallOutcomeScreen outcome={outcome} />;
   }
 
-  const isActive = currentCall?.joinedOthers.length > 0;
-  const RingingScreen = currentCall ? OutgoingCallScreen : IncomingCallScreen;
-  const CallScreen = isActive ? ActiveCallScreen : RingingScreen;
+  const isActive = currentCall.joinedOthers.length > 0;
+  const CallScreen = isActive ? ActiveCallScreen : OutgoingCallScreen;
   const isBadgeExpanded =
-    waitingCall?.isEmergency || waitingCall?.id === expandedCallId;
+    incomingCall?.isEmergency || incomingCall?.id === expandedCallId;
   return (
     <CallScreen
-      key={call.id}
-      call={call}
+      key={currentCall.id}
+      call={currentCall}
       isBadgeExpanded={isBadgeExpanded}
       waitingBadge={
-        waitingCall && (
+        incomingCall && (
           <WaitingCallBadge
-            key={waitingCall.id}
-            call={waitingCall}
+            key={incomingCall.id}
+            call={incomingCall}
             holdsCurrentCall={isActive}
             isExpanded={isBadgeExpanded}
             onToggle={() =>
-              setExpandedCallId(isBadgeExpanded ? null : waitingCall.id)
+              setExpandedCallId(isBadgeExpanded ? null : incomingCall.id)
             }
           />
         )
