@@ -247,3 +247,19 @@ test('denied permissions', async ({ createGroup, openDevice, capture, t }) => {
     capture(tv, 'patient-denied'),
   ]);
 });
+
+test('outcome on an offline phone', async ({
+  createGroup,
+  openDevice,
+  capture,
+  t,
+}) => {
+  const { admin, patients } = await createGroup();
+  await admin.api.patch('/group', { phoneNumber: '202 555 0142' });
+  const phone = await openDevice(patients[0], { kind: 'phone' });
+
+  await getButton(phone, t('patient.home.call')).click();
+  await expect(phone.getByTestId(/^(away|disconnected)-icon$/)).toBeVisible();
+  await goOffline(phone);
+  await capture(phone, 'patient-outcome-offline');
+});

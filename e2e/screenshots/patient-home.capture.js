@@ -44,6 +44,7 @@ for (const [kind, sizes] of Object.entries(SIZES_BY_KIND)) {
     createGroup,
     language,
     openDevice,
+    t,
   }) => {
     const { admin, patients } = await createGroup();
     const text = MESSAGE_BY_LANGUAGE[language];
@@ -58,8 +59,14 @@ for (const [kind, sizes] of Object.entries(SIZES_BY_KIND)) {
     await expect(page.getByText(text)).toBeVisible();
     await capture(page, 'message', { sizes });
 
-    await goOffline(page);
+    const goOnline = await goOffline(page);
     await capture(page, 'offline', { sizes });
+
+    await admin.api.patch('/group', { phoneNumber: '' });
+    await Promise.all([page.waitForResponse('**/group'), goOnline()]);
+    await expect(getButton(page, t('patient.home.call'))).toBeEnabled();
+    await goOffline(page);
+    await capture(page, 'offline-without-number', { sizes });
   });
 
   test(`set-up on a ${kind}`, async ({

@@ -86,7 +86,11 @@ const PatientNotice = ({
         )}
         <View style={styles.texts}>
           {label ? (
-            <Typography variant="patientLabel" color={palette.label}>
+            <Typography
+              variant="patientLabel"
+              color={palette.label}
+              allowFontScaling={!isNarrow}
+            >
               {label}
             </Typography>
           ) : null}

@@ -13,6 +13,7 @@ import { buildPage, buildPatient } from '../../support/factories';
 import { createFakeAdapters } from '../../support/fakes';
 import { buildMessage, buildVideoMessage } from '../../support/mediaFactories';
 import { renderElement } from '../../support/render';
+import { resizeWindow } from '../../support/window';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -61,6 +62,21 @@ describe('the banner', () => {
 
     expect(screen.getByText('Older')).toBeOnTheScreen();
   });
+
+  test.each([
+    [1, 'The nurse is coming at ten tomorrow, so there is no hurry.'],
+    [2, 'The nurse is coming at ten tomorrow, …'],
+  ])(
+    'at font scale %d, a phone shows "%s"',
+    async (fontScale, expectedText) => {
+      resizeWindow(360, 740, fontScale);
+      const text = 'The nurse is coming at ten tomorrow, so there is no hurry.';
+
+      await renderMessages([buildMessage({ text })]);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   test('drops a message when it expires, without a request', async () => {
     const showUntil = new Date(Date.now() + 60_000).toISOString();

@@ -1,7 +1,9 @@
+import { Linking } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { queryClient } from '@api/queryClient';
 import { AUTO_ANSWER_DELAY_MS } from '@controllers/call/callTimers';
 import { REPEATED_PRESS_INTERVAL_MS } from '@screens/call/patient/PatientHangUpButton';
+import { useConnectionStore } from '@store/connectionStore';
 import {
   pressButton,
   renderCallOverlay,
@@ -25,6 +27,7 @@ import {
   listSentPayloads,
   receiveCall,
   reconnectSocket,
+  runAction,
 } from '../../support/callHarness';
 import { buildGroup } from '../../support/factories';
 
@@ -154,6 +157,18 @@ it('gives the group’s phone number when it cannot call again', async () => {
   await disconnectSocket();
 
   expect(screen.getByText(/phone 5550142/)).toBeOnTheScreen();
+});
+
+it('dials the group from the outcome of a call when the phone is offline', async () => {
+  queryClient.setQueryData(['group'], buildGroup({ phoneNumber: '5550142' }));
+  renderCallOverlay(haru);
+  await receiveCall(buildBroadcast(haru));
+  await receiveCall(buildEndedCall([haru], 'away'));
+  await runAction(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  await pressButton('Phone 5550142');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:5550142');
 });
 
 describe('a failed camera', () => {

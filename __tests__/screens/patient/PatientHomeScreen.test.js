@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import PatientHomeScreen from '@screens/patient/PatientHomeScreen';
 import { GESTURE_TIMEOUT_MS } from '@screens/patient/useSetupGesture';
 import { colors } from '@theme';
@@ -40,8 +40,27 @@ test('Call starts a broadcast', async () => {
   expect(call.startBroadcast).toHaveBeenCalledTimes(1);
 });
 
-test('offline, Call gives way to the group’s phone number', async () => {
+test('on an offline phone, a button that dials the group replaces Call', async () => {
   await renderHome({ isConnected: false });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Phone 020 7946 0123' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:02079460123');
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('on an offline phone, a group without a number leaves only advice', async () => {
+  const api = { 'GET /group': buildGroup({ phoneNumber: '' }) };
+  await renderHome({ isConnected: false, api });
+
+  expect(screen.getByRole('button', { name: 'Call' })).toBeDisabled();
+  expect(screen.getByText(/use your telephone/)).toBeOnTheScreen();
+});
+
+test('an offline TV shows the group’s phone number as text', async () => {
+  const adapters = createFakeAdapters();
+  adapters.deviceInfo.isTv = true;
+  await renderHome({ isConnected: false, adapters });
 
   expect(screen.getByRole('button', { name: 'Call' })).toBeDisabled();
   expect(

@@ -19,6 +19,15 @@ export const ROTATION_INTERVAL_MS = 15_000;
 // In Latin letters. A longer text is shown in turns, so that the Call button keeps its size.
 const PAGE_WIDTH = 96;
 const COMPACT_PAGE_WIDTH = 72;
+const COMPACT_LARGE_TEXT_PAGE_WIDTH = 54;
+
+function usePageWidth() {
+  const { isCompact, hasLargeText } = useLayout();
+  if (!isCompact) {
+    return PAGE_WIDTH;
+  }
+  return hasLargeText ? COMPACT_LARGE_TEXT_PAGE_WIDTH : COMPACT_PAGE_WIDTH;
+}
 
 /** A tap replays the video. A remote's focus stays on Call, so that OK always calls. */
 const ReplayButton = ({ message }) => {
@@ -42,12 +51,10 @@ const ReplayButton = ({ message }) => {
 const MessageRotation = ({ messages, isVideoPlaying, isDimmed }) => {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const pageWidth = usePageWidth();
   const [turnCount, setTurnCount] = useState(0);
   const pages = messages.flatMap(message =>
-    splitIntoPages(
-      message.text,
-      isCompact ? COMPACT_PAGE_WIDTH : PAGE_WIDTH,
-    ).map(text => ({ message, text })),
+    splitIntoPages(message.text, pageWidth).map(text => ({ message, text })),
   );
   const { message, text } = pages[turnCount % pages.length];
   const name = getShortName(message.sender.displayName);

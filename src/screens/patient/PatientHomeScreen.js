@@ -5,9 +5,13 @@ import EmergencyNotice from '@components/alerts/EmergencyNotice';
 import Clock from '@components/clock/Clock';
 import FamilyMessageBanner from '@components/media/FamilyMessageBanner';
 import FamilyVideoStage from '@components/media/FamilyVideoStage';
+import PatientPhoneButton, {
+  PHONE_BUTTON_MIN_HEIGHT,
+} from '@components/PatientPhoneButton';
 import { GradientBackground, Touchable, Typography } from '@components/ui';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useControllers } from '@hooks/useControllers';
+import { useDialableNumber } from '@hooks/useDialableNumber';
 import { useNow } from '@hooks/useNow';
 import { usePatientLayout } from '@hooks/usePatientLayout';
 import { useWakeLock } from '@hooks/useWakeLock';
@@ -26,9 +30,13 @@ const PatientHomeScreen = ({ navigation }) => {
   const { clockStyle } = useCurrentMember();
   const { isCompact, isLandscape, padding } = usePatientLayout();
   const isConnected = useIsConnected();
+  const dialableNumber = useDialableNumber();
   const isFocused = useIsFocused();
   const isDimmed = getDayPeriod(useNow()) === 'night';
   const gesture = useSetupGesture(() => navigation.navigate('PatientSetup'));
+  const buttonStyle = isLandscape
+    ? styles.landscapeButton
+    : styles.portraitButton;
 
   useWakeLock();
   useBackHandler(isFocused);
@@ -61,13 +69,20 @@ const PatientHomeScreen = ({ navigation }) => {
             </View>
           )}
         </Touchable>
-        <CallButton
-          disabled={!isConnected}
-          hasPreferredFocus={isFocused && !gesture.isActive}
-          isOnDark={isDimmed}
-          onPress={() => call.startBroadcast()}
-          style={isLandscape ? styles.landscapeButton : styles.portraitButton}
-        />
+        {dialableNumber ? (
+          <PatientPhoneButton
+            phoneNumber={dialableNumber}
+            style={buttonStyle}
+          />
+        ) : (
+          <CallButton
+            disabled={!isConnected}
+            hasPreferredFocus={isFocused && !gesture.isActive}
+            isOnDark={isDimmed}
+            onPress={() => call.startBroadcast()}
+            style={buttonStyle}
+          />
+        )}
       </View>
       <ScrollView
         focusable={false}
@@ -85,6 +100,7 @@ const PatientHomeScreen = ({ navigation }) => {
 };
 
 const CALL_BUTTON_SIZE = 288;
+const MIN_CLOCK_HEIGHT = 120;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.xxl },
@@ -95,7 +111,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.huge,
   },
-  portraitMain: { flex: 1, gap: spacing.lg },
+  portraitMain: {
+    flex: 1,
+    gap: spacing.lg,
+    minHeight: MIN_CLOCK_HEIGHT + spacing.lg + PHONE_BUTTON_MIN_HEIGHT,
+  },
   clock: { alignSelf: 'stretch', borderRadius: radii.xxl, flex: 3 },
   landscapeButton: {
     height: '100%',
@@ -113,7 +133,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     position: 'absolute',
   },
-  notices: { flexGrow: 0, maxHeight: '55%' },
+  notices: { flexGrow: 0, flexShrink: 1 },
   landscapeNotices: { maxHeight: '58%' },
   noticeContent: { gap: spacing.md },
 });

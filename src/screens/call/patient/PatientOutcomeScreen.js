@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import PatientPhoneButton from '@components/PatientPhoneButton';
 import { Icon } from '@components/ui';
 import { useControllers } from '@hooks/useControllers';
+import { useDialableNumber } from '@hooks/useDialableNumber';
 import { useOfflineAdvice } from '@hooks/useOfflineAdvice';
 import { useIsConnected } from '@store/connectionStore';
-import { radii, spacing } from '@theme';
+import { colors, radii, spacing } from '@theme';
 import { formatShortNames } from '@utils/callText';
 import CallAvatars, { BADGES } from '../components/CallAvatars';
 import CallStatusLayout from '../components/CallStatusLayout';
@@ -38,9 +40,18 @@ const PatientOutcomeScreen = ({ outcome }) => {
   const { startBroadcast, dismissOutcome } = useControllers().call;
   const isConnected = useIsConnected();
   const offlineAdvice = useOfflineAdvice();
+  const dialableNumber = useDialableNumber();
   const { type, members } = outcome;
   const { badge, timeoutMs, canCall } = OUTCOMES[type];
-  const hasButton = canCall && isConnected;
+  const hasButton = canCall && (isConnected || dialableNumber !== null);
+  const button = dialableNumber ? (
+    <PatientPhoneButton
+      phoneNumber={dialableNumber}
+      style={styles.phoneButton}
+    />
+  ) : (
+    <PatientCallButton onPress={startBroadcast} />
+  );
   useOutcomeTimeout(outcome, timeoutMs);
 
   return (
@@ -53,7 +64,7 @@ const PatientOutcomeScreen = ({ outcome }) => {
           <OutcomeIcon badge={badge} />
         )
       }
-      actions={hasButton && <PatientCallButton onPress={startBroadcast} />}
+      actions={hasButton && button}
     >
       <PatientCallText
         title={t(`calls.patient.outcome.${type}.title`, {
@@ -75,6 +86,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     marginBottom: spacing.sm,
     padding: spacing.xxl,
+  },
+  phoneButton: {
+    alignSelf: 'center',
+    borderColor: colors.onDark,
+    borderWidth: 2,
+    maxWidth: 360,
+    minHeight: 132,
+    width: '100%',
   },
 });
 

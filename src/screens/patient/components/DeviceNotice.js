@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import PatientNotice from '@components/PatientNotice';
+import { useDialableNumber } from '@hooks/useDialableNumber';
 import { useOfflineAdvice } from '@hooks/useOfflineAdvice';
 import { usePermission } from '@hooks/usePermission';
 import { useButtonFeedbackStore } from '@store/buttonStore';
@@ -10,6 +11,7 @@ const DeviceNotice = ({ isDimmed }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const offlineAdvice = useOfflineAdvice();
+  const hasPhoneButton = useDialableNumber() !== null;
   const camera = usePermission('camera');
   const microphone = usePermission('microphone');
   const hasUnsentPress = useButtonFeedbackStore(state => state.hasSendFailed);
@@ -25,7 +27,7 @@ const DeviceNotice = ({ isDimmed }) => {
         icon="cloud-off-outline"
         isDimmed={isDimmed}
         title={t('patient.home.offlineTitle')}
-        message={offlineAdvice}
+        message={hasPhoneButton ? null : offlineAdvice}
       />
     );
   }
