@@ -29,6 +29,7 @@ test('admin', async ({ capture, createGroup, openDevice, t }) => {
   await closeSheet();
   await getRow(page, t('admin.members.title')).click();
   await capture(page, 'members');
+  await capture(page, 'members-end', { isScrolledToEnd: true });
   await getRow(page, admin.displayName).click();
   await capture(page, 'last-admin');
   await goBack();
@@ -56,6 +57,7 @@ test('auto-answer rules', async ({ capture, createGroup, openDevice, t }) => {
   await resumeRequests();
   await expect(page.getByRole('switch').first()).toBeVisible();
   await capture(page, 'auto-answer');
+  await capture(page, 'auto-answer-end', { isScrolledToEnd: true });
 });
 
 test('no patients', async ({ capture, createGroup, openDevice, t }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/capture';
 import { chooseFiles, postMessage, uploadSample } from '../support/files';
-import { getButton, getField } from '../support/locators';
+import { getButton, getField, getText } from '../support/locators';
 import { openService } from '../support/services';
 import { failRequests, goOffline, stallRequests } from '../support/states';
 
@@ -41,7 +41,7 @@ test('staff messages', async ({
   await postMessage(admin, patients[1], { text: texts.long, durationMs: 3000 });
 
   await getButton(page, t('media.messages.create')).click();
-  await page.getByRole('dialog').getByText(patients[0].displayName).click();
+  await getText(page.getByRole('dialog'), patients[0].displayName).click();
   await getButton(page, t('media.compose.submit')).click();
   await capture(page, 'compose-invalid');
   await getField(page, t('media.compose.textLabel')).fill(texts.video);
@@ -81,7 +81,7 @@ test('message states', async ({
 
   await getButton(page, t('media.messages.create')).click();
   await capture(page, 'recipient');
-  await page.getByRole('dialog').getByText(patients[0].displayName).click();
+  await getText(page.getByRole('dialog'), patients[0].displayName).click();
   await getField(page, t('media.compose.textLabel')).fill(TEXTS[language].long);
   await getButton(page, t('media.compose.recordVideo')).click();
   await capture(page, 'compose-denied');

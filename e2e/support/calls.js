@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton } from './locators';
+import { getButton, getText } from './locators';
 import { openMemberSheet } from './people';
 
 // Longer than the interval within which the patient's Hang up ignores a repeated press.
@@ -35,7 +35,7 @@ export async function answerAsPatient(page, t) {
 
 export async function addParty(page, member, t) {
   await getButton(page, t('calls.controls.add')).click();
-  await page.getByRole('dialog').getByText(member.displayName).click();
+  await getText(page.getByRole('dialog'), member.displayName).click();
 }
 
 export function enableAutoAnswer(staff, patient) {

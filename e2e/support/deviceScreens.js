@@ -1,8 +1,9 @@
 import { getRow, openAdmin } from './history';
+import { getText } from './locators';
 import { openService } from './services';
 
 export const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+  getText(page, text).filter({ visible: true });
 
 export async function openDevices(page, t) {
   await openAdmin(page, t);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { io } from 'socket.io-client';
-import { getButton } from './locators';
+import { getButton, getText } from './locators';
 import { openService } from './services';
 
 const CSV_FIELD_PATTERN = /(?<=^|,)(?:"((?:[^"]|"")*)"|([^,]*))/g;
@@ -50,9 +50,7 @@ export async function logCall(caller, callees, response) {
 export const openHistory = (page, t) => openService(page, 'history', t);
 
 export const getRow = (page, title) =>
-  page
-    .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) });
+  page.getByRole('button').filter({ has: getText(page, title) });
 
 export async function openAdmin(page, t) {
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();

@@ -1,7 +1,7 @@
+import { getText } from './locators';
+
 export const getMemberRow = (page, { displayName }) =>
-  page
-    .getByTestId('member-row')
-    .filter({ has: page.getByText(displayName, { exact: true }) });
+  page.getByTestId('member-row').filter({ has: getText(page, displayName) });
 
 export async function openMemberSheet(page, member) {
   await getMemberRow(page, member).click();

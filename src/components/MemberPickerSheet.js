@@ -29,7 +29,7 @@ const MemberOptions = ({ members, selectedIds, isMultiple, onSelect }) => {
 
   const renderRow = member => {
     const rowProps = {
-      title: member.displayName,
+      name: member.displayName,
       subtitle: hasMixedRoles ? t(`people.role.${member.role}`) : undefined,
       leading: <Avatar member={member} size={40} />,
       onPress: () => onSelect(member),

@@ -2,19 +2,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@theme';
 
-import { Avatar, Typography } from '../ui';
+import { Avatar, NameText } from '../ui';
 
 const PatientHeading = ({ patient }) => (
   <View style={styles.heading}>
     <Avatar member={patient} size={36} />
-    <Typography
-      role="heading"
-      variant="heading"
-      numberOfLines={2}
-      style={styles.name}
-    >
-      {patient.displayName}
-    </Typography>
+    <View style={styles.name}>
+      <NameText
+        role="heading"
+        variant="heading"
+        name={patient.displayName}
+        numberOfLines={3}
+      />
+    </View>
   </View>
 );
 

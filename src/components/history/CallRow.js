@@ -18,7 +18,7 @@ const CallRow = ({ call, hasName = true }) => {
   const summary = formatCallSummary(call, viewerId);
   const textProps = hasName
     ? {
-        title: formatCallTitle(call, viewerId),
+        name: formatCallTitle(call, viewerId),
         subtitle: summary,
         value: formatTime(startTime),
       }

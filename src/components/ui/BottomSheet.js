@@ -9,13 +9,15 @@ import { dismissToast } from '@store/toastStore';
 import { colors, maxWidths, radii, spacing } from '@theme';
 import { getDiscardDialogProps } from '@utils/forms';
 import ConfirmDialog from './ConfirmDialog';
-import { LIMITED_FONT_SCALE } from './FontScaleLimit';
+import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
+import NameText from './NameText';
 import ToastOutlet from './ToastOutlet';
 import Typography from './Typography';
 
 const ENTRY_OFFSET = 240;
+const TITLE_PROPS = { role: 'heading', variant: 'heading', numberOfLines: 3 };
 
 /** Rises on mount, and can be dragged down by its header. */
 const Panel = ({ header, onDismiss, children }) => {
@@ -34,12 +36,13 @@ const Panel = ({ header, onDismiss, children }) => {
   );
 };
 
-/** With `isDirty`, the sheet asks before it closes over typed text. */
+/** `name` replaces `title` in a person's sheet. With `isDirty`, the sheet asks before it closes over typed text. */
 const BottomSheet = ({
   ref,
   isVisible,
   onClose,
   title,
+  name,
   subtitle,
   leading,
   footer,
@@ -77,14 +80,13 @@ const BottomSheet = ({
     <View style={styles.header}>
       {!hasLargeText && leading}
       <View style={styles.titles}>
-        <Typography
-          role="heading"
-          variant="heading"
-          numberOfLines={3}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {title}
-        </Typography>
+        <FontScaleLimit>
+          {name ? (
+            <NameText name={name} {...TITLE_PROPS} />
+          ) : (
+            <Typography {...TITLE_PROPS}>{title}</Typography>
+          )}
+        </FontScaleLimit>
         {!hasLargeText && subtitleText}
       </View>
       <IconButton

@@ -1,18 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@hooks/useLayout';
 import { radii, spacing } from '@theme';
+import { estimateLongestWordEm } from '@utils/lineBreaks';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import NameText from './NameText';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
+// The longest word that fits between an avatar and a status chip on a phone.
+const MAX_WORD_EM_BESIDE_CHIP = 7;
+
 /**
+ * `name` replaces `title` in a person's row. With large text it also takes the width of `leading`.
  * `trailing` is a fixed-size icon or switch; `accessory` is a chip or captioned button. With large text,
  * a text `value` and `accessory` move below the subtitle, where children go, and `icon` is left out.
- * `statusChip` is an accessory that, on a narrow phone, shares the subtitle's line so that a name has the full width.
+ * `statusChip` is an accessory that moves to the subtitle's line on a narrow phone or below a long name.
  */
 const ListRow = ({
   title,
+  name,
   subtitle,
   value,
   icon,
@@ -28,10 +35,19 @@ const ListRow = ({
   children,
   ...containerProps
 }) => {
-  const { hasLargeText, isNarrow } = useLayout();
-  const isChipBesideSubtitle =
-    Boolean(statusChip && subtitle) && isNarrow && !hasLargeText;
+  const { hasLargeText, isLandscape, isNarrow } = useLayout();
+  const hasLongName =
+    !isLandscape && estimateLongestWordEm(name ?? '') > MAX_WORD_EM_BESIDE_CHIP;
+  const needsFullWidth = hasLongName || (isNarrow && Boolean(subtitle));
+  const isChipBelowTitle =
+    Boolean(statusChip) && needsFullWidth && !hasLargeText;
+  const hasLeading = !(name && hasLargeText);
   const isValueStacked = hasLargeText && typeof value !== 'number';
+  const titleProps = {
+    variant: 'subheading',
+    color: isDestructive ? 'danger' : 'text',
+    numberOfLines: hasLargeText ? undefined : 3,
+  };
   const valueText = value !== undefined && (
     <Typography
       variant="small"
@@ -57,22 +73,20 @@ const ListRow = ({
           size={40}
         />
       ) : (
-        leading
+        hasLeading && leading
       )}
       <View style={styles.texts}>
-        <Typography
-          variant="subheading"
-          color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={hasLargeText ? undefined : 3}
-        >
-          {title}
-        </Typography>
-        {subtitle ? (
+        {name ? (
+          <NameText name={name} {...titleProps} />
+        ) : (
+          <Typography {...titleProps}>{title}</Typography>
+        )}
+        {subtitle || isChipBelowTitle ? (
           <View style={styles.subtitleLine}>
             <Typography variant="small" color="textMuted" style={styles.texts}>
               {subtitle}
             </Typography>
-            {isChipBesideSubtitle && <View>{statusChip}</View>}
+            {isChipBelowTitle && <View>{statusChip}</View>}
           </View>
         ) : null}
         {isValueStacked && valueText}
@@ -80,7 +94,7 @@ const ListRow = ({
         {children}
       </View>
       {!isValueStacked && valueText}
-      {!hasLargeText && !isChipBesideSubtitle && accessoryView}
+      {!hasLargeText && !isChipBelowTitle && accessoryView}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && (
         <Icon name="chevron-right" color="textMuted" style={styles.chevron} />

@@ -22,6 +22,7 @@ export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as ListGroup } from './ListGroup';
 export { default as ListRow } from './ListRow';
+export { default as NameText } from './NameText';
 export { default as Notice } from './Notice';
 export { default as OptionSheet } from './OptionSheet';
 export { default as ProgressBar } from './ProgressBar';

@@ -37,7 +37,7 @@ const MemberAdminScreen = ({ navigation, route }) => {
           <>
             <IdentityCard
               leading={<AvatarPicker member={member} size={80} />}
-              title={member.displayName}
+              name={member.displayName}
               subtitle={formatRole(member)}
             />
             {isRequiredAdmin && <LastAdminNotice />}

@@ -37,6 +37,7 @@ const MembersScreen = ({ navigation }) => {
   const matches = sortByRoleAndName(filterByName(members, searchText));
 
   const renderItem = ({ item: member, index }) => {
+    const role = formatRole(member);
     const isFirst = member.role !== matches[index - 1]?.role;
     return (
       <>
@@ -51,9 +52,12 @@ const MembersScreen = ({ navigation }) => {
         >
           <ListRow
             leading={<Avatar member={member} />}
-            title={member.displayName}
-            subtitle={formatRole(member)}
-            value={member.id === viewerId ? t('admin.members.you') : undefined}
+            name={member.displayName}
+            subtitle={
+              member.id === viewerId
+                ? `${role} · ${t('admin.members.you')}`
+                : role
+            }
             onPress={() =>
               navigation.navigate('MemberAdmin', { memberId: member.id })
             }

@@ -30,7 +30,7 @@ const CallerRule = ({ rule }) => {
     member && (
       <AutoAnswerRuleRow
         rule={rule}
-        title={member.displayName}
+        name={member.displayName}
         leading={<Avatar member={member} size={40} />}
         testID="auto-answer-row"
       />
@@ -48,7 +48,7 @@ const PatientRules = ({ patient, onChangePatient }) => {
     <View style={styles.header}>
       <ListGroup>
         <ListRow
-          title={patient.displayName}
+          name={patient.displayName}
           subtitle={t(
             onChangePatient
               ? 'calls.autoAnswer.changePatient'

@@ -54,7 +54,7 @@ const MonitoringAdminScreen = ({ navigation }) => {
             key={camera.id}
             icon={DEVICE_KIND_ICONS[camera.deviceKind]}
             tone={camera.isEnabled ? 'success' : 'neutral'}
-            title={camera.member.displayName}
+            name={camera.member.displayName}
             subtitle={describeDevice(camera)}
             isOn={camera.isEnabled}
             onChange={isEnabled => setEnabled(camera, isEnabled)}

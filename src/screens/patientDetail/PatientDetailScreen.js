@@ -17,7 +17,7 @@ const PatientSummary = ({ patient }) => (
   <>
     <IdentityCard
       leading={<AvatarPicker member={patient} size={80} />}
-      title={patient.displayName}
+      name={patient.displayName}
     >
       <MemberStatusChip member={patient} />
     </IdentityCard>

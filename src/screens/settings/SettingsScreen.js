@@ -11,6 +11,7 @@ import {
   Icon,
   ListGroup,
   ListRow,
+  NameText,
   Screen,
   SectionLabel,
   Typography,
@@ -39,9 +40,11 @@ const SettingsScreen = ({ navigation }) => {
       >
         {!hasLargeText && <Avatar member={member} size={64} />}
         <View style={styles.identityTexts}>
-          <Typography variant="heading" numberOfLines={3}>
-            {member.displayName}
-          </Typography>
+          <NameText
+            variant="heading"
+            name={member.displayName}
+            numberOfLines={3}
+          />
           <Typography variant="small" color="textMuted" numberOfLines={1}>
             {account.email}
           </Typography>

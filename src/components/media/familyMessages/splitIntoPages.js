@@ -1,4 +1,5 @@
-const FULL_WIDTH_START = 0x2e80;
+import { isFullWidth } from '@utils/lineBreaks';
+
 const ELLIPSIS = '…';
 const NO_BREAK_SPACE = '\u00a0';
 const CLAUSE_PATTERN = /.+?(?:[,.;!?]\s+|[、。！？]+|$)/gu;
@@ -8,8 +9,7 @@ const WORD_PATTERN = /\S{1,20}\s*/gu;
 /** Returns the width of `text` in Latin letters. A full-width character or an emoji counts two. */
 const measureText = text =>
   [...text].reduce(
-    (width, character) =>
-      width + (character.codePointAt(0) >= FULL_WIDTH_START ? 2 : 1),
+    (width, character) => width + (isFullWidth(character) ? 2 : 1),
     0,
   );
 

@@ -37,8 +37,7 @@ const InviteRow = ({ invite }) => {
     <ListRow
       icon={invite.role === 'patient' ? 'television' : 'email-fast'}
       tone="warning"
-
-      title={name}
+      name={name}
       subtitle={t(`admin.invites.validity.${invite.role}`, {
         date: formatShortDate(invite.expiresAt),
       })}

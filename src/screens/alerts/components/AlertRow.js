@@ -17,7 +17,7 @@ const AlertRow = ({ alert, onPress }) => {
 
   return (
     <ListRow
-      title={alert.patientName}
+      name={alert.patientName}
       subtitle={`${t(`alerts.kind.${alert.kind}`)} · ${response}`}
       value={isToday ? formatTime(alert.pressedAt) : formatDay(alert.pressedAt)}
       icon={ALERT_ICONS[alert.kind]}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PhoneButton from '@components/alerts/PhoneButton';
-import { Card, StatusChip, Typography } from '@components/ui';
+import { Card, NameText, StatusChip, Typography } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { usePhoneFallback } from '@hooks/usePhoneFallback';
 import { radii, spacing } from '@theme';
@@ -60,7 +60,7 @@ const AlertSummary = ({ alert }) => {
       <View style={styles.header}>
         {!hasLargeText && <PatientAvatar alert={alert} size={56} />}
         <View style={styles.texts}>
-          <Typography variant="heading">{alert.patientName}</Typography>
+          <NameText variant="heading" name={alert.patientName} />
           <Typography variant="small" color="textMuted">
             {alert.sourceLabel}
           </Typography>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, ListRow, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { spacing } from '@theme';
 import {
   ALERT_ICONS,
@@ -10,21 +11,31 @@ import {
 import ResponseButtons from './ResponseButtons';
 import WaitingTime from './WaitingTime';
 
-const OpenAlertCard = ({ alert, onPress }) => (
-  <Card tone={ALERT_TONES[alert.kind]}>
+/** With large text the row has no leading view, so the icon of the alert's kind moves to its end. */
+const AlertHeader = ({ alert, onPress }) => {
+  const { hasLargeText } = useLayout();
+  const kindIcon = (
+    <IconTile
+      icon={ALERT_ICONS[alert.kind]}
+      tone={ALERT_TONES[alert.kind]}
+      isFilled
+    />
+  );
+  return (
     <ListRow
-      title={alert.patientName}
+      name={alert.patientName}
       subtitle={formatAlertSource(alert)}
-      leading={
-        <IconTile
-          icon={ALERT_ICONS[alert.kind]}
-          tone={ALERT_TONES[alert.kind]}
-          isFilled
-        />
-      }
+      leading={kindIcon}
+      trailing={hasLargeText && kindIcon}
       onPress={onPress}
       style={styles.header}
     />
+  );
+};
+
+const OpenAlertCard = ({ alert, onPress }) => (
+  <Card tone={ALERT_TONES[alert.kind]}>
+    <AlertHeader alert={alert} onPress={onPress} />
     <View style={styles.status}>
       <WaitingTime
         alert={alert}

@@ -13,7 +13,7 @@ const RouteCard = ({ nurseRoute, onPress }) => {
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
-        title={nurseRoute.patientName}
+        name={nurseRoute.patientName}
         subtitle={nurseRoute.deviceLabel}
         icon={needsReview ? 'alert' : ALERT_ICONS.nurseCall}
         tone={needsReview ? 'warning' : 'primary'}

@@ -23,7 +23,7 @@ const AddPartySheet = ({ call, onClose }) => {
             <ListRow
               key={party.memberId}
               leading={<Avatar member={party} size={40} />}
-              title={party.displayName}
+              name={party.displayName}
               subtitle={t(
                 party.state === 'ringing'
                   ? 'people.status.ringing'

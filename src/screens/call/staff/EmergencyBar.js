@@ -24,7 +24,7 @@ const EmergencyBar = ({ call }) => {
       <BottomSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        title={patient.displayName}
+        name={patient.displayName}
       >
         <CareDetails patientId={patient.memberId} />
       </BottomSheet>

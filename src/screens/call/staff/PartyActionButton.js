@@ -35,7 +35,7 @@ const PartyActionButton = ({
             <ListRow
               key={party.memberId}
               leading={<Avatar member={party} size={40} />}
-              title={party.displayName}
+              name={party.displayName}
               onPress={() => selectParty(party)}
             />
           ))}

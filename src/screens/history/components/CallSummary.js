@@ -21,7 +21,7 @@ const CallSummary = ({ call }) => {
     <>
       <IdentityCard
         leading={<IconTile size={64} {...getCallAppearance(call, viewerId)} />}
-        title={formatCallTitle(call, viewerId)}
+        name={formatCallTitle(call, viewerId)}
         subtitle={formatCallSummary(call, viewerId)}
       />
       {call.answeredAt && (

@@ -31,7 +31,7 @@ const NurseCallRow = ({ nurseCall }) => {
     <ListRow
       icon={ALERT_ICONS[kind]}
       tone={kind === 'emergency' ? 'danger' : 'warning'}
-      title={nurseCall.patientName}
+      name={nurseCall.patientName}
       subtitle={`${t(`alerts.kind.${kind}`)} · ${result}`}
       value={formatTime(getGroupTime(nurseCall, nurseCall.receivedAt))}
       hasChevron={false}

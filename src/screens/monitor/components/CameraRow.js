@@ -6,7 +6,7 @@ const CameraRow = ({ camera, showsMember, ...rowProps }) =>
   showsMember ? (
     <ListRow
       leading={<Avatar member={camera.member} />}
-      title={camera.member.displayName}
+      name={camera.member.displayName}
       subtitle={camera.deviceName}
       {...rowProps}
     />

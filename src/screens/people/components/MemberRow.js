@@ -3,8 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MemberStatusChip from '@components/MemberStatusChip';
 import { Avatar, GroupedRow, Icon, ListRow } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { colors, radii, spacing } from '@theme';
 
+const AlertBadge = ({ iconSize, style }) => {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="img"
+      aria-label={t('people.list.openAlert')}
+      style={[styles.alertBadge, style]}
+    >
+      <Icon name="alarm-light" size={iconSize} color="onDark" />
+    </View>
+  );
+};
+
+/** With large text the row has no avatar, so the alert badge moves to its end. */
 const MemberRow = ({
   member,
   subtitle,
@@ -13,27 +28,22 @@ const MemberRow = ({
   isLast,
   onSelect,
 }) => {
-  const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <ListRow
-        title={member.displayName}
+        name={member.displayName}
         subtitle={subtitle}
         leading={
           <View>
             <Avatar member={member} />
             {hasAlert && (
-              <View
-                role="img"
-                aria-label={t('people.list.openAlert')}
-                style={styles.alertBadge}
-              >
-                <Icon name="alarm-light" size={14} color="onDark" />
-              </View>
+              <AlertBadge iconSize={14} style={styles.avatarCorner} />
             )}
           </View>
         }
+        trailing={hasAlert && hasLargeText && <AlertBadge iconSize={28} />}
         statusChip={<MemberStatusChip member={member} />}
         onPress={() => onSelect(member.id)}
         testID="member-row"
@@ -48,8 +58,10 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     borderRadius: radii.pill,
     borderWidth: 2,
-    bottom: -spacing.xs,
     padding: 3,
+  },
+  avatarCorner: {
+    bottom: -spacing.xs,
     position: 'absolute',
     right: -spacing.xs,
   },

@@ -45,7 +45,7 @@ const MemberSheet = ({ member, subtitle, onClose }) => {
     <BottomSheet
       isVisible
       onClose={onClose}
-      title={member.displayName}
+      name={member.displayName}
       subtitle={subtitle}
       leading={<Avatar member={member} size={56} />}
     >

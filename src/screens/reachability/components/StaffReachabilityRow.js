@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, StatusChip, Typography } from '@components/ui';
+import { Avatar, NameText, StatusChip, Typography } from '@components/ui';
+import { useLayout } from '@hooks/useLayout';
 import { useCurrentMember } from '@store/sessionStore';
 import { spacing } from '@theme';
 
@@ -15,13 +16,14 @@ const STATUS_STYLES = {
 
 const StaffReachabilityRow = ({ member, status }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const isSelf = useCurrentMember()?.id === member.id;
 
   return (
     <View accessible style={styles.row} testID="reachability-row">
-      <Avatar member={member} size={40} />
+      {!hasLargeText && <Avatar member={member} size={40} />}
       <View style={styles.details}>
-        <Typography variant="subheading">{member.displayName}</Typography>
+        <NameText variant="subheading" name={member.displayName} />
         <StatusChip
           {...STATUS_STYLES[status]}
           label={t(`push.staff.${status}.label`)}
