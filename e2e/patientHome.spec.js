@@ -1,3 +1,4 @@
+import { pauseClock } from './support/clock';
 import { postMessage } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
@@ -14,6 +15,7 @@ test('set-up opens and closes by keys alone', async ({
   const { patients } = await createGroup();
   const tv = await openDevice(patients[0], { kind: 'tv' });
   await expect(getButton(tv, 'Call')).toBeFocused();
+  await pauseClock(tv);
 
   await tv.keyboard.press(LEFT_KEY);
   for (let pressCount = 0; pressCount < 5; pressCount++) {
@@ -32,9 +34,11 @@ test('focus returns from the clock to Call by itself', async ({
   const { patients } = await createGroup();
   const tv = await openDevice(patients[0], { kind: 'tv' });
   await expect(getButton(tv, 'Call')).toBeFocused();
+  await pauseClock(tv);
 
   await tv.keyboard.press(LEFT_KEY);
   await expect(tv.getByTestId('patient-clock')).toBeFocused();
+  await tv.clock.resume();
 
   await expect(getButton(tv, 'Call')).toBeFocused();
 });
