@@ -29,6 +29,10 @@ const useMemberSubset = (params, queryOptions) =>
     ...queryOptions,
   });
 
+/** Bypasses the cache. Resolves to undefined if `memberId` is not in the group. */
+export const fetchMember = async memberId =>
+  (await fetchPage('/members', { memberId })).items[0];
+
 export const useMemberList = ({ enabled } = {}) =>
   useQuery({ ...memberListQuery, enabled });
 

@@ -1,13 +1,12 @@
 import { Linking } from 'react-native';
-import { fetchPage } from '@api/pages';
+import { fetchMember } from '@api/services/members';
 import { buildPhoneUrl } from '@utils/urls';
 
 /** Resolves to true if the patient is offline and the dialer opened with their number. */
 const dialIfOffline = async patientId => {
   try {
     // The cached presence dates from when the app was last open.
-    const { items } = await fetchPage('/members', { memberId: patientId });
-    const [patient] = items;
+    const patient = await fetchMember(patientId);
     if (patient?.presence !== 'offline' || !patient.phoneNumber) {
       return false;
     }
