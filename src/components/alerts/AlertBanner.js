@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconTile, ListRow } from '@components/ui';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '@hooks/useLayout';
 import { useOpenAlerts } from '@hooks/useOpenAlerts';
 import { useServerNow } from '@hooks/useServerNow';
 import { spacing } from '@theme';
@@ -15,6 +16,7 @@ import { formatTimeAgo } from '@utils/time';
 /** Names the most urgent open alert. It opens that alert, or the list if there are several. */
 const AlertBanner = () => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const now = useServerNow(10_000);
   const [alert, ...otherAlerts] = useOpenAlerts();
   if (!alert) {
@@ -38,7 +40,9 @@ const AlertBanner = () => {
       <ListRow
         title={formatAlertHeadline(alert)}
         leading={
-          <IconTile icon={ALERT_ICONS[alert.kind]} tone={tone} isFilled />
+          !hasLargeText && (
+            <IconTile icon={ALERT_ICONS[alert.kind]} tone={tone} isFilled />
+          )
         }
         {...rowProps}
       />

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { i18n } from '@i18n';
 import { getDisplayStatus } from '@utils/memberStatus';
+import { preventWordBreaks } from '@utils/lineBreaks';
 import {
   createNameComparator,
   formatNameList,
@@ -61,7 +62,7 @@ const describeActivity = (member, memberById, now) => {
 
   if (partnerNames.length > 0 && ['inCall', 'held'].includes(member.status)) {
     return i18n.t('people.activity.with', {
-      names: formatNameList(partnerNames),
+      names: formatNameList(partnerNames.map(preventWordBreaks)),
     });
   }
   if (member.status === 'missed' && member.missedAt) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@components/ui';
 import { getGroupTime, getParticipantName } from '@utils/callHistory';
+import { preventWordBreaks } from '@utils/lineBreaks';
 import { formatDateTime, formatTime } from '@utils/time';
 
 const APPEARANCE_BY_RESPONSE = {
@@ -33,7 +34,7 @@ const CallTimeline = ({ call }) => {
       <ListRow
         icon={call.kind === 'broadcast' ? 'bullhorn' : 'phone-outgoing'}
         title={t(`history.detail.started.${call.kind}`, {
-          name: getParticipantName(call, call.callerId),
+          name: preventWordBreaks(getParticipantName(call, call.callerId)),
         })}
         subtitle={formatDateTime(getGroupTime(call, call.startedAt))}
       />
@@ -44,7 +45,7 @@ const CallTimeline = ({ call }) => {
             key={participant.memberId}
             {...APPEARANCE_BY_RESPONSE[response]}
             title={t(`history.detail.response.${response}`, {
-              name: participant.displayName,
+              name: preventWordBreaks(participant.displayName),
             })}
             subtitle={formatStepTime(participant.joinedAt)}
           />
