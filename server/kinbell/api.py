@@ -3,6 +3,7 @@
 from typing import Any
 
 from flask import Flask, Response, current_app, jsonify
+from flask.sessions import SessionInterface
 from flask_smorest import Api
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
@@ -31,7 +32,15 @@ class KinbellApi(Api):
         return response
 
 
+class NoSessionInterface(SessionInterface):
+    """Clients send tokens, so no request needs to build a cookie serializer."""
+
+    def open_session(self, *_args: object) -> None:
+        return None
+
+
 def create_api(app: Flask) -> Api:
+    app.session_interface = NoSessionInterface()
     app.request_class = SizeLimitedRequest
     app.before_request(buffer_json_body)
     app.after_request(drain_refused_body)
