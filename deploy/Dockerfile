@@ -1,11 +1,11 @@
 # One image for every server process. The build context is server/.
-FROM python:3.11-slim AS packages
+FROM python:3.14-slim AS packages
 RUN pip install --no-cache-dir 'poetry>=2.2,<3'
 WORKDIR /opt/kinbell
 COPY pyproject.toml poetry.lock poetry.toml ./
 RUN poetry install --only main --compile
 
-FROM python:3.11-slim
+FROM python:3.14-slim
 RUN useradd --uid 10001 kinbell && install --directory --owner kinbell /var/lib/kinbell/media
 WORKDIR /opt/kinbell
 COPY --from=packages /opt/kinbell/.venv .venv
