@@ -197,7 +197,10 @@ def test_press_inserts_the_emergency_and_its_call_in_one_statement(button, tv, p
     assert "INSERT INTO calls" in statement
 
 
-def test_stored_call_equals_the_call_that_rang(ringing_call, admin):
+def test_stored_call_equals_the_call_that_rang(button, tv, phone, admin):
+    button.press()
+    [ringing_call] = phone.socket.receive_events("call:invite")
+
     [state] = admin.connect_socket().receive_events("call:state")
 
     [stored_call] = state["calls"]
