@@ -30,6 +30,15 @@ function replaceFile(generatedPath, file) {
   fs.copyFileSync(generatedPath, resolveProjectPath(file));
 }
 
+/** Python 3.13 renamed status 422, and the file must be the same on every supported version. */
+function normalizeStatusNames(openapiPath) {
+  const text = fs
+    .readFileSync(openapiPath, 'utf8')
+    .replaceAll('UNPROCESSABLE_CONTENT', 'UNPROCESSABLE_ENTITY')
+    .replaceAll('Unprocessable Content', 'Unprocessable Entity');
+  fs.writeFileSync(openapiPath, text);
+}
+
 runScript(async () => {
   const handleOutput = process.argv.includes('--check')
     ? checkFileIsCurrent
@@ -51,6 +60,7 @@ runScript(async () => {
     ],
     { env: createServerEnvironment(directory) },
   );
+  normalizeStatusNames(openapiPath);
   handleOutput(openapiPath, OPENAPI_FILE);
 
   await runCommand(resolveNodeTool('openapi-typescript'), [
