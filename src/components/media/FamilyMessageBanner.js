@@ -6,7 +6,6 @@ import { Avatar, Touchable } from '@components/ui';
 import { useLayout } from '@hooks/useLayout';
 import { startPlayback, usePlaybackStore } from '@store/playbackStore';
 import { radii, sizes } from '@theme';
-import { preventWordBreaks } from '@utils/lineBreaks';
 import { getShortName } from '@utils/names';
 import { splitIntoPages } from './familyMessages/splitIntoPages';
 import {
@@ -58,7 +57,7 @@ const MessageRotation = ({ messages, isVideoPlaying, isDimmed }) => {
     splitIntoPages(message.text, pageWidth).map(text => ({ message, text })),
   );
   const { message, text } = pages[turnCount % pages.length];
-  const name = preventWordBreaks(getShortName(message.sender.displayName));
+  const name = getShortName(message.sender.displayName);
 
   useEffect(() => {
     const timer = setInterval(
