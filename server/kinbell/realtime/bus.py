@@ -8,7 +8,7 @@ outage can lose a ring.
 import json
 import logging
 from collections import defaultdict
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from threading import Event
 from typing import Any
 
@@ -88,13 +88,22 @@ class Listener:
         self.connection.execute(f"LISTEN {CHANNEL}")
 
     def dispatch_messages(self, timeout: float | None = None) -> None:
-        for notification in self.connection.notifies(timeout=timeout):
+        # A batch has every notification that one read returns, which under load is many.
+        while batch := list(self.connection.notifies(timeout=timeout, stop_after=1)):
+            for index, (topic, message) in enumerate(self.decode_messages(batch)):
+                self.dispatch_message(topic, message)
+                # This sends a ring to every socket before the events that follow it. A listener
+                # that yielded after every message would fall seconds behind in a busy process.
+                if index == 0:
+                    socketio.sleep(0)
+
+    def decode_messages(self, notifications: list[psycopg.Notify]) -> Iterator[tuple[str, Any]]:
+        for notification in notifications:
             remaining_count, part = notification.payload.split(":", 1)
             self.parts.append(part)
             if remaining_count == "0":
                 body, self.parts = "".join(self.parts), []
-                for topic, message in json.loads(body):
-                    self.dispatch_message(topic, message)
+                yield from json.loads(body)
 
     def dispatch_message(self, topic: str, message: Any) -> None:
         for subscriber in _subscribers[topic]:
@@ -103,8 +112,6 @@ class Listener:
                     subscriber(message)
             except Exception:
                 logger.exception("Subscriber %s failed on topic %s.", subscriber.__name__, topic)
-        # Yield, so that every socket is sent this message before any is sent the next.
-        socketio.sleep(0)
 
 
 def listen_forever(app: Flask) -> None:

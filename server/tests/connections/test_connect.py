@@ -108,7 +108,7 @@ def test_resynchronization_survives_a_database_error(app, patient, monkeypatch):
     socket.receive_events("nurse:state")
     monkeypatch.setattr(resynchronization, "synchronize_socket", fail_once)
 
-    app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+    resynchronization.resynchronize_sockets(app)
 
     assert len(socket.receive_events("nurse:state")) == 1
 

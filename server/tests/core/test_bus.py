@@ -1,7 +1,9 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
+from kinbell.extensions import socketio
 from kinbell.realtime.bus import publish_on_commit, subscribe
 from kinbell.transactions import begin_savepoint
 from tests.support.clients import dispatch_bus_messages
@@ -67,3 +69,14 @@ def test_message_larger_than_a_notify_payload_arrives_whole(database, topic, rec
         publish_on_commit(topic, message)
 
     assert receive_messages() == [message]
+
+
+def test_listener_yields_once_for_a_backlog(database, topic, receive_messages, monkeypatch):
+    monkeypatch.setattr(socketio, "sleep", Mock())
+    for index in range(20):
+        with database.begin_transaction():
+            publish_on_commit(topic, index)
+
+    receive_messages()
+
+    socketio.sleep.assert_called_once_with(0)

@@ -1,6 +1,7 @@
 from sqlalchemy import update
 
 from kinbell.auth.models import Account
+from kinbell.extensions import socketio
 from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.nurse_calls import fetch_nurse_call
 from tests.support.push import list_pushes
@@ -85,6 +86,7 @@ def test_resynchronization_resends_the_open_nurse_call(nurse_call, app, staff):
     socket.receive_events("nurse:state")
 
     app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+    socketio.sleep(0)  # Runs the background task.
 
     [state] = socket.receive_events("nurse:state")
     assert [row["id"] for row in state["nurseCalls"]] == [nurse_call["id"]]
