@@ -23,6 +23,7 @@ from kinbell.push.gateway import OutboxPushGateway, PushGateway
 from kinbell.realtime.bus import listen_forever
 from kinbell.realtime.compression import decline_websocket_compression
 from kinbell.realtime.manager import IndexedManager
+from kinbell.realtime.pings import sleep_until_tick
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -93,6 +94,7 @@ def create_app(
         ping_timeout=app.config["SOCKET_PING_TIMEOUT_SECONDS"],
         max_http_buffer_size=MAX_JSON_BODY_BYTES,
     )
+    socketio.server.eio.sleep = sleep_until_tick
     register_connection_handlers(app)
     app.wsgi_app = decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return app
