@@ -1,5 +1,6 @@
 """Routes for gateways. They have no rate limit, and do not use Redis."""
 
+from datetime import UTC, datetime
 from functools import partial
 from typing import Any
 
@@ -13,6 +14,10 @@ from kinbell.ingest.formats.lorawan import parse_chirpstack_event, parse_things_
 from kinbell.ingest.schemas import GatewayEventSchema, IngestResultSchema
 from kinbell.ingest.service import IngestResult, Parser, ingest_message
 from kinbell.pools import use_press_pool
+
+# The proxy sets this, in epoch milliseconds, and repeats it when it resends a request.
+RECEIVED_AT_HEADER = "Kinbell-Received-At"
+MAX_PROXY_DELAY_SECONDS = 60
 
 blueprint = Blueprint("ingest", __name__)
 blueprint.before_request(use_press_pool)
@@ -65,4 +70,12 @@ def _ingest_request(parse_uplink: Parser) -> IngestResult:
     """Take the gateway key from a bearer token, or from the password of Basic credentials."""
     credentials = request.authorization
     secret = (credentials.token or credentials.password) if credentials else None
-    return ingest_message(secret or "", request.get_data(), get_current_time(), parse_uplink)
+    return ingest_message(secret or "", request.get_data(), _get_arrival_time(), parse_uplink)
+
+
+def _get_arrival_time() -> datetime:
+    """Prefer the proxy's time, by which a resent press that has no id is recognized as a copy."""
+    now = get_current_time()
+    timestamp = request.headers.get(RECEIVED_AT_HEADER, 0.0, type=float) / 1000
+    is_plausible = 0 <= now.timestamp() - timestamp <= MAX_PROXY_DELAY_SECONDS
+    return datetime.fromtimestamp(timestamp, UTC) if is_plausible else now

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import pytest
 
+from kinbell.clock import get_current_time
 from kinbell.nurse_calls.models import NurseCall
 from tests.support.clients import get_error
 from tests.support.devices import (
@@ -120,6 +121,29 @@ def test_stopped_gateway_clock_does_not_merge_presses(gateway, button, advance_t
     advance_time(seconds=2)
 
     assert gateway.send_event(button, event="press", at=stopped_time).json["outcome"] == "press"
+
+
+def press_through_proxy(gateway, button, received_at_ms):
+    body = {"deviceId": button["externalId"], "event": "press"}
+    return gateway.post("/ingest/events", body, {"Kinbell-Received-At": received_at_ms})
+
+
+def test_press_without_an_id_that_the_proxy_resends_is_a_copy(gateway, button, advance_time):
+    received_at_ms = int(get_current_time().timestamp() * 1000)
+    press_through_proxy(gateway, button, received_at_ms)
+    advance_time(seconds=2)
+
+    assert press_through_proxy(gateway, button, received_at_ms).json["outcome"] == "duplicate"
+
+
+@pytest.mark.parametrize("received_at_ms", ["1700000000000", "9" * 400, "-1", "nan", "today"])
+def test_implausible_proxy_time_does_not_merge_presses(
+    gateway, button, advance_time, received_at_ms
+):
+    press_through_proxy(gateway, button, received_at_ms)
+    advance_time(seconds=2)
+
+    assert press_through_proxy(gateway, button, received_at_ms).json["outcome"] == "press"
 
 
 def test_simultaneous_copies_are_one_press(gateway, button, database):
