@@ -1,18 +1,22 @@
 """A poll in every web process that enforces deadlines when Celery or Redis is down."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import datetime, timedelta
 
 from flask import Flask
+from sqlalchemy import func, select, true
 
 from kinbell.clock import get_current_time
-from kinbell.extensions import socketio
+from kinbell.extensions import db, socketio
+from kinbell.transactions import commit_separately
 
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 1
 STALL_TIMEOUT = timedelta(seconds=30)
+LOCK_TIMEOUT = "500ms"
 
 _handlers: list[Callable[[], None]] = []
 _completion_times: dict[Callable[[], None], datetime] = {}
@@ -22,6 +26,19 @@ def deadline_handler(handler: Callable[[], None]) -> Callable[[], None]:
     """Run `handler` on every poll. It must be idempotent: all web processes run it."""
     _handlers.append(handler)
     return handler
+
+
+def set_lock_timeout() -> None:
+    """Make the current transaction fail if it waits for a lock for `LOCK_TIMEOUT`."""
+    db.session.execute(select(func.set_config("lock_timeout", LOCK_TIMEOUT, true())))
+
+
+@contextmanager
+def commit_unless_locked(action: str) -> Iterator[None]:
+    """Like `commit_separately`, but leaves a locked group to the next poll, to delay no other."""
+    with commit_separately(action):
+        set_lock_timeout()
+        yield
 
 
 def get_deadline_handlers() -> list[Callable[[], None]]:

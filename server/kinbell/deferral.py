@@ -10,6 +10,7 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session
 
 from kinbell.extensions import db
+from kinbell.priority import wait_for_urgent_work
 from kinbell.transactions import commit_separately, get_transaction_list
 
 Write = Callable[[], object]
@@ -37,6 +38,7 @@ def commit_urgently() -> None:
 
 
 def _commit_writes(app_context: AppContext, writes: list[Write]) -> None:
+    wait_for_urgent_work()
     with _background_semaphore, app_context, commit_separately("commit the deferred writes"):
         for write in writes:
             write()

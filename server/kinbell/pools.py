@@ -19,7 +19,6 @@ PRESS_BIND_KEY = "presses"
 PRESS_POOL_SIZE = 5
 SOCKET_BIND_KEY = "sockets"
 SOCKET_POOL_SIZE = 10
-MAX_CONNECTIONS_PER_GROUP = 3
 
 # Without these, a connection to a host that vanished blocks a press for minutes.
 _TCP_TIMEOUTS = {
@@ -31,17 +30,18 @@ _TCP_TIMEOUTS = {
 
 
 class GroupSemaphores:
-    """Limits each group to `MAX_CONNECTIONS_PER_GROUP` concurrent transactions.
+    """Limits each group to `max_count` concurrent transactions.
 
     A transaction holds its connection while it waits for the group lock. Without a limit, one group
     whose lock is not released would take the whole pool from other groups' presses.
     """
 
-    def __init__(self) -> None:
+    def __init__(self, max_count: int = 3) -> None:
+        self._max_count = max_count
         self._semaphores: WeakValueDictionary[Hashable, BoundedSemaphore] = WeakValueDictionary()
 
     def __getitem__(self, group_key: Hashable) -> BoundedSemaphore:
-        return self._semaphores.setdefault(group_key, BoundedSemaphore(MAX_CONNECTIONS_PER_GROUP))
+        return self._semaphores.setdefault(group_key, BoundedSemaphore(self._max_count))
 
 
 def build_pool_config(database_url: URL, pool_size: int) -> dict[str, Any]:

@@ -17,15 +17,16 @@ MAX_CALLS_PER_MEMBER = 2
 
 def answer_call(actor: Actor, call_id: UUID) -> Call:
     call = get_call(actor, call_id)
-    leg = call.find_joined_participant(actor.member_id)
     if can_answer(call, actor.member):
         check_call_limit(actor.member)
         join_call(call, actor.member, actor.session_id)
-    elif leg is None and not (call.is_live and call.kind == CallKind.BROADCAST):
-        raise ApiError("call_over", "The call no longer rings for this member.")
-    elif leg is None or leg.session_id != actor.session_id:
-        raise ApiError("already_answered", "Another device has answered the call.")
+    # Also before a refusal, because a rollback would discard the prepared statements.
     db.session.commit()
+    leg = call.find_joined_participant(actor.member_id)
+    if leg is None and not (call.is_live and call.kind == CallKind.BROADCAST):
+        raise ApiError("call_over", "The call no longer rings for this member.")
+    if leg is None or leg.session_id != actor.session_id:
+        raise ApiError("already_answered", "Another device has answered the call.")
     return call
 
 

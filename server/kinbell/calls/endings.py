@@ -9,10 +9,10 @@ from kinbell.calls.models import Call, CallParticipant, EndReason, ParticipantSt
 from kinbell.calls.queries import get_call, list_live_calls
 from kinbell.calls.transitions import CallEvent, record_transition
 from kinbell.clock import get_current_time
+from kinbell.deadlines import commit_unless_locked
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
-from kinbell.transactions import commit_separately
 
 
 def reject_call(actor: Actor, call_id: UUID) -> Call:
@@ -59,7 +59,7 @@ def expire_overdue_legs() -> None:
         select(Call.group_id).where(Call.expires_at <= get_current_time())
     ).all()
     for group_id in set(group_ids):
-        with commit_separately(f"expire the calls of group {group_id}"):
+        with commit_unless_locked(f"expire the calls of group {group_id}"):
             for call in list_live_calls(group_id):
                 while call.expires_at and call.expires_at <= get_current_time():
                     _expire_earliest_deadline(call)

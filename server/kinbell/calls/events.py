@@ -27,7 +27,7 @@ def register_call_command(
 ) -> None:
     """Handle `event` with `change_call`, and acknowledge it with the resulting call."""
 
-    @socket_command(event, schema_class, access)
+    @socket_command(event, schema_class, access, locks_group=True)
     def handle_command(actor: Actor, **fields: Any) -> dict[str, Any]:
         return live_call_schema.dump(change_call(actor, **fields))
 

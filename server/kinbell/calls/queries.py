@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, true
+from sqlalchemy.orm import joinedload
 
 from kinbell.calls.models import Call, CallKind, CallParticipant, CallState
 from kinbell.errors import ApiError, NotFoundError
@@ -13,6 +14,11 @@ from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.transactions import get_transaction_list
 
 _SELECT_LIVE_CALLS = select(Call).filter_by(group_id=bindparam("group_id"), ended_at=None)
+# Loads in one statement everything that a transition reads.
+_SELECT_LIVE_CALL_DETAILS = _SELECT_LIVE_CALLS.options(
+    joinedload(Call.participants).joinedload(CallParticipant.member, innerjoin=False),
+    joinedload(Call.nurse_call),
+)
 # Also true if the patient has left a call that continues.
 HAS_PATIENT_LIVE_CALL = _SELECT_LIVE_CALLS.where(
     # A scalar subquery, because the planner would turn EXISTS into a scan of the patient's history.
@@ -76,7 +82,7 @@ def _load_calls_once(group_id: UUID) -> list[Call]:
     calls = _get_cached_calls(group_id)
     if group_id not in loaded_group_ids:
         lock_group(group_id)
-        live_calls = db.session.scalars(_SELECT_LIVE_CALLS, {"group_id": group_id})
+        live_calls = db.session.scalars(_SELECT_LIVE_CALL_DETAILS, {"group_id": group_id}).unique()
         calls += [call for call in live_calls if call not in calls]
         # Sorted here: ORDER BY can make the planner scan the history index.
         calls.sort(key=lambda call: call.created_at)

@@ -13,13 +13,13 @@ from kinbell.calls.ringing_devices import (
     list_ringing_devices,
 )
 from kinbell.calls.transitions import CallEvent, record_transition
+from kinbell.deadlines import commit_unless_locked
 from kinbell.errors import ApiError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
 from kinbell.groups.queries import lock_group
 from kinbell.presence.models import SocketConnection
-from kinbell.transactions import commit_separately
 
 _HAS_PARTY_SOCKET = exists().where(
     CallParticipant.call_id == Call.id,
@@ -90,7 +90,7 @@ def suspend_orphaned_calls() -> None:
     """
     statement = _SELECT_ORPHANED_CALLS.with_only_columns(Call.group_id)
     for group_id in set(db.session.scalars(statement)):
-        with commit_separately(f"suspend the orphaned calls of group {group_id}"):
+        with commit_unless_locked(f"suspend the orphaned calls of group {group_id}"):
             lock_group(group_id)
             calls = db.session.scalars(_SELECT_ORPHANED_CALLS.filter_by(group_id=group_id))
             for call in calls.all():

@@ -3,24 +3,34 @@
 from typing import Any
 from uuid import UUID
 
-from kinbell.calls.models import Call, TrackState
+from sqlalchemy import bindparam, select
+
+from kinbell.calls.models import Call, CallParticipant, ParticipantState, TrackState
 from kinbell.calls.queries import get_own_leg
 from kinbell.calls.transitions import CallEvent, record_transition
 from kinbell.clock import get_current_time
-from kinbell.errors import ApiError
+from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
-from kinbell.groups.queries import get_group_record
 from kinbell.realtime.emitter import emit_on_commit
 from kinbell.realtime.rooms import get_session_room
+
+_SELECT_LEGS = (
+    select(CallParticipant.session_id, CallParticipant.state, Call.early_sessions)
+    .join(Call)
+    .filter_by(id=bindparam("call_id"), group_id=bindparam("group_id"))
+)
 
 
 def relay_signal(actor: Actor, call_id: UUID, to_session_id: UUID, data: dict[str, Any]) -> None:
     """Pass `data` between a joined device and a joined or early-negotiating one."""
     # Signals change no state and are frequent, so they do not take the group lock.
-    call = get_group_record(Call, actor.group_id, call_id)
-    joined_ids = {leg.session_id for leg in call.joined_participants}
-    peer_ids = joined_ids | set(map(UUID, call.early_sessions))
+    parameters = {"call_id": call_id, "group_id": actor.group_id}
+    legs = db.session.connection().execute(_SELECT_LEGS, parameters).all()
+    if not legs:
+        raise NotFoundError("Call")
+    joined_ids = {leg.session_id for leg in legs if leg.state == ParticipantState.JOINED}
+    peer_ids = joined_ids | set(map(UUID, legs[0].early_sessions))
     endpoint_ids = {actor.session_id, to_session_id}
     if not (endpoint_ids <= peer_ids and endpoint_ids & joined_ids):
         raise ApiError(

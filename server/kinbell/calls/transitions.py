@@ -42,6 +42,8 @@ class _Snapshot:
         self.live_ids = self.ringing_ids | self.joined_ids
         self.speaking_ids = self.joined_ids if call.is_established else set()
         self.missed_ids = _get_missed_member_ids(call)
+        # Everything that members' statuses and timestamps derive from.
+        self.member_state = (self.state, self.ringing_ids, self.joined_ids, self.missed_ids)
 
 
 @contextmanager
@@ -58,9 +60,9 @@ def record_transition(call: Call, event: CallEvent) -> Iterator[None]:
     _send_pushes(call, before, after)
     update_members = partial(_update_members, call.group_id, call.caller_id, before, after)
     if event == CallEvent.INVITE:
-        # An emergency rings first. If its process then dies, the next transition sets the statuses.
+        # An emergency rings first. If its process then dies, the ring's end sets the statuses.
         defer_write(update_members)
-    else:
+    elif after.member_state != before.member_state:
         update_members()
     if after.expires_at and after.expires_at != before.expires_at:
         deadline_set.send(call)

@@ -6,10 +6,10 @@ from sqlalchemy import delete, exists, func, select
 
 from kinbell.clock import get_current_time
 from kinbell.connections.service import PROCESS_ID, local_sockets, synchronize_socket
+from kinbell.deadlines import commit_unless_locked
 from kinbell.extensions import db
 from kinbell.presence.models import SocketConnection, WebProcess
 from kinbell.presence.service import delete_sockets
-from kinbell.transactions import commit_separately
 
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
 # After a restart or a database outage, other processes and clients get this long to report back.
@@ -45,7 +45,7 @@ def reconcile_local_sockets() -> None:
     mismatched_ids = list(local_sockets.keys() ^ (stored_ids or []))
     for socket_id in mismatched_ids[:REPAIR_BATCH_SIZE]:
         if socket := local_sockets.get(socket_id) or db.session.get(SocketConnection, socket_id):
-            with commit_separately(f"repair the row of socket {socket_id}"):
+            with commit_unless_locked(f"repair the row of socket {socket_id}"):
                 synchronize_socket(socket_id, socket.group_id)
 
 
@@ -62,5 +62,5 @@ def delete_orphaned_sockets() -> None:
     db.session.commit()
     for socket_id, group_id in orphans:
         condition = (SocketConnection.id == socket_id) & is_orphaned
-        with commit_separately(f"delete orphaned socket {socket_id}"):
+        with commit_unless_locked(f"delete orphaned socket {socket_id}"):
             delete_sockets(group_id, condition, is_server_failure=True)

@@ -20,13 +20,14 @@ from kinbell.groups.queries import lock_group
 from kinbell.nurse_calls.emission import emit_nurse_call_change
 from kinbell.nurse_calls.models import NurseCall
 from kinbell.nurse_calls.queries import select_open_nurse_calls
+from kinbell.priority import prioritize_work, wait_for_urgent_work
 from kinbell.realtime.emitter import emit_on_commit, emit_resource_change
 from kinbell.realtime.rooms import get_member_room, get_staff_room
 
 logger = logging.getLogger(__name__)
 
 RETRY_TIMEOUT_SECONDS = 120
-MAX_CONCURRENT_GROUP_COUNT = 8
+MAX_CONCURRENT_GROUP_COUNT = 4
 # Rings that expired during a database outage end as it returns, just before the listener does.
 RECENT_END_PERIOD = timedelta(seconds=5)
 # Lets the query use the index on `created_at`.
@@ -44,9 +45,25 @@ RESYNCHRONIZED_RESOURCES = ("members", "group", "notices", "messages", "ringtone
 )
 def resynchronize_sockets(app: Flask) -> None:
     """Repeat each group's calls and alerts in one step, then send each socket its whole state."""
+    with prioritize_work():
+        urgent_group_ids = _resynchronize_urgent_groups(app)
+    sockets = sorted(
+        local_sockets.values(),
+        key=lambda socket: (socket.group_id not in urgent_group_ids, not socket.is_staff),
+    )
+    for socket in sockets:
+        wait_for_urgent_work()
+        with app.app_context():
+            for resource in RESYNCHRONIZED_RESOURCES:
+                emit_resource_change(resource, [socket.id])
+            synchronize_socket(socket.id, socket.group_id)
+
+
+def _resynchronize_urgent_groups(app: Flask) -> set[UUID]:
+    """Return the ids of the groups that had a call or an alert to repeat."""
     ended_after = get_current_time() - RECENT_END_PERIOD
     with app.app_context():
-        urgent_group_ids = _list_urgent_group_ids(ended_after)
+        group_ids = _list_urgent_group_ids(ended_after)
 
     def repeat_group_events(group_id: UUID) -> None:
         with app.app_context():
@@ -54,16 +71,8 @@ def resynchronize_sockets(app: Flask) -> None:
 
     # Concurrently, because each group's lock has a queue of the presses held during the outage.
     with ThreadPoolExecutor(MAX_CONCURRENT_GROUP_COUNT) as executor:
-        list(executor.map(repeat_group_events, urgent_group_ids))
-    sockets = sorted(
-        local_sockets.values(),
-        key=lambda socket: (socket.group_id not in urgent_group_ids, not socket.is_staff),
-    )
-    for socket in sockets:
-        with app.app_context():
-            for resource in RESYNCHRONIZED_RESOURCES:
-                emit_resource_change(resource, [socket.id])
-            synchronize_socket(socket.id, socket.group_id)
+        list(executor.map(repeat_group_events, group_ids))
+    return group_ids
 
 
 def _select_recent_calls(ended_after: datetime) -> Select[Call]:

@@ -14,7 +14,9 @@ from sqlalchemy.exc import OperationalError
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
 from kinbell.extensions import socketio
 from kinbell.groups.access import Access, authorize_session
+from kinbell.groups.queries import lock_group
 from kinbell.pools import GroupSemaphores, use_socket_pool
+from kinbell.priority import wait_for_urgent_work
 
 logger = logging.getLogger(__name__)
 
@@ -28,24 +30,35 @@ COMMAND_RATE_LIMIT = parse("600 per 10 seconds")
 
 _rate_limiter = FixedWindowRateLimiter(MemoryStorage())
 _group_semaphores = GroupSemaphores()
+# Locking commands queue here and not in PostgreSQL, where a press would wait behind all of them.
+_locking_semaphores = GroupSemaphores(max_count=1)
 
 
 def socket_command(
-    event: str, schema_class: type[Schema], access: Access = Access.MEMBER
+    event: str,
+    schema_class: type[Schema],
+    access: Access = Access.MEMBER,
+    *,
+    locks_group: bool = False,
 ) -> Callable[[Handler], Handler]:
     """Handle `event` by calling `handler(actor, **fields)`.
 
     The acknowledgement is `{"result": <return value>}` or `{"error": {code, message}}`.
+    With `locks_group`, `actor` is loaded under the group lock, so `handler` need not reload it.
     """
     schema = schema_class()
+    semaphores = _locking_semaphores if locks_group else _group_semaphores
 
     def register_handler(handler: Handler) -> Handler:
         def run_command(payload: Any) -> Any:
-            session_id = request.environ[SESSION_ID_KEY]
+            session_id, group_id = request.environ[SESSION_ID_KEY], request.environ[GROUP_ID_KEY]
             if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
                 raise RateLimitError(str(COMMAND_RATE_LIMIT))
+            wait_for_urgent_work()
             use_socket_pool()
-            with _group_semaphores[request.environ[GROUP_ID_KEY]]:
+            with semaphores[group_id]:
+                if locks_group:
+                    lock_group(group_id)
                 actor = authorize_session(session_id, access)
                 return handler(actor, **schema.load({} if payload is None else payload))
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from kinbell.deadlines import set_lock_timeout
 from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
 from kinbell.devices.service import MAX_DEVICE_COUNT
 from kinbell.extensions import db
@@ -49,6 +50,7 @@ def replay_backlog() -> None:
     for key in list(_backlog)[:REPLAY_BATCH_SIZE]:
         entry = _backlog.pop(key)
         try:
+            set_lock_timeout()
             group_id = authenticate_gateway(key.secret)
             apply_uplink(group_id, entry.uplink, entry.received_at, ignored_fields={})
             db.session.commit()

@@ -4,10 +4,11 @@ import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 from typing import Any
 
 from sqlalchemy.exc import SQLAlchemyError
-from tenacity import RetryCallState, retry, retry_if_exception, stop_after_delay, wait_fixed
+from tenacity import retry, retry_if_exception, stop_after_delay, wait_fixed
 
 from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
 from kinbell.extensions import db
@@ -17,6 +18,7 @@ from kinbell.ingest.processing import apply_uplink, is_press
 from kinbell.ingest.schemas import Outcome
 from kinbell.ingest.uplink import Uplink
 from kinbell.pools import GroupSemaphores
+from kinbell.priority import prioritize_work
 from kinbell.transactions import is_transient_error
 
 logger = logging.getLogger(__name__)
@@ -40,29 +42,36 @@ def ingest_message(
     secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
 ) -> IngestResult:
     """Commit one message. If the retries fail, add a press to the backlog, and raise."""
+    commit_message = partial(_commit_message, secret, data, received_at, parse_uplink)
     try:
-        return _commit_message(secret, data, received_at, parse_uplink)
+        return commit_message()
+    except SQLAlchemyError as error:
+        if not is_transient_error(error):
+            raise
+    logger.warning("The database is unavailable; retrying a gateway message.")
+    uplink = parse_uplink(GatewayMessage(data, received_at))
+    if uplink is None or not is_press(uplink):
+        return _retry_commit(commit_message)
+    try:
+        with prioritize_work():
+            return _retry_commit(commit_message)
     except SQLAlchemyError as error:
         if is_transient_error(error):
-            uplink = parse_uplink(GatewayMessage(data, received_at))
-            if uplink and is_press(uplink):
-                add_to_backlog(secret, uplink, received_at)
+            add_to_backlog(secret, uplink, received_at)
         raise
-
-
-def _prepare_retry(state: RetryCallState) -> None:
-    if state.attempt_number == 1:
-        logger.warning("The database is unavailable; retrying a gateway message.")
-    db.session.rollback()
 
 
 @retry(
     retry=retry_if_exception(is_transient_error),
     stop=stop_after_delay(RETRY_TIMEOUT_SECONDS),
     wait=wait_fixed(RETRY_INTERVAL_SECONDS),
-    before_sleep=_prepare_retry,
     reraise=True,
 )
+def _retry_commit(commit_message: Callable[[], IngestResult]) -> IngestResult:
+    db.session.rollback()
+    return commit_message()
+
+
 def _commit_message(
     secret: str, data: bytes, received_at: datetime, parse_uplink: Parser
 ) -> IngestResult:

@@ -1,10 +1,9 @@
-from kinbell.deadlines import deadline_handler
+from kinbell.deadlines import commit_unless_locked, deadline_handler
 from kinbell.monitoring.models import EndReason
 from kinbell.monitoring.recorder_status import find_running_recorder
 from kinbell.monitoring.recordings import apply_retention_policies
 from kinbell.monitoring.streams import end_stream, list_recording_streams
 from kinbell.retention import cleanup_task
-from kinbell.transactions import commit_separately
 
 
 @cleanup_task
@@ -19,5 +18,5 @@ def end_orphaned_recordings() -> None:
     if streams and find_running_recorder() is None:
         # A rollback expires the loaded rows, so their ids are read first.
         for group_id, stream_id in [(stream.group_id, stream.id) for stream in streams]:
-            with commit_separately(f"end stream {stream_id}"):
+            with commit_unless_locked(f"end stream {stream_id}"):
                 end_stream(group_id, stream_id, EndReason.RECORDER_FAILED)

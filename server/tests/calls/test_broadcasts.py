@@ -165,3 +165,14 @@ def test_statement_count_and_payload_do_not_grow_with_the_staff(database, group,
         costs.append(measure_broadcast(database, haru))
 
     assert costs[0] == costs[1]
+
+
+def test_losing_answer_needs_three_statements(database, group, haru):
+    winner, loser = (connect_device(group.add_staff()) for _ in range(2))
+    call = haru.invite()
+    winner.answer(call)
+
+    with database.record_statements() as statements:
+        loser.get_error_code("call:answer", call)
+
+    assert len(statements) == 3

@@ -1,5 +1,6 @@
-"""A failure in one group does not stop a poll or a periodic task from serving the others."""
+"""Polls and periodic tasks serve the other groups if one group fails or is locked."""
 
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
 import pytest
@@ -17,6 +18,7 @@ from kinbell.presence.signals import session_offline
 from kinbell.supervision.tasks import supervise_devices
 from tests.support.calls import connect_device
 from tests.support.failures import fail_once
+from tests.support.live_server import TIMEOUT_SECONDS
 from tests.support.monitoring import connect_camera, report_recorder_running, start_recording
 from tests.support.nurse_calls import Button
 
@@ -24,6 +26,44 @@ from tests.support.nurse_calls import Button
 @pytest.fixture
 def groups(advance_time, group, other_group):
     return [group, other_group]
+
+
+@pytest.fixture
+def advance_time_with_a_locked_group(advance_time, group, database):
+    def advance_time_with_lock(**duration):
+        with ThreadPoolExecutor() as executor, database.lock_group(group):
+            executor.submit(advance_time, **duration).result(TIMEOUT_SECONDS)
+
+    return advance_time_with_lock
+
+
+def test_alert_repeats_beside_a_locked_group(groups, advance_time_with_a_locked_group, database):
+    for group in groups:
+        Button(group.admin, group.add_patient(), "nurseCall").press()
+
+    advance_time_with_a_locked_group(seconds=60)
+
+    assert sorted(row.alert_count for row in database.fetch_all(NurseCall)) == [1, 2]
+
+
+def test_ring_times_out_beside_a_locked_group(groups, advance_time_with_a_locked_group, database):
+    for group in groups:
+        connect_device(group.admin).invite(connect_device(group.add_patient()))
+
+    advance_time_with_a_locked_group(seconds=30)
+
+    assert sorted(call.state for call in database.fetch_all(Call)) == ["missed", "ringing"]
+
+
+def test_locked_groups_ring_times_out_at_the_next_poll(
+    admin, patient, advance_time, advance_time_with_a_locked_group, database
+):
+    connect_device(admin).invite(connect_device(patient))
+    advance_time_with_a_locked_group(seconds=30)
+
+    advance_time(seconds=1)
+
+    assert database.fetch_one(Call).state == "missed"
 
 
 def test_other_groups_alert_repeats(groups, advance_time, database, monkeypatch):

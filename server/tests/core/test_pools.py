@@ -2,13 +2,12 @@ import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from functools import partial
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
 
 from kinbell.extensions import db
-from kinbell.groups.models import Group
 from kinbell.pools import PRESS_POOL_SIZE, SOCKET_POOL_SIZE, use_press_pool, use_socket_pool
 from tests.support.calls import connect_device
 from tests.support.devices import Gateway
@@ -34,8 +33,7 @@ def terminate_idle_socket_pool_connection(database):
 def press_while_group_is_locked(button, database, group, operations):
     """Press `button` while each of `operations` waits for the lock of `group`."""
     with ThreadPoolExecutor(len(operations) + 1) as executor:
-        with database.begin_transaction() as session:
-            session.get(Group, UUID(group.id), with_for_update=True)
+        with database.lock_group(group):
             futures = [executor.submit(operation) for operation in operations]
             time.sleep(THREAD_START_DELAY_SECONDS)
             executor.submit(button.press).result(PRESS_TIMEOUT_SECONDS)
@@ -88,6 +86,21 @@ def test_press_does_not_wait_for_the_socket_commands_of_a_locked_group(
     assert fetch_nurse_call(other_group.admin)["pressCount"] == 1
 
 
+def test_press_overtakes_the_queued_call_commands_of_its_group(group, button, database):
+    caller = connect_device(group.admin)
+    callees = [connect_device(group.add_patient()) for _ in range(2)]
+    call = caller.invite(*callees)
+    operations = [*(partial(callee.answer, call) for callee in callees), button.press]
+
+    with ThreadPoolExecutor() as executor, database.lock_group(group):
+        for operation in operations:
+            executor.submit(operation)
+            time.sleep(THREAD_START_DELAY_SECONDS)
+
+    events = caller.socket.receive_events("call:answer", "nurse:event")
+    assert [event["kind"] for event in events] == ["direct", "emergency", "direct"]
+
+
 def test_statements_of_a_press_stay_prepared_after_other_rollbacks(button, admin, database):
     button.press()
 
@@ -98,6 +111,19 @@ def test_statements_of_a_press_stay_prepared_after_other_rollbacks(button, admin
         database, use_press_pool, "SELECT statement FROM pg_prepared_statements"
     )
     assert any("INSERT INTO nurse_calls" in statement for statement in statements)
+
+
+def test_statements_stay_prepared_after_a_losing_answer(admin, staff, patient, database):
+    winner, loser = connect_device(admin), connect_device(staff)
+    call = connect_device(patient).invite()
+    winner.answer(call)
+
+    loser.get_error_code("call:answer", call)
+
+    statements = query_pool(
+        database, use_socket_pool, "SELECT statement FROM pg_prepared_statements"
+    )
+    assert any("FROM calls" in statement for statement in statements)
 
 
 def test_answer_replaces_a_terminated_connection(admin, patient, database):

@@ -21,7 +21,7 @@ CONNECTION_ERROR = OperationalError("SELECT", None, ConnectionRefusedError())
 @contextmanager
 def simulate_outage(error=CONNECTION_ERROR):
     with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(service._commit_message.retry, "stop", stop_after_attempt(1))
+        patch.setattr(service._retry_commit.retry, "stop", stop_after_attempt(1))
         patch.setattr(gateway_keys, "lock_selected_group", Mock(side_effect=error))
         yield
 

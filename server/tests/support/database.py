@@ -2,12 +2,13 @@
 
 import os
 from contextlib import contextmanager
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import psycopg
 from sqlalchemy import Engine, event, make_url, select, text
 
 from kinbell.extensions import db
+from kinbell.groups.models import Group
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
 
@@ -38,6 +39,12 @@ class Database:
         with self.app.app_context():
             yield db.session
             db.session.commit()
+
+    @contextmanager
+    def lock_group(self, group):
+        with self.begin_transaction() as session:
+            session.get(Group, UUID(group.id), with_for_update=True)
+            yield
 
     @contextmanager
     def record_statements(self):
