@@ -9,7 +9,12 @@ import {
   readPixels,
   takeSnapshot,
 } from './support/albums';
-import { establishCall, waitForDeliberatePress } from './support/calls';
+import {
+  addParty,
+  answerAsStaff,
+  establishCall,
+  waitForDeliberatePress,
+} from './support/calls';
 import { createAlbum, listPhotos } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
@@ -129,6 +134,24 @@ test('strokes drawn while one side is disconnected reach both', async ({
   for (const page of [phone, tv]) {
     await expect.poll(() => readStrokeColors(page)).toEqual([BLUE, RED]);
   }
+});
+
+test('a third party who answers sees the snapshot that is already open', async ({
+  createGroup,
+  openDevice,
+  t,
+}) => {
+  const { phone, tv, staff } = await establishCall(
+    { createGroup, openDevice, t },
+    { staffCount: 2 },
+  );
+  const secondPhone = await openDevice(staff[1]);
+  await addParty(phone, staff[1], t);
+  await takeSnapshot(phone, tv, t);
+
+  await answerAsStaff(secondPhone, t);
+
+  await expect(getCanvas(secondPhone, t)).toBeVisible();
 });
 
 test('a snapshot can still be saved after the patient hangs up', async ({

@@ -9,11 +9,11 @@ let startedController;
 afterEach(() => startedController.stop());
 
 export async function joinCall(member, call = buildActiveCall([maria, haru])) {
-  const { adapters } = startCallController(member);
+  const { adapters, controller: callController } = startCallController(member);
   startedController = createSnapshotController({ adapters });
   startedController.start();
   await receiveCall(call);
-  return { controller: startedController, adapters };
+  return { controller: startedController, callController, adapters };
 }
 
 export const receiveSnapshot = snapshot =>

@@ -9,8 +9,10 @@ import {
   buildHeldCall,
   buildJoinedLeg,
   buildRingingCall,
+  buildRingingLeg,
   edith,
   haru,
+  ken,
   maria,
 } from '../../support/callFactories';
 import {
@@ -23,6 +25,7 @@ import {
   receiveEvent,
   reconnectSocket,
   refuseCommand,
+  runAction,
 } from '../../support/callHarness';
 import { BLUE, buildSnapshot, RED } from '../../support/mediaFactories';
 import {
@@ -162,6 +165,20 @@ test('no snapshot is requested for a call that has just been answered', async ()
   await receiveCall(buildActiveCall([maria, haru]));
 
   expect(listSentPayloads('snapshot:sync')).toEqual([]);
+});
+
+test('an added party requests the snapshot once it has joined', async () => {
+  const call = buildActiveCall([maria, haru]);
+  const { callController } = await joinCall(ken, {
+    ...call,
+    participants: [...call.participants, buildRingingLeg(ken)],
+  });
+
+  await runAction(() => callController.answerCall('call-1'));
+  expect(listSentPayloads('snapshot:sync')).toEqual([]);
+  await acknowledgeCommand('call:answer', buildActiveCall([maria, haru, ken]));
+
+  expect(listSentPayloads('snapshot:sync')).toEqual([{ callId: 'call-1' }]);
 });
 
 test('the snapshot is requested for a call that was answered while offline', async () => {

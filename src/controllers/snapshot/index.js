@@ -8,13 +8,16 @@ import { createDrawing } from './drawing';
 import { createReplica, getSnapshot } from './replica';
 import { createUnsavedSnapshots } from './unsavedSnapshots';
 
-/** A snapshot is hidden on hold, and when no staff member remains to close it. */
+/**
+ * A snapshot is hidden on hold, and when no staff member remains to close it.
+ * The server refuses it to a device whose answer it has not received.
+ */
 const selectSharingCallId = state => {
   const call = selectCurrentCall(state);
   const hasStaff = call?.participants.some(
     ({ role, state: legState }) => role === 'staff' && legState === 'joined',
   );
-  return hasStaff && call.state === 'active' ? call.id : null;
+  return hasStaff && call.isJoined && call.state === 'active' ? call.id : null;
 };
 
 const selectIsUnanswered = ({ calls }, callId) =>
