@@ -36,6 +36,8 @@ def create_celery(app: Flask) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         task_publish_retry=False,
+        # If its control channel is the first to lose Redis, a worker crashes while reconnecting.
+        worker_enable_remote_control=False,
         beat_schedule=_beat_schedule,
     )
     celery.set_default()
