@@ -1,5 +1,6 @@
 import logging
 import time
+from collections.abc import Iterator
 from datetime import timedelta
 
 import gevent
@@ -20,24 +21,33 @@ MAX_MAIL_AGE = timedelta(days=1)
 CELERY_TIMEOUT = timedelta(seconds=10)
 # Bounds how long a stalled relay occupies a Celery worker or a poll.
 TIME_LIMIT_SECONDS = 20
+# With one stalled delivery, a poll still ends within the liveness check's stall timeout.
+POLL_DURATION_SECONDS = 5
 
 
 @periodic_task(RETRY_INTERVAL.total_seconds())
 def deliver_pending_mail() -> None:
-    deadline = time.monotonic() + TIME_LIMIT_SECONDS
-    while time.monotonic() < deadline and (outgoing_mail := _lock_next_mail()):
+    for outgoing_mail in _lock_each_mail(TIME_LIMIT_SECONDS):
         _attempt_delivery(outgoing_mail)
 
 
 @deadline_handler
 def deliver_overdue_mail() -> None:
-    """Send one mail that Celery has not, because only mail alerts a closed iPhone app."""
-    if outgoing_mail := _lock_next_mail(min_delay=CELERY_TIMEOUT):
+    """Send the mail that Celery has not, because only mail alerts a closed iPhone app."""
+    for outgoing_mail in _lock_each_mail(POLL_DURATION_SECONDS, min_delay=CELERY_TIMEOUT):
         with gevent.Timeout(TIME_LIMIT_SECONDS, TimeoutError):
             _attempt_delivery(outgoing_mail)
 
 
-def _lock_next_mail(min_delay: timedelta = timedelta()) -> OutgoingMail | None:
+def _lock_each_mail(
+    duration_seconds: float, min_delay: timedelta = timedelta()
+) -> Iterator[OutgoingMail]:
+    deadline = time.monotonic() + duration_seconds
+    while time.monotonic() < deadline and (outgoing_mail := _lock_next_mail(min_delay)):
+        yield outgoing_mail
+
+
+def _lock_next_mail(min_delay: timedelta) -> OutgoingMail | None:
     return db.session.scalar(
         select(OutgoingMail)
         .where(OutgoingMail.next_attempt_at <= get_current_time() - min_delay)

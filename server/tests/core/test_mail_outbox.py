@@ -80,3 +80,14 @@ def test_web_process_sends_mail_that_celery_leaves_for_10_seconds(
     advance_time(seconds=seconds)
 
     assert len(mail_gateway.messages) == message_count
+
+
+def test_web_process_sends_several_overdue_mails_in_one_poll(
+    advance_time, queue_greeting, mail_gateway
+):
+    queue_greeting("Ken")
+    queue_greeting("Dana")
+
+    advance_time(seconds=10)
+
+    assert len(mail_gateway.messages) == 2
