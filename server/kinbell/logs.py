@@ -92,7 +92,11 @@ def _list_exception_chain(error: BaseException | None) -> list[BaseException]:
 
 
 def _format_traceback(error: BaseException) -> str:
-    frames = "".join(traceback.format_tb(error.__traceback__))
+    # `traceback.format_tb` also parses each line's source, which is slow for an outage's errors.
+    frames = "".join(
+        f'  File "{frame.f_code.co_filename}", line {line_number}, in {frame.f_code.co_name}\n'
+        for frame, line_number in traceback.walk_tb(error.__traceback__)
+    )
     return f"Traceback (most recent call last):\n{frames}{_describe_exception(error)}"
 
 

@@ -89,7 +89,7 @@ def test_lost_connection_keeps_its_reason(log_database_error):
 def test_failed_task_logs_its_stack_and_not_its_input(log):
     parse_patient_name.apply()
 
-    assert "int(PATIENT_NAME)" in log.text
+    assert ", in parse_patient_name" in log.text
     assert PATIENT_NAME not in log.text
 
 
