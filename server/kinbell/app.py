@@ -86,8 +86,6 @@ def create_app(
         async_mode="gevent",
         client_manager=IndexedManager(),
         transports=["websocket"],
-        # Handlers run in arrival order: an ICE candidate must not overtake its offer.
-        async_handlers=False,
         # Sockets authenticate with a token, never a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
         ping_interval=app.config["SOCKET_PING_INTERVAL_SECONDS"],

@@ -16,6 +16,7 @@ from kinbell.connections.service import (
 from kinbell.extensions import socketio
 from kinbell.groups.access import Actor
 from kinbell.groups.commands import GROUP_ID_KEY, SESSION_ID_KEY
+from kinbell.realtime.ordering import call_after_commands
 from kinbell.realtime.rooms import get_group_room, get_member_room, get_session_room, get_staff_room
 
 # With the handshake's queue, shorter than the ping timeout: a connecting socket reads no pongs.
@@ -44,6 +45,11 @@ def _handle_connect(app: Flask, socket_id: str, environ: dict[str, Any], auth: o
 
 
 def _handle_disconnect(socket_id: str, _reason: str) -> None:
+    # A command that ran after the device went offline could leave a call or a camera running.
+    call_after_commands(socket_id, partial(_submit_unregistration, socket_id))
+
+
+def _submit_unregistration(socket_id: str) -> None:
     # A socket that is not registered has no row, and its queued registration will store none.
     if socket := local_sockets.get(socket_id):
         submit_row_update(

@@ -17,6 +17,7 @@ from kinbell.groups.access import Access, authorize_session
 from kinbell.groups.queries import lock_group
 from kinbell.pools import GroupSemaphores, use_socket_pool
 from kinbell.priority import wait_for_urgent_work
+from kinbell.realtime.ordering import run_in_order
 
 logger = logging.getLogger(__name__)
 
@@ -44,7 +45,7 @@ def socket_command(
     """Handle `event` by calling `handler(actor, **fields)`.
 
     The acknowledgement is `{"result": <return value>}` or `{"error": {code, message}}`.
-    With `locks_group`, `actor` is loaded under the group lock, so `handler` need not reload it.
+    Set `locks_group` if `handler` takes the group lock: taking it first saves reloading `actor`.
     """
     schema = schema_class()
     semaphores = _locking_semaphores if locks_group else _group_semaphores
@@ -54,9 +55,9 @@ def socket_command(
             session_id, group_id = request.environ[SESSION_ID_KEY], request.environ[GROUP_ID_KEY]
             if not _rate_limiter.hit(COMMAND_RATE_LIMIT, str(session_id), event):
                 raise RateLimitError(str(COMMAND_RATE_LIMIT))
-            wait_for_urgent_work()
             use_socket_pool()
             with semaphores[group_id]:
+                wait_for_urgent_work()
                 if locks_group:
                     lock_group(group_id)
                 actor = authorize_session(session_id, access)
@@ -65,7 +66,8 @@ def socket_command(
         @socketio.on(event)
         def acknowledge_command(payload: Any = None, *_extra_arguments: Any) -> dict[str, Any]:
             try:
-                return {"result": run_command(payload)}
+                with run_in_order(request.sid):  # type: ignore[attr-defined]
+                    return {"result": run_command(payload)}
             except Exception as error:
                 return {"error": _convert_exception(event, error).to_dict()}
 
