@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Response, current_app, jsonify, request
 from flask.sessions import SessionInterface
 from flask_smorest import Api
 from marshmallow import Schema, fields
@@ -10,6 +10,8 @@ from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 
 from kinbell.errors import ApiError, DatabaseUnavailableError, InvalidInputError, RateLimitError
+from kinbell.extensions import is_press_request
+from kinbell.priority import wait_for_urgent_work
 from kinbell.request_bodies import SizeLimitedRequest, buffer_json_body, drain_refused_body
 
 ErrorSchema = Schema.from_dict(
@@ -43,12 +45,13 @@ def create_api(app: Flask) -> Api:
     app.session_interface = NoSessionInterface()
     app.request_class = SizeLimitedRequest
     app.before_request(buffer_json_body)
+    app.before_request(_postpone_routine_request)
     app.after_request(drain_refused_body)
     api = KinbellApi(
         app,
         spec_kwargs={
             "title": "Kinbell API",
-            "version": "1.1.0",
+            "version": "1.1.1",
             "openapi_version": "3.1.0",
             "security": [{"sessionToken": []}],
         },
@@ -59,6 +62,11 @@ def create_api(app: Flask) -> Api:
     app.register_error_handler(OperationalError, _handle_database_error)
     app.register_error_handler(RecursionError, _handle_recursion_error)
     return api
+
+
+def _postpone_routine_request() -> None:
+    if not is_press_request() and request.blueprint != "health":
+        wait_for_urgent_work()
 
 
 def _build_error_response(error: ApiError) -> Response:

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from datetime import datetime, timedelta
 
 from flask import Flask
+from gevent import sleep
 from sqlalchemy import func, select, true
 
 from kinbell.clock import get_current_time
@@ -69,4 +70,4 @@ def is_deadline_poll_running() -> bool:
 def _poll_forever(app: Flask, handler: Callable[[], None]) -> None:
     while True:
         run_deadline_handler(app, handler)
-        socketio.sleep(POLL_INTERVAL_SECONDS)
+        sleep(POLL_INTERVAL_SECONDS)

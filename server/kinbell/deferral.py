@@ -38,8 +38,8 @@ def commit_urgently() -> None:
 
 
 def _commit_writes(app_context: AppContext, writes: list[Write]) -> None:
-    wait_for_urgent_work()
     with _background_semaphore, app_context, commit_separately("commit the deferred writes"):
+        wait_for_urgent_work()
         for write in writes:
             write()
 

@@ -31,7 +31,7 @@ migrate = Migrate()
 socketio = SocketIO()
 
 
+# Exempts presses: the limiter probes an unresponsive Redis even for a route with no limit.
 @limiter.request_filter
-def _is_press_request() -> bool:
-    """Exempt presses: the limiter probes an unresponsive Redis even for a route with no limit."""
+def is_press_request() -> bool:
     return request.blueprint in ("emergencies", "ingest")

@@ -44,6 +44,9 @@ class GroupSemaphores:
         return self._semaphores.setdefault(group_key, BoundedSemaphore(self._max_count))
 
 
+press_semaphores = GroupSemaphores()
+
+
 def build_pool_config(database_url: URL, pool_size: int) -> dict[str, Any]:
     url = database_url.set(drivername="postgresql+psycopg")
     default_options = {

@@ -4,16 +4,25 @@ Everything that waited resumes at once, on new connections. A press that shared 
 answers to earlier presses would be stored after its gateway's timeout.
 """
 
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Event
 
-from kinbell.realtime.bus import listener_connected
+from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC, subscribe
 
-MAX_WAIT_SECONDS = 1
+# Limited, because urgent work can wait for one group's lock.
+PERIOD_SECONDS = 5
 
+_period_end_time = 0.0
 _urgent_task_count = 0
 _urgent_work_finished = Event()
+
+
+@subscribe(RESYNCHRONIZE_TOPIC)
+def start_priority_period(_message: None) -> None:
+    global _period_end_time
+    _period_end_time = time.monotonic() + PERIOD_SECONDS
 
 
 @contextmanager
@@ -31,6 +40,7 @@ def prioritize_work() -> Iterator[None]:
 
 
 def wait_for_urgent_work() -> None:
-    """Call before a transaction. Does not wait while the database is still down."""
-    if _urgent_task_count and listener_connected.is_set():
-        _urgent_work_finished.wait(MAX_WAIT_SECONDS)
+    """Call before a transaction. Waits only within `PERIOD_SECONDS` of the database's return."""
+    remaining_seconds = _period_end_time - time.monotonic()
+    if _urgent_task_count and remaining_seconds > 0:
+        _urgent_work_finished.wait(remaining_seconds)

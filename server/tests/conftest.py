@@ -12,7 +12,7 @@ from kinbell.config import load_config
 from kinbell.connections.queue import start_row_update_workers
 from kinbell.deadlines import get_deadline_handlers
 from kinbell.extensions import limiter
-from kinbell.realtime.bus import Listener
+from kinbell.realtime.bus import Listener, listener_connected
 from tests.support.clients import dispatch_bus_messages
 from tests.support.database import Database, create_temporary_database
 from tests.support.groups import GroupBuilder
@@ -41,6 +41,7 @@ def app(environment):
         flask_migrate.upgrade()
     start_row_update_workers(app)
     listener = app.extensions["test_listener"] = Listener(app)
+    listener_connected.set()
     with listener.connection:
         yield app
 

@@ -13,11 +13,13 @@ from kinbell.groups.models import Member
 from kinbell.groups.queries import get_group_record, lock_group
 from kinbell.transactions import get_transaction_list
 
+JOIN_PARTICIPANTS = joinedload(Call.participants).joinedload(
+    CallParticipant.member, innerjoin=False
+)
 _SELECT_LIVE_CALLS = select(Call).filter_by(group_id=bindparam("group_id"), ended_at=None)
 # Loads in one statement everything that a transition reads.
 _SELECT_LIVE_CALL_DETAILS = _SELECT_LIVE_CALLS.options(
-    joinedload(Call.participants).joinedload(CallParticipant.member, innerjoin=False),
-    joinedload(Call.nurse_call),
+    JOIN_PARTICIPANTS, joinedload(Call.nurse_call)
 )
 # Also true if the patient has left a call that continues.
 HAS_PATIENT_LIVE_CALL = _SELECT_LIVE_CALLS.where(

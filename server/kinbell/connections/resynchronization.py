@@ -8,16 +8,18 @@ from uuid import UUID
 from flask import Flask
 from sqlalchemy import Select, select, union
 from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import joinedload
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from kinbell.calls.models import Call, CallKind
+from kinbell.calls.queries import JOIN_PARTICIPANTS
 from kinbell.calls.schemas import live_call_schema
 from kinbell.calls.transitions import CallEvent
 from kinbell.clock import get_current_time
 from kinbell.connections.service import local_sockets, synchronize_socket
 from kinbell.extensions import db
 from kinbell.groups.queries import lock_group
-from kinbell.nurse_calls.emission import emit_nurse_call_change
+from kinbell.nurse_calls.emission import emit_nurse_call
 from kinbell.nurse_calls.models import NurseCall
 from kinbell.nurse_calls.queries import select_open_nurse_calls
 from kinbell.priority import prioritize_work, wait_for_urgent_work
@@ -93,13 +95,14 @@ def _list_urgent_group_ids(ended_after: datetime) -> set[UUID]:
 
 def _repeat_urgent_events(group_id: UUID, ended_after: datetime) -> None:
     lock_group(group_id)
-    calls = db.session.scalars(_select_recent_calls(ended_after).filter_by(group_id=group_id))
-    for call in calls.unique():
+    select_calls = _select_recent_calls(ended_after).filter_by(group_id=group_id)
+    for call in db.session.scalars(select_calls.options(JOIN_PARTICIPANTS)).unique():
         emit_on_commit(
             CallEvent.UPDATE, live_call_schema.dump(call), _list_rooms(call, ended_after)
         )
-    for nurse_call in db.session.scalars(select_open_nurse_calls(group_id)).all():
-        emit_nurse_call_change(nurse_call)
+    select_nurse_calls = select_open_nurse_calls(group_id).options(joinedload(NurseCall.patient))
+    for nurse_call in db.session.scalars(select_nurse_calls).all():
+        emit_nurse_call(nurse_call)
     db.session.commit()
 
 

@@ -12,6 +12,7 @@ from kinbell.emergencies.service import trigger_emergency
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.queries import lock_group
+from kinbell.pools import press_semaphores
 
 # A longer delay comes from a wrong device clock. It is clamped, because no press is refused.
 MAX_DELAY_SECONDS = 7 * 24 * 60 * 60
@@ -31,6 +32,13 @@ def unregister_button(actor: Actor) -> None:
 
 
 def record_press(actor: Actor, press_id: UUID, label: str, delay_seconds: int) -> None:
+    # Releases the connection of the authorization, so that a waiting press holds none.
+    db.session.commit()
+    with press_semaphores[actor.group_id]:
+        _commit_press(actor, press_id, label, delay_seconds)
+
+
+def _commit_press(actor: Actor, press_id: UUID, label: str, delay_seconds: int) -> None:
     # A button that an admin removed from the device list is still paired, so it still counts.
     # It is committed first, because `trigger_emergency` can roll back.
     if find_device(actor.group_id, _get_external_id(actor)) is None:

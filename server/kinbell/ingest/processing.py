@@ -38,7 +38,7 @@ def apply_uplink(
         defer_write(update_status)
         # This commits, so the press is stored even if its accompanying readings fail.
         _commit_press(device, uplink)
-    else:
+    elif outcome != Outcome.DUPLICATE:
         update_status()
     record_readings(device, _filter_readings(device, payload, ignored_fields))
     return outcome

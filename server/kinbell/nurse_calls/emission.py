@@ -14,6 +14,10 @@ _event_schema = NurseCallSchema(exclude=["note"])
 
 def emit_nurse_call_change(nurse_call: NurseCall) -> None:
     nurse_call.version += 1
+    emit_nurse_call(nurse_call)
+
+
+def emit_nurse_call(nurse_call: NurseCall) -> None:
     rooms = [get_staff_room(nurse_call.group_id), get_member_room(nurse_call.patient_id)]
     emit_on_commit("nurse:event", _event_schema.dump(nurse_call), rooms)
 

@@ -29,7 +29,7 @@ RESYNCHRONIZE_TOPIC = "resynchronize"
 
 CHANNEL = "kinbell"
 MAX_CHUNK_LENGTH = 7900  # A NOTIFY payload must be shorter than 8000 bytes.
-RECONNECT_DELAY_SECONDS = 0.2
+RECONNECT_DELAY_SECONDS = 0.1
 
 NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, func.string_to_table(bindparam("chunks"), "\n")))
 _subscribers: defaultdict[str, list[Subscriber]] = defaultdict(list)
@@ -88,12 +88,12 @@ class Listener:
         self.connection.execute(f"LISTEN {CHANNEL}")
 
     def dispatch_messages(self, timeout: float | None = None) -> None:
-        # A batch has every notification that one read returns, which under load is many.
+        # Despite `stop_after`, a batch has every notification that one socket read returns.
         while batch := list(self.connection.notifies(timeout=timeout, stop_after=1)):
             for index, (topic, message) in enumerate(self.decode_messages(batch)):
                 self.dispatch_message(topic, message)
-                # This sends a ring to every socket before the events that follow it. A listener
-                # that yielded after every message would fall seconds behind in a busy process.
+                # Sends the first message, often a ring, to every socket before the others. A
+                # listener that yielded after each one would fall seconds behind in a busy process.
                 if index == 0:
                     socketio.sleep(0)
 

@@ -11,7 +11,6 @@ from kinbell.clock import get_current_time
 from kinbell.connections import handlers, handshake, resynchronization
 from kinbell.connections.service import synchronize_socket
 from kinbell.presence.models import SocketConnection
-from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC
 from tests.support.calls import connect_device
 from tests.support.clients import Socket
 from tests.support.live_server import run_live_server
@@ -85,7 +84,7 @@ def test_resynchronization_resends_the_state(app, admin, patient):
     callee = connect_device(patient)
     call = connect_device(admin).invite(callee)
 
-    app.extensions["test_listener"].dispatch_message(RESYNCHRONIZE_TOPIC, None)
+    resynchronization.resynchronize_sockets(app)
 
     assert [live_call["id"] for live_call in callee.receive_state()["calls"]] == [call["id"]]
 

@@ -11,6 +11,7 @@ from kinbell.extensions import db
 from kinbell.pools import PRESS_POOL_SIZE, SOCKET_POOL_SIZE, use_press_pool, use_socket_pool
 from tests.support.calls import connect_device
 from tests.support.devices import Gateway
+from tests.support.live_server import wait_until
 from tests.support.nurse_calls import Button, fetch_nurse_call
 
 # Shorter than the pool's timeout, after which the blocked operations would fail.
@@ -74,6 +75,17 @@ def test_press_does_not_wait_for_the_gateways_of_a_locked_group(
     assert fetch_nurse_call(group.admin)["pressCount"] == len(presses)
 
 
+def test_press_does_not_wait_for_the_bluetooth_presses_of_a_locked_group(
+    group, patient, other_group, other_button, database
+):
+    body = {"pressId": str(uuid4()), "label": "Pendant"}
+    resent_presses = [partial(patient.post, "/bluetooth-button/presses", body)] * PRESS_POOL_SIZE
+
+    press_while_group_is_locked(other_button, database, group, resent_presses)
+
+    assert fetch_nurse_call(other_group.admin)["pressCount"] == 1
+
+
 def test_press_does_not_wait_for_the_socket_commands_of_a_locked_group(
     group, other_group, other_button, database
 ):
@@ -90,12 +102,14 @@ def test_press_overtakes_the_queued_call_commands_of_its_group(group, button, da
     caller = connect_device(group.admin)
     callees = [connect_device(group.add_patient()) for _ in range(2)]
     call = caller.invite(*callees)
-    operations = [*(partial(callee.answer, call) for callee in callees), button.press]
 
     with ThreadPoolExecutor() as executor, database.lock_group(group):
-        for operation in operations:
-            executor.submit(operation)
-            time.sleep(THREAD_START_DELAY_SECONDS)
+        for callee in callees:
+            executor.submit(callee.answer, call)
+        wait_until(database.count_lock_waiters)
+        time.sleep(THREAD_START_DELAY_SECONDS)
+        executor.submit(button.press)
+        wait_until(lambda: database.count_lock_waiters() >= 2)
 
     events = caller.socket.receive_events("call:answer", "nurse:event")
     assert [event["kind"] for event in events] == ["direct", "emergency", "direct"]

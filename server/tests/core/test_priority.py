@@ -2,73 +2,82 @@
 
 from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import contextmanager
-from threading import Event
 from unittest.mock import Mock
 
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from kinbell import priority
+from kinbell import deferral, priority
 from kinbell.devices import gateway_keys
 from tests.support.calls import connect_device
-from tests.support.devices import Gateway, add_device
 from tests.support.live_server import TIMEOUT_SECONDS, wait_until
+from tests.support.nurse_calls import Button
 
 CONNECTION_ERROR = OperationalError("SELECT", None, ConnectionRefusedError())
 
 
+def has_finished_soon(future):
+    return bool(wait([future], timeout=0.5).done)
+
+
 @pytest.fixture(autouse=True)
-def listener_connected(monkeypatch):
-    event = Event()
-    event.set()
-    monkeypatch.setattr(priority, "listener_connected", event)
-    monkeypatch.setattr(priority, "MAX_WAIT_SECONDS", 2 * TIMEOUT_SECONDS)
-    return event
+def restore_priority_period(monkeypatch):
+    monkeypatch.setattr(priority, "_period_end_time", 0)
 
 
 @pytest.fixture
-def answer_during_retries(admin, patient):
-    gateway, button = Gateway(admin), add_device(admin, patient)
-    callee = connect_device(admin)
-    call = connect_device(patient).invite()
+def executor():
+    with ThreadPoolExecutor() as executor:
+        yield executor
+
+
+@pytest.fixture
+def delay_press(admin, patient, executor, monkeypatch):
+    button = Button(admin, patient)
+    # Tests run a press's deferred writes inside the press, where they would wait for it.
+    monkeypatch.setattr(deferral, "wait_for_urgent_work", Mock())
 
     @contextmanager
-    def answer_during_retries(event):
-        """Yield the future of an answer, while the gateway's `event` fails and is retried."""
-        lock_group = Mock(side_effect=CONNECTION_ERROR)
-        with ThreadPoolExecutor() as executor, pytest.MonkeyPatch.context() as patch:
-            patch.setattr(gateway_keys, "lock_selected_group", lock_group)
-            executor.submit(gateway.send_event, button, event=event)
-            wait_until(lambda: lock_group.call_count > 1)
-            yield executor.submit(callee.answer, call)
+    def delay_press(period_seconds=2 * TIMEOUT_SECONDS):
+        """Keep a press retrying during the block, which starts the priority period."""
+        with pytest.MonkeyPatch.context() as patch:
+            patch.setattr(gateway_keys, "lock_selected_group", Mock(side_effect=CONNECTION_ERROR))
+            patch.setattr(priority, "PERIOD_SECONDS", period_seconds)
+            executor.submit(button.press)
+            wait_until(lambda: gateway_keys.lock_selected_group.called)
+            priority.start_priority_period(None)
+            yield
 
-    return answer_during_retries
-
-
-def test_command_waits_for_a_retried_press(answer_during_retries):
-    with answer_during_retries("press") as answer:
-        wait([answer], timeout=0.5)
-
-        assert not answer.done()
-    assert answer.result()["state"] == "active"
+    return delay_press
 
 
-def test_command_does_not_wait_for_a_retried_heartbeat(answer_during_retries):
-    with answer_during_retries("heartbeat") as answer:
-        assert answer.result(TIMEOUT_SECONDS)["state"] == "active"
+def test_command_waits_for_a_delayed_press(delay_press, admin, staff, executor):
+    caller, callee = connect_device(admin), connect_device(staff)
+
+    with delay_press():
+        invite = executor.submit(caller.invite, callee)
+        assert not has_finished_soon(invite)
+
+    assert invite.result(TIMEOUT_SECONDS)["state"] == "ringing"
 
 
-def test_command_does_not_wait_while_the_database_is_down(
-    answer_during_retries, listener_connected
-):
-    listener_connected.clear()
+def test_request_waits_for_a_delayed_press(delay_press, admin, executor):
+    with delay_press():
+        response = executor.submit(admin.get, "/members")
+        assert not has_finished_soon(response)
 
-    with answer_during_retries("press") as answer:
-        assert answer.result(TIMEOUT_SECONDS)["state"] == "active"
+    assert response.result(TIMEOUT_SECONDS).status_code == 200
 
 
-def test_wait_for_a_press_that_keeps_failing_is_limited(answer_during_retries, monkeypatch):
-    monkeypatch.setattr(priority, "MAX_WAIT_SECONDS", 0.1)
+def test_health_check_does_not_wait(delay_press, anonymous, executor):
+    with delay_press():
+        response = executor.submit(anonymous.get, "/health/live")
 
-    with answer_during_retries("press") as answer:
-        assert answer.result(TIMEOUT_SECONDS)["state"] == "active"
+        assert wait([response], TIMEOUT_SECONDS).done
+
+
+def test_wait_ends_with_the_priority_period(delay_press, admin, executor):
+    with delay_press(period_seconds=1):
+        response = executor.submit(admin.get, "/members")
+
+        assert response.result(TIMEOUT_SECONDS).status_code == 200

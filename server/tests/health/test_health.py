@@ -1,3 +1,5 @@
+from threading import Event
+
 import requests
 
 from kinbell.deadlines import get_deadline_handlers, run_deadline_handler
@@ -24,7 +26,8 @@ def test_liveness_fails_when_the_deadline_poll_stalls(app, anonymous, advance_ti
     assert anonymous.get("/health/live").status_code == 503
 
 
-def test_readiness_fails_without_the_bus_listener(app, anonymous):
+def test_readiness_fails_without_the_bus_listener(app, anonymous, monkeypatch):
+    monkeypatch.setattr("kinbell.health.service.listener_connected", Event())
     run_deadline_handlers(app)
 
     assert anonymous.get("/health/ready").json["message"] == "Failed checks: busListener."

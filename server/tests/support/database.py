@@ -11,6 +11,10 @@ from kinbell.extensions import db
 from kinbell.groups.models import Group
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
+COUNT_LOCK_WAITERS = text("""
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+""")
 
 
 def build_database_url(name):
@@ -59,6 +63,10 @@ class Database:
             yield statements
         finally:
             event.remove(Engine, "before_cursor_execute", record_statement)
+
+    def count_lock_waiters(self):
+        with self.begin_transaction() as session:
+            return session.scalar(COUNT_LOCK_WAITERS)
 
     def insert_row(self, row):
         with self.begin_transaction() as session:
