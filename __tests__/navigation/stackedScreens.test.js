@@ -72,3 +72,17 @@ describe('navigateTo the current route', () => {
     expect(navigationRef.getRootState().routes).toEqual(routes);
   });
 });
+
+test('navigateTo replaces an open alert with the next one', () => {
+  renderScreen(() => null, {
+    routeName: 'AlertDetail',
+    params: { nurseCallId: 'alert-1' },
+  });
+
+  act(() => navigateTo('AlertDetail', { nurseCallId: 'alert-2' }));
+
+  expect(navigationRef.getRootState().routes).toMatchObject([
+    { name: 'Previous' },
+    { name: 'AlertDetail', params: { nurseCallId: 'alert-2' } },
+  ]);
+});

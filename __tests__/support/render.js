@@ -21,6 +21,7 @@ const PreviousScreen = () => null;
 export const renderScreen = (
   Component,
   {
+    routeName = 'Subject',
     params,
     member = buildAdmin(),
     api = {},
@@ -41,7 +42,7 @@ export const renderScreen = (
       <NavigationContainer
         ref={navigationRef}
         initialState={{
-          routes: [{ name: 'Previous' }, { name: 'Subject', params }],
+          routes: [{ name: 'Previous' }, { name: routeName, params }],
         }}
         onUnhandledAction={({ payload }) =>
           navigations.push({ name: payload?.name, params: payload?.params })
@@ -49,7 +50,7 @@ export const renderScreen = (
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Previous" component={PreviousScreen} />
-          <Stack.Screen name="Subject" component={Component} />
+          <Stack.Screen name={routeName} component={Component} />
         </Stack.Navigator>
       </NavigationContainer>
       <DialogHost />

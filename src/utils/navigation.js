@@ -5,6 +5,9 @@ import {
 
 export const TAB_NAMES = ['People', 'Alerts', 'Services', 'Settings'];
 
+// Every answered emergency opens one, and its note is kept in a store, so none is left stacked.
+const REPLACEABLE_ROUTE_NAME = 'AlertDetail';
+
 export const navigationRef = createNavigationContainerRef();
 
 let pendingRoute = null;
@@ -19,6 +22,9 @@ const isCurrentRoute = (name, params = {}) => {
   );
 };
 
+const canReplaceCurrentRoute = name =>
+  name === REPLACEABLE_ROUTE_NAME && isCurrentRoute(name);
+
 /** Opens a route or a tab from anywhere. Before the navigator mounts, the last request waits. */
 export const navigateTo = (name, params) => {
   if (!navigationRef.isReady()) {
@@ -27,7 +33,10 @@ export const navigateTo = (name, params) => {
     navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
   } else if (!isCurrentRoute(name, params)) {
     // `navigate` would give `params` to an open screen of that name, with its unsaved state.
-    navigationRef.dispatch(StackActions.push(name, params));
+    const createAction = canReplaceCurrentRoute(name)
+      ? StackActions.replace
+      : StackActions.push;
+    navigationRef.dispatch(createAction(name, params));
   }
 };
 
