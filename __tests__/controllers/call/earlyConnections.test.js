@@ -69,6 +69,18 @@ describe('on answer', () => {
 
     expect(webrtc.getOpenKinds()).toEqual([]);
   });
+
+  it('keeps no negotiated audio when a refusal leaves the call ringing', async () => {
+    const { controller, webrtc } = startCallController(maria);
+    await receiveCall(buildRingingCall(ken, maria));
+    await runAction(() => controller.answerCall('call-1'));
+
+    await refuseCommand('call:answer', 'too_many_calls');
+
+    expect(
+      webrtc.getOpenConnections().map(connection => connection.getKinds()),
+    ).toEqual([['video']]);
+  });
 });
 
 describe('when one staff member answers a broadcast', () => {

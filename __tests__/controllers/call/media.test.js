@@ -122,6 +122,20 @@ describe('camera and microphone', () => {
     expect(webrtc.capturedTracks[0].facingMode).toBe('environment');
   });
 
+  it('stays muted if another call stops ringing before the answer is acknowledged', async () => {
+    const { controller, webrtc } = startCallController(maria);
+    await receiveCall(buildRingingCall(haru, maria));
+    await receiveCall(buildRingingCall(ken, maria, { id: 'call-2' }));
+    await runAction(() => controller.answerCall('call-1'));
+    await runAction(controller.toggleMute);
+
+    await receiveCall(
+      buildEndedCall([ken, maria], 'cancelled', { id: 'call-2' }),
+    );
+
+    expect(webrtc.connections[0].getSentKinds()).toEqual(['video']);
+  });
+
   it('starts the next call unmuted', async () => {
     const { controller, webrtc } = await connectCall();
     await runAction(controller.toggleMute);

@@ -4,9 +4,13 @@ import {
   renderCallOverlay,
 } from '../../support/renderCallOverlay';
 import {
+  buildActiveCall,
   buildBroadcast,
+  buildCall,
   buildEndedCall,
+  buildJoinedLeg,
   buildRingingCall,
+  buildRingingLeg,
   edith,
   haru,
   ken,
@@ -78,4 +82,41 @@ it('replaces a selected ordinary call with a new emergency', async () => {
   await receiveCall(buildEmergency(haru, 'call-3'));
 
   expect(listAnswerLabels()).toEqual(['Answer Haru']);
+});
+
+describe("a responder's invitation to an emergency call", () => {
+  const buildInvitation = invitee =>
+    buildCall(
+      [
+        buildJoinedLeg(haru),
+        buildJoinedLeg(ken),
+        buildRingingLeg(invitee, { invitedById: ken.id }),
+      ],
+      { id: 'call-2', kind: 'broadcast', nurseCallId: 'alert-1' },
+    );
+
+  it.each([
+    ['an active call', buildActiveCall([maria, edith])],
+    ['a ringing emergency', buildEmergency(edith, 'call-1')],
+  ])(
+    'does not say beside %s that the responder needs help',
+    async (_description, firstCall) => {
+      renderCallOverlay(maria);
+      await receiveCall(firstCall);
+
+      await receiveCall(buildInvitation(maria));
+
+      expect(screen.getByTestId('waiting-call')).toHaveTextContent(
+        /Ken.*calling/,
+      );
+    },
+  );
+
+  it('rings for another patient without the alarm', async () => {
+    renderCallOverlay(edith);
+
+    await receiveCall(buildInvitation(edith));
+
+    expect(screen.getByTestId('sound-ring')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,4 @@
-import { findCall, useCallStore } from '@store/callStore';
+import { findCall, selectCurrentCall, useCallStore } from '@store/callStore';
 import { useSessionStore } from '@store/sessionStore';
 import { toDeviceCall } from './deviceCall';
 import { announceCallEnd, announceDepartures } from './outcomes';
@@ -28,7 +28,7 @@ function storeCall(call) {
 function removeCall(callId) {
   useCallStore.setState(state => {
     const calls = state.calls.filter(({ id }) => id !== callId);
-    return calls.some(call => call.isJoined)
+    return selectCurrentCall({ ...state, calls })
       ? { calls }
       : { calls, isMuted: false, isVideoOff: false };
   });

@@ -22,6 +22,8 @@ export function toDeviceCall(call, { member, sessionId }) {
       self?.state === 'ringing' && self.autoAnswerSessionId === sessionId,
     isHolding: Boolean(self?.isHolding),
     isEmergency: Boolean(call.nurseCallId),
+    // False for a party whom the responder adds, because that `inviter` needs no help.
+    isUnansweredEmergency: Boolean(call.nurseCallId) && !call.answeredAt,
   };
 }
 

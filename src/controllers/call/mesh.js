@@ -1,6 +1,12 @@
 import { openLink } from './link';
 import { closeLink } from './linkClosing';
 
+/** After a refused answer a link has negotiated audio, which would keep both microphones open. */
+const canReuseLink = ({ plan }, nextPlan) =>
+  plan.key === nextPlan.key &&
+  plan.generation === nextPlan.generation &&
+  (nextPlan.isAnswered || !plan.isAnswered);
+
 /** Keeps one link for each entry of `planPeers`. */
 export function createMesh({ webrtc, sendSignal, onError }) {
   const linksByKey = new Map();
@@ -34,11 +40,7 @@ export function createMesh({ webrtc, sendSignal, onError }) {
     applyPlans(plans, tracks) {
       localTracks = tracks;
       for (const link of [...linksByKey.values()]) {
-        const { key, generation } = link.plan;
-        const isPlanned = plans.some(
-          plan => plan.key === key && plan.generation === generation,
-        );
-        if (!isPlanned) {
+        if (!plans.some(plan => canReuseLink(link, plan))) {
           removeLink(link);
           closeLink(link);
         }

@@ -30,7 +30,7 @@ function describeIncomingOutcome(previous, next) {
     return { type: 'answeredElsewhere', members: [answerer] };
   }
   // An unanswered emergency continues as an alert.
-  return previous.isEmergency
+  return previous.isUnansweredEmergency
     ? null
     : { type: 'missed', members: [previous.inviter] };
 }
@@ -47,7 +47,7 @@ function describeJoinedOutcome(previous, next) {
       members: previous.joinedOthers,
     };
   }
-  if (previous.isEmergency && !previous.answeredAt) {
+  if (previous.isUnansweredEmergency) {
     // The patient's home screen says that staff are still being alerted.
     return null;
   }

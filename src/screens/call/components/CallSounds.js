@@ -15,7 +15,7 @@ function selectSoundName(state) {
   if (!incomingCall) {
     return currentCall?.joinedOthers.length === 0 ? 'ringback' : null;
   }
-  if (incomingCall.isEmergency) {
+  if (incomingCall.isUnansweredEmergency) {
     return 'alarm';
   }
   return currentCall || incomingCall.isAutoAnswering ? 'chime' : 'ring';

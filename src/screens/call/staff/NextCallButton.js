@@ -12,7 +12,9 @@ const NextCallButton = ({ call, laterCallCount, onPress }) => {
   const { isLandscape } = useLayout();
   const { isEmergency, inviter } = call;
   const status = t(
-    isEmergency ? 'calls.next.needsHelp' : 'calls.next.isCalling',
+    call.isUnansweredEmergency
+      ? 'calls.next.needsHelp'
+      : 'calls.next.isCalling',
   );
   const detail =
     laterCallCount > 0

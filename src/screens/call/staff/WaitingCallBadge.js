@@ -26,7 +26,9 @@ const WaitingCallBadge = ({ call, holdsCurrentCall, isExpanded, onToggle }) => {
   const isWide = isExpanded && !isLandscape;
   const textColor = isEmergency ? 'onDark' : 'text';
   const status = t(
-    isEmergency ? 'calls.waiting.needsHelp' : 'calls.waiting.isCalling',
+    call.isUnansweredEmergency
+      ? 'calls.waiting.needsHelp'
+      : 'calls.waiting.isCalling',
   );
   const label = `${inviter.displayName} ${status}`;
   useVoiceOverAnnouncement(label);
