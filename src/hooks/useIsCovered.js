@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { useOverlayStore } from '@store/overlayStore';
+import { createContext, useContext, useEffect } from 'react';
+import { registerOverlay, useOverlayStore } from '@store/overlayStore';
 
 /** The stacking level of a subtree: 0 for the navigator, higher for each overlay. */
 export const LayerContext = createContext(0);
@@ -10,4 +10,10 @@ export const useIsCovered = () => {
   return useOverlayStore(state =>
     state.openLayers.some(openLayer => openLayer > layer),
   );
+};
+
+/** Marks the layers below the calling component as covered while it is mounted. */
+export const useOverlayRegistration = () => {
+  const layer = useContext(LayerContext);
+  useEffect(() => registerOverlay(layer), [layer]);
 };

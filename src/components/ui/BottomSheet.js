@@ -36,10 +36,8 @@ const Panel = ({ header, onDismiss, children }) => {
   );
 };
 
-/** `name` replaces `title` in a person's sheet. With `isDirty`, the sheet asks before it closes over typed text. */
-const BottomSheet = ({
+const OpenSheet = ({
   ref,
-  isVisible,
   onClose,
   title,
   name,
@@ -56,10 +54,8 @@ const BottomSheet = ({
 
   // An earlier toast would otherwise move into the sheet and cover its content.
   useEffect(() => {
-    if (isVisible) {
-      dismissToast();
-    }
-  }, [isVisible]);
+    dismissToast();
+  }, []);
 
   const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());
   const discardChanges = () => {
@@ -101,7 +97,7 @@ const BottomSheet = ({
   return (
     <ModalFrame
       ref={ref}
-      isVisible={isVisible}
+      isVisible
       onClose={requestClose}
       style={[styles.frame, { paddingTop: insets.top + edgeSpacing }]}
     >
@@ -125,6 +121,10 @@ const BottomSheet = ({
     </ModalFrame>
   );
 };
+
+/** `name` replaces `title` in a person's sheet. With `isDirty`, the sheet asks before it closes over typed text. */
+const BottomSheet = ({ isVisible, ...sheetProps }) =>
+  isVisible ? <OpenSheet {...sheetProps} /> : null;
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end' },

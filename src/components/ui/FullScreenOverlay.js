@@ -1,8 +1,7 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { useBackHandler } from '@hooks/useBackHandler';
-import { LayerContext, useIsCovered } from '@hooks/useIsCovered';
-import { registerOverlay } from '@store/overlayStore';
+import { useIsCovered, useOverlayRegistration } from '@hooks/useIsCovered';
 import { colors } from '@theme';
 import GradientBackground from './GradientBackground';
 
@@ -17,14 +16,13 @@ const FullScreenOverlay = ({
   children,
   ...viewProps
 }) => {
-  const layer = useContext(LayerContext);
   const isCovered = useIsCovered();
   useBackHandler(!isCovered, onBack);
+  useOverlayRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
-    return registerOverlay(layer);
-  }, [layer]);
+  }, []);
 
   return (
     <View

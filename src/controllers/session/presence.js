@@ -1,6 +1,6 @@
 import { subscribeToEvent } from '@api/socket';
 
-export const PRESENCE_BATCH_MS = 250;
+export const PRESENCE_BATCH_MS = 500;
 
 /**
  * Calls `onChanges` with one merged change per member, at most once per PRESENCE_BATCH_MS.

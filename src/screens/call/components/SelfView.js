@@ -18,9 +18,8 @@ export function useSelfViewSize() {
 const SelfView = ({ style }) => {
   const { t } = useTranslation();
   const { VideoView } = useAdapters().webrtc;
-  const { videoTrack, facingMode } = useCallMediaStore(
-    state => state.localMedia,
-  );
+  const videoTrack = useCallMediaStore(state => state.localMedia.videoTrack);
+  const facingMode = useCallMediaStore(state => state.localMedia.facingMode);
   const member = useCurrentMember();
   const size = useSelfViewSize();
   if (!videoTrack) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import OverlayLabel from '@components/OverlayLabel';
 import { useElapsedTime } from '@hooks/useElapsedTime';
 import { selectPeerStatus, useCallMediaStore } from '@store/callMediaStore';
@@ -16,9 +17,12 @@ const CallStatusLabel = ({ call }) => {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   const time = useElapsedTime(call.answeredAt);
-  const mediaState = useCallMediaStore();
-  const peers = call.joinedOthers.map(participant =>
-    selectPeerStatus(mediaState, call, participant),
+  const peers = useCallMediaStore(
+    useShallow(state =>
+      call.joinedOthers.map(participant =>
+        selectPeerStatus(state, call, participant),
+      ),
+    ),
   );
 
   if (!isConnected || peers.every(({ state }) => state === 'reconnecting')) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import RoundButton from '@components/RoundButton';
 import { useControllers } from '@hooks/useControllers';
@@ -16,4 +17,4 @@ const HangUpButton = ({ style }) => {
   );
 };
 
-export default HangUpButton;
+export default memo(HangUpButton);

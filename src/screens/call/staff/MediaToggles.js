@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import RoundButton from '@components/RoundButton';
 import { useControllers } from '@hooks/useControllers';
@@ -31,4 +32,4 @@ const MediaToggles = ({ buttonStyle }) => {
   );
 };
 
-export default MediaToggles;
+export default memo(MediaToggles);
