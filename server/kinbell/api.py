@@ -65,7 +65,8 @@ def create_api(app: Flask) -> Api:
 
 
 def _postpone_routine_request() -> None:
-    if not is_press_request() and request.blueprint != "health":
+    # A closed app rings through its push stream, which reconnects after a database outage.
+    if not is_press_request() and request.blueprint not in ("health", "push"):
         wait_for_urgent_work()
 
 

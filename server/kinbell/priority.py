@@ -9,7 +9,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Event
 
-from kinbell.realtime.bus import RESYNCHRONIZE_TOPIC, subscribe
+from kinbell.realtime.bus import RECONNECT_TOPIC, subscribe
 
 # Limited, because urgent work can wait for one group's lock.
 PERIOD_SECONDS = 5
@@ -19,7 +19,7 @@ _urgent_task_count = 0
 _urgent_work_finished = Event()
 
 
-@subscribe(RESYNCHRONIZE_TOPIC)
+@subscribe(RECONNECT_TOPIC)
 def start_priority_period(_message: None) -> None:
     global _period_end_time
     _period_end_time = time.monotonic() + PERIOD_SECONDS

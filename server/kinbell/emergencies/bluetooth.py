@@ -13,6 +13,7 @@ from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.queries import lock_group
 from kinbell.pools import press_semaphores
+from kinbell.priority import prioritize_work
 
 # A longer delay comes from a wrong device clock. It is clamped, because no press is refused.
 MAX_DELAY_SECONDS = 7 * 24 * 60 * 60
@@ -34,7 +35,7 @@ def unregister_button(actor: Actor) -> None:
 def record_press(actor: Actor, press_id: UUID, label: str, delay_seconds: int) -> None:
     # Releases the connection of the authorization, so that a waiting press holds none.
     db.session.commit()
-    with press_semaphores[actor.group_id]:
+    with prioritize_work(), press_semaphores[actor.group_id]:
         _commit_press(actor, press_id, label, delay_seconds)
 
 

@@ -58,12 +58,12 @@ def replay_backlog() -> None:
             apply_uplink(group_id, entry.uplink, entry.received_at, ignored_fields={})
             db.session.commit()
         except Exception as error:
-            db.session.rollback()
-            if not is_transient_error(error):
+            if is_transient_error(error):
+                # It moves to the end, so that a press that keeps failing blocks no other.
+                _backlog[key] = entry
+                if not is_lock_timeout(error):
+                    return
+                locked_group_ids.add(key.group_id)
+            else:
                 logger.exception("Could not replay a press of group %s.", key.group_id)
-                continue
-            # It moves to the end, so that a press that keeps failing blocks no other.
-            _backlog[key] = entry
-            if not is_lock_timeout(error):
-                return
-            locked_group_ids.add(key.group_id)
+            db.session.rollback()

@@ -43,6 +43,7 @@ def ingest_message(
 ) -> IngestResult:
     """Commit one message. If the retries fail, add a press to the backlog, and raise."""
     try:
+        # Also for a reading, because presses queue behind it for a connection.
         with prioritize_work():
             return _commit_message(secret, data, received_at, parse_uplink)
     except SQLAlchemyError as error:

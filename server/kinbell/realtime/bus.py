@@ -9,6 +9,7 @@ import json
 import logging
 from collections import defaultdict
 from collections.abc import Callable, Iterator
+from itertools import count
 from threading import Event
 from typing import Any
 
@@ -24,8 +25,10 @@ logger = logging.getLogger(__name__)
 
 Subscriber = Callable[[Any], None]
 
-# Dispatched locally after the listener reconnects: messages committed meanwhile were not received.
+# Dispatched locally each time the listener connects: earlier messages were not received.
 RESYNCHRONIZE_TOPIC = "resynchronize"
+# Dispatched locally before that, if the listener had lost the database.
+RECONNECT_TOPIC = "reconnect"
 
 CHANNEL = "kinbell"
 MAX_CHUNK_LENGTH = 7900  # A NOTIFY payload must be shorter than 8000 bytes.
@@ -115,11 +118,13 @@ class Listener:
 
 
 def listen_forever(app: Flask) -> None:
-    while True:
+    for attempt_index in count():
         try:
             listener = Listener(app)
             with listener.connection:
                 listener_connected.set()
+                if attempt_index > 0:
+                    listener.dispatch_message(RECONNECT_TOPIC, None)
                 listener.dispatch_message(RESYNCHRONIZE_TOPIC, None)
                 listener.dispatch_messages()
         except psycopg.Error as error:

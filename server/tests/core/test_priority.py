@@ -10,10 +10,12 @@ from sqlalchemy.exc import OperationalError
 from kinbell import deferral, priority
 from kinbell.devices import gateway_keys
 from tests.support.calls import connect_device
-from tests.support.live_server import TIMEOUT_SECONDS, wait_until
+from tests.support.live_server import wait_until
 from tests.support.nurse_calls import Button
 
 CONNECTION_ERROR = OperationalError("SELECT", None, ConnectionRefusedError())
+# Shorter than the retries of a press, whose end would release every waiter.
+TIMEOUT_SECONDS = 15
 
 
 def has_finished_soon(future):
@@ -69,9 +71,10 @@ def test_request_waits_for_a_delayed_press(delay_press, admin, executor):
     assert response.result(TIMEOUT_SECONDS).status_code == 200
 
 
-def test_health_check_does_not_wait(delay_press, anonymous, executor):
+@pytest.mark.parametrize("path", ["/health/live", "/push/stream"])
+def test_urgent_request_does_not_wait(delay_press, anonymous, executor, path):
     with delay_press():
-        response = executor.submit(anonymous.get, "/health/live")
+        response = executor.submit(anonymous.get, path)
 
         assert wait([response], TIMEOUT_SECONDS).done
 
