@@ -27,11 +27,14 @@ export const selectCurrentCall = ({ calls, answeringCallId }) =>
 export const selectBackgroundCall = state =>
   state.calls.find(call => call.isJoined && call !== selectCurrentCall(state));
 
-/** Emergencies come first. The array is new each time, so a component needs `useShallow`. */
+/** Unanswered emergencies come first. The array is new each time, so a component needs `useShallow`. */
 export const selectIncomingCalls = ({ calls, answeringCallId }) =>
   calls
     .filter(call => call.isIncoming && call.id !== answeringCallId)
-    .sort((first, second) => second.isEmergency - first.isEmergency);
+    .sort(
+      (first, second) =>
+        second.isUnansweredEmergency - first.isUnansweredEmergency,
+    );
 
 export const selectIncomingCallId = state => selectIncomingCalls(state)[0]?.id;
 

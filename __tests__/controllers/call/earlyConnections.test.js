@@ -10,6 +10,7 @@ import {
 } from '../../support/callFactories';
 import {
   advanceTime,
+  disconnectSocket,
   listCallIds,
   listSentPayloads,
   receiveCall,
@@ -80,6 +81,17 @@ describe('on answer', () => {
     expect(
       webrtc.getOpenConnections().map(connection => connection.getKinds()),
     ).toEqual([['video']]);
+  });
+
+  it('keeps the connection when the socket drops before the acknowledgement', async () => {
+    const { controller, webrtc } = startCallController(maria);
+    await receiveCall(buildRingingCall(ken, maria));
+    await runAction(() => controller.answerCall('call-1'));
+
+    await disconnectSocket();
+    await refuseCommand('call:answer', 'offline');
+
+    expect(webrtc.connections).toHaveLength(1);
   });
 });
 

@@ -112,6 +112,16 @@ describe("a responder's invitation to an emergency call", () => {
     },
   );
 
+  it('gives way to the alarm of a later emergency', async () => {
+    renderCallOverlay(maria);
+    await receiveCall(buildInvitation(maria));
+
+    await receiveCall(buildEmergency(edith, 'call-1'));
+
+    expect(screen.getByTestId('sound-alarm')).toBeOnTheScreen();
+    expect(listAnswerLabels()).toEqual(['Answer Edith']);
+  });
+
   it('rings for another patient without the alarm', async () => {
     renderCallOverlay(edith);
 

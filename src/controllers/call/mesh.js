@@ -1,11 +1,18 @@
+import { useConnectionStore } from '@store/connectionStore';
 import { openLink } from './link';
 import { closeLink } from './linkClosing';
+
+/** An answer that fails with the socket may still have reached the server. */
+const isAnswerRefused = (plan, nextPlan) =>
+  plan.isAnswered &&
+  !nextPlan.isAnswered &&
+  useConnectionStore.getState().isConnected;
 
 /** After a refused answer a link has negotiated audio, which would keep both microphones open. */
 const canReuseLink = ({ plan }, nextPlan) =>
   plan.key === nextPlan.key &&
   plan.generation === nextPlan.generation &&
-  (nextPlan.isAnswered || !plan.isAnswered);
+  !isAnswerRefused(plan, nextPlan);
 
 /** Keeps one link for each entry of `planPeers`. */
 export function createMesh({ webrtc, sendSignal, onError }) {

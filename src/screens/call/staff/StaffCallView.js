@@ -11,7 +11,10 @@ const StaffCallView = ({ currentCall, incomingCalls, outcome }) => {
   if (!currentCall && incomingCall) {
     // A new key discards the user's selection, so that an emergency replaces an ordinary call.
     return (
-      <IncomingCalls key={incomingCall.isEmergency} calls={incomingCalls} />
+      <IncomingCalls
+        key={incomingCall.isUnansweredEmergency}
+        calls={incomingCalls}
+      />
     );
   }
   if (!currentCall) {
