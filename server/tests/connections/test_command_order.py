@@ -46,6 +46,12 @@ def invite(patient):
 
 def test_signals_follow_a_delayed_invite_in_order(caller, callee, invite, patient, group, database):
     signal = {"callId": invite["callId"], "toSessionId": patient.session_id}
+    # A live socket's client handles each event in its own thread, which can reorder them.
+    ordered_socket, signals = patient.connect_socket(), []
+
+    def has_received_all_signals():
+        signals.extend(ordered_socket.receive_events("call:signal"))
+        return len(signals) == 20
 
     with database.lock_group(group):
         caller.client.emit("call:invite", invite)
@@ -53,8 +59,8 @@ def test_signals_follow_a_delayed_invite_in_order(caller, callee, invite, patien
             caller.client.emit("call:signal", {**signal, "data": {"index": index}})
         wait_until(database.count_lock_waiters)
 
-    indexes = [callee.wait_for_event("call:signal")["data"]["index"] for _ in range(20)]
-    assert indexes == list(range(20))
+    wait_until(has_received_all_signals)
+    assert [signal["data"]["index"] for signal in signals] == list(range(20))
 
 
 def test_socket_stays_open_while_a_command_outlasts_the_ping_timeout(
