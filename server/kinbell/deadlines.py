@@ -1,13 +1,13 @@
 """A poll in every web process that enforces deadlines when Celery or Redis is down."""
 
 import logging
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from datetime import datetime, timedelta
+from threading import Thread
 
-from flask import Flask
+from flask import Flask, current_app
+from flask.ctx import AppContext
 from gevent import sleep
-from sqlalchemy import func, select, true
 
 from kinbell.clock import get_current_time
 from kinbell.extensions import db, socketio
@@ -17,10 +17,11 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 1
 STALL_TIMEOUT = timedelta(seconds=30)
-LOCK_TIMEOUT = "500ms"
+MAX_WAIT_SECONDS = 0.5
 
 _handlers: list[Callable[[], None]] = []
 _completion_times: dict[Callable[[], None], datetime] = {}
+_running_actions: set[str] = set()
 
 
 def deadline_handler(handler: Callable[[], None]) -> Callable[[], None]:
@@ -29,17 +30,27 @@ def deadline_handler(handler: Callable[[], None]) -> Callable[[], None]:
     return handler
 
 
-def set_lock_timeout() -> None:
-    """Make the current transaction fail if it waits for a lock for `LOCK_TIMEOUT`."""
-    db.session.execute(select(func.set_config("lock_timeout", LOCK_TIMEOUT, true())))
+def commit_in_thread(action: str, write: Callable[[], object]) -> None:
+    """Commit `write` in its own transaction, unless the same `action` is still running.
 
+    Returns after at most `MAX_WAIT_SECONDS`, so that a locked group delays no other. The thread
+    stays in the lock's queue: with a lock timeout, a busy group's deadlines would never be served.
+    """
 
-@contextmanager
-def commit_unless_locked(action: str) -> Iterator[None]:
-    """Like `commit_separately`, but leaves a locked group to the next poll, to delay no other."""
-    with commit_separately(action):
-        set_lock_timeout()
-        yield
+    def commit_write(app_context: AppContext) -> None:
+        try:
+            with app_context, commit_separately(action):
+                write()
+        finally:
+            _running_actions.remove(action)
+
+    # Releases the caller's connection to the thread.
+    db.session.commit()
+    if action not in _running_actions:
+        _running_actions.add(action)
+        thread = Thread(target=commit_write, args=[current_app.app_context()], daemon=True)
+        thread.start()
+        thread.join(MAX_WAIT_SECONDS)
 
 
 def get_deadline_handlers() -> list[Callable[[], None]]:

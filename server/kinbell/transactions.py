@@ -5,7 +5,6 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from psycopg.errors import LockNotAvailable
 from sqlalchemy import event
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -70,10 +69,6 @@ def commit_separately(action: str) -> Iterator[None]:
 def is_connection_lost(error: BaseException) -> bool:
     """Whether `error` ended the whole transaction, which no savepoint survives."""
     return isinstance(error, DBAPIError) and error.connection_invalidated
-
-
-def is_lock_timeout(error: BaseException) -> bool:
-    return isinstance(error, DBAPIError) and isinstance(error.orig, LockNotAvailable)
 
 
 def is_transient_error(error: BaseException) -> bool:

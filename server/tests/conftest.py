@@ -5,7 +5,7 @@ from uuid import uuid4
 import flask_migrate
 import pytest
 
-from kinbell import background, deferral
+from kinbell import background, deadlines, deferral
 from kinbell.app import create_app
 from kinbell.clock import get_current_time
 from kinbell.config import load_config
@@ -66,6 +66,11 @@ def enqueued_tasks(monkeypatch):
 @pytest.fixture(autouse=True)
 def commit_deferred_writes_at_once(monkeypatch):
     monkeypatch.setattr(deferral, "spawn_later", lambda _delay, function, *args: function(*args))
+
+
+@pytest.fixture(autouse=True)
+def wait_for_every_deadline_write(monkeypatch):
+    monkeypatch.setattr(deadlines, "MAX_WAIT_SECONDS", None)
 
 
 @pytest.fixture(autouse=True)

@@ -1,5 +1,6 @@
 """Declining, leaving and timing out."""
 
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,7 +10,7 @@ from kinbell.calls.models import Call, CallParticipant, EndReason, ParticipantSt
 from kinbell.calls.queries import get_call, list_live_calls
 from kinbell.calls.transitions import CallEvent, record_transition
 from kinbell.clock import get_current_time
-from kinbell.deadlines import commit_unless_locked
+from kinbell.deadlines import commit_in_thread
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.models import Member
@@ -59,10 +60,13 @@ def expire_overdue_legs() -> None:
         select(Call.group_id).where(Call.expires_at <= get_current_time())
     ).all()
     for group_id in set(group_ids):
-        with commit_unless_locked(f"expire the calls of group {group_id}"):
-            for call in list_live_calls(group_id):
-                while call.expires_at and call.expires_at <= get_current_time():
-                    _expire_earliest_deadline(call)
+        commit_in_thread(f"expire the calls of group {group_id}", partial(_expire_calls, group_id))
+
+
+def _expire_calls(group_id: UUID) -> None:
+    for call in list_live_calls(group_id):
+        while call.expires_at and call.expires_at <= get_current_time():
+            _expire_earliest_deadline(call)
 
 
 def _expire_earliest_deadline(call: Call) -> None:

@@ -1,5 +1,6 @@
 """The effect on calls of a device that goes offline, returns or is signed out."""
 
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -13,7 +14,7 @@ from kinbell.calls.ringing_devices import (
     list_ringing_devices,
 )
 from kinbell.calls.transitions import CallEvent, record_transition
-from kinbell.deadlines import commit_unless_locked
+from kinbell.deadlines import commit_in_thread
 from kinbell.errors import ApiError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
@@ -90,17 +91,16 @@ def suspend_orphaned_calls() -> None:
     """
     statement = _SELECT_ORPHANED_CALLS.with_only_columns(Call.group_id)
     for group_id in set(db.session.scalars(statement)):
-        with commit_unless_locked(f"suspend the orphaned calls of group {group_id}"):
-            lock_group(group_id)
-            calls = db.session.scalars(_SELECT_ORPHANED_CALLS.filter_by(group_id=group_id))
-            for call in calls.all():
-                _mark_parties_offline(call)
+        suspend_calls = partial(_mark_orphaned_parties_offline, group_id)
+        commit_in_thread(f"suspend the orphaned calls of group {group_id}", suspend_calls)
 
 
-def _mark_parties_offline(call: Call) -> None:
-    with record_transition(call, CallEvent.UPDATE):
-        for leg in call.joined_participants:
-            leg.is_online = False
+def _mark_orphaned_parties_offline(group_id: UUID) -> None:
+    lock_group(group_id)
+    for call in db.session.scalars(_SELECT_ORPHANED_CALLS.filter_by(group_id=group_id)).all():
+        with record_transition(call, CallEvent.UPDATE):
+            for leg in call.joined_participants:
+                leg.is_online = False
 
 
 def _list_device_legs(member: Member, session_id: UUID) -> list[CallParticipant]:

@@ -1,12 +1,13 @@
 """Repair of socket rows that a failed handler or a killed process left incorrect."""
 
 from datetime import timedelta
+from functools import partial
 
 from sqlalchemy import delete, exists, func, select
 
 from kinbell.clock import get_current_time
 from kinbell.connections.service import PROCESS_ID, local_sockets, synchronize_socket
-from kinbell.deadlines import commit_unless_locked
+from kinbell.deadlines import commit_in_thread
 from kinbell.extensions import db
 from kinbell.presence.models import SocketConnection, WebProcess
 from kinbell.presence.service import delete_sockets
@@ -45,8 +46,8 @@ def reconcile_local_sockets() -> None:
     mismatched_ids = list(local_sockets.keys() ^ (stored_ids or []))
     for socket_id in mismatched_ids[:REPAIR_BATCH_SIZE]:
         if socket := local_sockets.get(socket_id) or db.session.get(SocketConnection, socket_id):
-            with commit_unless_locked(f"repair the row of socket {socket_id}"):
-                synchronize_socket(socket_id, socket.group_id)
+            repair_row = partial(synchronize_socket, socket_id, socket.group_id)
+            commit_in_thread(f"repair a socket row of group {socket.group_id}", repair_row)
 
 
 def delete_orphaned_sockets() -> None:
@@ -62,5 +63,5 @@ def delete_orphaned_sockets() -> None:
     db.session.commit()
     for socket_id, group_id in orphans:
         condition = (SocketConnection.id == socket_id) & is_orphaned
-        with commit_unless_locked(f"delete orphaned socket {socket_id}"):
-            delete_sockets(group_id, condition, is_server_failure=True)
+        delete_row = partial(delete_sockets, group_id, condition, is_server_failure=True)
+        commit_in_thread(f"delete an orphaned socket of group {group_id}", delete_row)

@@ -5,13 +5,12 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from kinbell.deadlines import set_lock_timeout
 from kinbell.devices.gateway_keys import authenticate_gateway, get_cached_group_id
 from kinbell.devices.service import MAX_DEVICE_COUNT
 from kinbell.extensions import db
 from kinbell.ingest.processing import apply_uplink
 from kinbell.ingest.uplink import Uplink
-from kinbell.transactions import is_lock_timeout, is_transient_error
+from kinbell.transactions import is_transient_error
 
 logger = logging.getLogger(__name__)
 
@@ -47,13 +46,9 @@ def add_to_backlog(secret: str, uplink: Uplink, received_at: datetime) -> None:
 
 def replay_backlog() -> None:
     """Commit the oldest presses. One whose key is invalid or revoked is dropped."""
-    locked_group_ids = set()
     for key in list(_backlog)[:REPLAY_BATCH_SIZE]:
-        if key.group_id in locked_group_ids:
-            continue
         entry = _backlog.pop(key)
         try:
-            set_lock_timeout()
             group_id = authenticate_gateway(key.secret)
             apply_uplink(group_id, entry.uplink, entry.received_at, ignored_fields={})
             db.session.commit()
@@ -61,9 +56,6 @@ def replay_backlog() -> None:
             if is_transient_error(error):
                 # It moves to the end, so that a press that keeps failing blocks no other.
                 _backlog[key] = entry
-                if not is_lock_timeout(error):
-                    return
-                locked_group_ids.add(key.group_id)
-            else:
-                logger.exception("Could not replay a press of group %s.", key.group_id)
+                return
+            logger.exception("Could not replay a press of group %s.", key.group_id)
             db.session.rollback()

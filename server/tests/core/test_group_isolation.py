@@ -1,10 +1,10 @@
 """Polls and periodic tasks serve the other groups if one group fails or is locked."""
 
-from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
 import pytest
 
+from kinbell import deadlines
 from kinbell.calls.models import Call
 from kinbell.calls.signals import call_changed
 from kinbell.monitoring import streams
@@ -18,7 +18,7 @@ from kinbell.presence.signals import session_offline
 from kinbell.supervision.tasks import supervise_devices
 from tests.support.calls import connect_device
 from tests.support.failures import fail_once
-from tests.support.live_server import TIMEOUT_SECONDS
+from tests.support.live_server import wait_until
 from tests.support.monitoring import connect_camera, report_recorder_running, start_recording
 from tests.support.nurse_calls import Button
 
@@ -28,42 +28,38 @@ def groups(advance_time, group, other_group):
     return [group, other_group]
 
 
-@pytest.fixture
-def advance_time_with_a_locked_group(advance_time, group, database):
-    def advance_time_with_lock(**duration):
-        with ThreadPoolExecutor() as executor, database.lock_group(group):
-            executor.submit(advance_time, **duration).result(TIMEOUT_SECONDS)
-
-    return advance_time_with_lock
+def list_alert_counts(database):
+    return sorted(row.alert_count for row in database.fetch_all(NurseCall))
 
 
-def test_alert_repeats_beside_a_locked_group(groups, advance_time_with_a_locked_group, database):
+def list_call_states(database):
+    return sorted(call.state for call in database.fetch_all(Call))
+
+
+def test_lock_delays_only_its_own_groups_alert(groups, advance_time, database, monkeypatch):
+    monkeypatch.setattr(deadlines, "MAX_WAIT_SECONDS", 0.1)
     for group in groups:
         Button(group.admin, group.add_patient(), "nurseCall").press()
 
-    advance_time_with_a_locked_group(seconds=60)
+    with database.lock_group(groups[0]):
+        advance_time(seconds=60)
+        wait_until(lambda: 2 in list_alert_counts(database))
 
-    assert sorted(row.alert_count for row in database.fetch_all(NurseCall)) == [1, 2]
+        assert list_alert_counts(database) == [1, 2]
+    wait_until(lambda: list_alert_counts(database) == [2, 2])
 
 
-def test_ring_times_out_beside_a_locked_group(groups, advance_time_with_a_locked_group, database):
+def test_lock_delays_only_its_own_groups_ring_timeout(groups, advance_time, database, monkeypatch):
+    monkeypatch.setattr(deadlines, "MAX_WAIT_SECONDS", 0.1)
     for group in groups:
         connect_device(group.admin).invite(connect_device(group.add_patient()))
 
-    advance_time_with_a_locked_group(seconds=30)
+    with database.lock_group(groups[0]):
+        advance_time(seconds=30)
+        wait_until(lambda: "missed" in list_call_states(database))
 
-    assert sorted(call.state for call in database.fetch_all(Call)) == ["missed", "ringing"]
-
-
-def test_locked_groups_ring_times_out_at_the_next_poll(
-    admin, patient, advance_time, advance_time_with_a_locked_group, database
-):
-    connect_device(admin).invite(connect_device(patient))
-    advance_time_with_a_locked_group(seconds=30)
-
-    advance_time(seconds=1)
-
-    assert database.fetch_one(Call).state == "missed"
+        assert list_call_states(database) == ["missed", "ringing"]
+    wait_until(lambda: list_call_states(database) == ["missed", "missed"])
 
 
 def test_other_groups_alert_repeats(groups, advance_time, database, monkeypatch):
@@ -73,7 +69,7 @@ def test_other_groups_alert_repeats(groups, advance_time, database, monkeypatch)
 
     advance_time(seconds=60)
 
-    assert sorted(row.alert_count for row in database.fetch_all(NurseCall)) == [1, 2]
+    assert list_alert_counts(database) == [1, 2]
 
 
 def test_other_groups_ring_times_out(groups, advance_time, database):
@@ -83,7 +79,7 @@ def test_other_groups_ring_times_out(groups, advance_time, database):
     with call_changed.connected_to(fail_once()):
         advance_time(seconds=30)
 
-    assert sorted(call.state for call in database.fetch_all(Call)) == ["missed", "ringing"]
+    assert list_call_states(database) == ["missed", "ringing"]
 
 
 def test_other_groups_orphaned_socket_is_deleted(groups, advance_time, database):
