@@ -85,4 +85,6 @@ class Database:
         # One statement, so that foreign keys are checked only after every table is empty.
         deletions = ", ".join(f"_{name} AS (DELETE FROM {name})" for name in db.metadata.tables)
         with self.begin_transaction() as session:
+            # A live server locks a group before its rows; the opposite order can deadlock.
+            session.execute(select(Group.id).with_for_update())
             session.execute(text(f"WITH {deletions} SELECT 1"))
