@@ -109,6 +109,8 @@ class Call(GroupRecord):
     nurse_call_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("nurse_calls.id", ondelete="SET NULL"), index=True
     )
+    # The acknowledged emergency that counted a press while this call-back rang or connected.
+    pending_emergency_id: Mapped[UUID | None]
     kind: Mapped[CallKind]
     state: Mapped[CallState]
     version: Mapped[int]

@@ -7,7 +7,7 @@ from datetime import timedelta
 
 from kinbell.calls.models import Call, EndReason
 from kinbell.nurse_calls.escalation import escalate_nurse_call
-from kinbell.nurse_calls.models import NoCallReason
+from kinbell.nurse_calls.models import NoCallReason, NurseCall
 from kinbell.nurse_calls.responses import record_acknowledgement
 
 # The emergency's deadline follows its call's, so it expires only if the call fails to time out.
@@ -18,19 +18,23 @@ def apply_call_change(call: Call) -> None:
     emergency = call.nurse_call
     if emergency is None or not emergency.is_open:
         return
-    connected_staff = [leg.member for leg in call.connected_participants if leg.member.is_staff]
-    if connected_staff:
+    connected_members = [leg.member for leg in call.connected_participants]
+    connected_staff = [member for member in connected_members if member.is_staff]
+    is_patient_connected = any(member.id == emergency.patient_id for member in connected_members)
+    has_patient_left = emergency.patient_id not in call.joined_member_ids
+    # In a three-party call, a staff member's report can refer to the other staff member.
+    if connected_staff and is_patient_connected:
         record_acknowledgement(emergency, connected_staff[0])
-    elif not call.is_live:
-        escalate_nurse_call(emergency, _get_no_call_reason(call))
+    elif not call.is_live or (has_patient_left and not emergency.is_escalated):
+        escalate_nurse_call(emergency, get_no_call_reason(call, emergency))
     elif call.expires_at and (call.is_broadcasting or not emergency.is_escalated):
         emergency.is_escalated = False
         emergency.no_call_reason = None
         emergency.next_alert_at = call.expires_at + DEADLINE_MARGIN
 
 
-def _get_no_call_reason(call: Call) -> NoCallReason:
-    is_ended_by_patient = call.ended_by_id == call.caller_id
+def get_no_call_reason(call: Call, emergency: NurseCall) -> NoCallReason:
+    is_ended_by_patient = call.ended_by_id == emergency.patient_id
     # If the responder goes offline, the patient's leg can be the first to time out.
     are_staff_online = all(leg.is_online for leg in call.participants if leg.member.is_staff)
     match call.end_reason:

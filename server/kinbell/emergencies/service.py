@@ -7,9 +7,9 @@ from uuid import UUID
 
 from kinbell.batching import insert_and_notify
 from kinbell.calls.models import Call, CallParticipant
-from kinbell.calls.queries import find_active_call, find_incoming_call
 from kinbell.deferral import commit_urgently
 from kinbell.devices.models import Device
+from kinbell.emergencies.call_backs import find_call_back
 from kinbell.emergencies.context import (
     SELECT_UNCLOSED_EMERGENCIES,
     EmergencyContext,
@@ -18,7 +18,7 @@ from kinbell.emergencies.context import (
 )
 from kinbell.emergencies.dispatch import dispatch_emergency, notify_staff
 from kinbell.extensions import db
-from kinbell.groups.models import Member, Presence
+from kinbell.groups.models import Member
 from kinbell.nurse_calls.models import NoCallReason, NurseCall, NurseCallKind, NurseCallState
 from kinbell.nurse_calls.service import count_press, create_nurse_call
 from kinbell.transactions import is_connection_lost, isolate_failure
@@ -74,18 +74,12 @@ def _store_and_dispatch_press(device: Device, delay: timedelta, context: Emergen
 
 def _store_press(device: Device, delay: timedelta, context: EmergencyContext) -> NurseCall:
     emergency = context.emergency
-    if emergency and (emergency.is_open or _is_responder_calling_back(emergency)):
+    if emergency and emergency.is_open:
         count_press(emergency, device)
-        return emergency
-    recipient_ids = list(context.presence.staff_ids)
-    return create_nurse_call(device, NurseCallKind.EMERGENCY, recipient_ids, delay)
-
-
-def _is_responder_calling_back(emergency: NurseCall) -> bool:
-    """Whether the responder's call rings on an online device of the patient, or is connecting."""
-    patient = emergency.patient
-    call = find_incoming_call(patient) or find_active_call(patient)
-    if call is None or emergency.acknowledged_by_id not in call.joined_member_ids:
-        return False
-    connected_ids = [leg.member_id for leg in call.participants if leg.has_media_connected]
-    return patient.presence == Presence.ONLINE and patient.id not in connected_ids
+    elif emergency and context.has_live_call and (call_back := find_call_back(emergency)):
+        count_press(emergency, device)
+        call_back.pending_emergency_id = emergency.id
+    else:
+        recipient_ids = list(context.presence.staff_ids)
+        emergency = create_nurse_call(device, NurseCallKind.EMERGENCY, recipient_ids, delay)
+    return emergency

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from kinbell.clock import get_current_time
 from kinbell.devices.models import Device
 from kinbell.extensions import db
+from kinbell.groups.models import Member
 from kinbell.groups.queries import lock_group
 from kinbell.groups.staff import list_staff_ids
 from kinbell.nurse_calls.escalation import escalate_nurse_call
@@ -20,28 +21,17 @@ def create_nurse_call(
 
     `delay` is the time between the press and its arrival at the server.
     """
-    now = get_current_time()
-    nurse_call = NurseCall(
-        id=uuid4(),
-        group_id=device.group_id,
-        kind=kind,
-        state=NurseCallState.OPEN,
-        version=0,
-        patient_id=device.patient_id,
-        patient=device.patient,
-        received_at=now,
-        pressed_at=now - delay,
-        press_count=1,
-        recipient_ids=recipient_ids,
-        mailed_staff_ids=[],
-        is_escalated=False,
-        alert_count=0,
-        next_alert_at=now,
-        note="",
-        created_at=now,
-    )
+    nurse_call = _add_nurse_call(device.patient, kind, recipient_ids, delay)
     _set_source(nurse_call, device)
-    db.session.add(nurse_call)
+    return nurse_call
+
+
+def repeat_nurse_call(previous: NurseCall, recipient_ids: list[UUID]) -> NurseCall:
+    """Add an open nurse call with the source of `previous`, whose device may have been removed."""
+    nurse_call = _add_nurse_call(previous.patient, previous.kind, recipient_ids, timedelta())
+    nurse_call.device_id = previous.device_id
+    nurse_call.source_type = previous.source_type
+    nurse_call.source_label = previous.source_label
     return nurse_call
 
 
@@ -68,6 +58,33 @@ def open_routed_nurse_call(device: Device, delay: timedelta = timedelta()) -> No
         nurse_call = create_nurse_call(device, NurseCallKind.NURSE_CALL, recipient_ids, delay)
     escalate_nurse_call(nurse_call, reason=None)
     db.session.commit()
+
+
+def _add_nurse_call(
+    patient: Member, kind: NurseCallKind, recipient_ids: list[UUID], delay: timedelta
+) -> NurseCall:
+    now = get_current_time()
+    nurse_call = NurseCall(
+        id=uuid4(),
+        group_id=patient.group_id,
+        kind=kind,
+        state=NurseCallState.OPEN,
+        version=0,
+        patient_id=patient.id,
+        patient=patient,
+        received_at=now,
+        pressed_at=now - delay,
+        press_count=1,
+        recipient_ids=recipient_ids,
+        mailed_staff_ids=[],
+        is_escalated=False,
+        alert_count=0,
+        next_alert_at=now,
+        note="",
+        created_at=now,
+    )
+    db.session.add(nurse_call)
+    return nurse_call
 
 
 def _set_source(nurse_call: NurseCall, device: Device) -> None:

@@ -1,6 +1,7 @@
 """Every way in which an emergency's call ends: acknowledged, or escalated."""
 
 from kinbell.nurse_calls.tasks import enforce_alert_deadlines
+from tests.support.calls import connect_media
 from tests.support.nurse_calls import (
     acknowledge_nurse_call,
     fetch_nurse_call,
@@ -18,15 +19,35 @@ def test_answer_alone_does_not_acknowledge(ringing_call, phone, admin):
 def test_connected_media_acknowledges_and_tells_the_patient(ringing_call, phone, tv):
     phone.answer(ringing_call)
 
-    phone.report_connected(ringing_call)
+    connect_media(ringing_call, phone, tv)
 
     emergency = receive_nurse_call(tv.socket)
     assert (emergency["state"], emergency["ackByName"]) == ("acknowledged", "Maria Lopez")
 
 
-def test_end_of_a_connected_call_does_not_escalate(ringing_call, phone, admin):
+def test_media_between_two_staff_does_not_acknowledge(ringing_call, phone, other_phone, admin):
     phone.answer(ringing_call)
-    phone.report_connected(ringing_call)
+    phone.add_party(ringing_call, other_phone)
+    other_phone.answer(ringing_call)
+
+    connect_media(ringing_call, phone, other_phone)
+
+    assert fetch_nurse_call(admin)["state"] == "open"
+
+
+def test_call_that_continues_without_the_patient_escalates(ringing_call, phone, other_phone, tv):
+    phone.answer(ringing_call)
+    phone.add_party(ringing_call, other_phone)
+    other_phone.answer(ringing_call)
+
+    tv.end(ringing_call)
+
+    assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "mediaFailed")
+
+
+def test_end_of_a_connected_call_does_not_escalate(ringing_call, phone, tv, admin):
+    phone.answer(ringing_call)
+    connect_media(ringing_call, phone, tv)
 
     phone.end(ringing_call)
 

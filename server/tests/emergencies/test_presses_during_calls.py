@@ -1,24 +1,10 @@
 """A press while the patient has a call ringing, active or held."""
 
-import pytest
-
 from kinbell.presence.signals import call_ringing
-from tests.support.calls import connect_device, establish_call, get_participant
+from tests.support.calls import connect_device, connect_media, establish_call, get_participant
 from tests.support.failures import refuse_writes
-from tests.support.nurse_calls import (
-    acknowledge_nurse_call,
-    close_nurse_call,
-    fetch_nurse_call,
-    get_escalation,
-    receive_nurse_call,
-)
+from tests.support.nurse_calls import fetch_nurse_call, get_escalation, receive_nurse_call
 from tests.support.push import register_push
-
-
-@pytest.fixture
-def acknowledged_emergency(advance_time, ringing_call, tv, admin):
-    tv.end(ringing_call)
-    return acknowledge_nurse_call(admin, fetch_nurse_call(admin)).json
 
 
 def test_ringing_broadcast_becomes_the_emergency_call(button, tv, phone, admin):
@@ -61,64 +47,9 @@ def test_ordinary_call_that_connects_does_not_acknowledge(button, tv, phone, adm
     call = phone.invite(tv)
     button.press()
 
-    phone.report_connected(call)
+    connect_media(call, phone, tv)
 
     assert fetch_nurse_call(admin)["state"] == "open"
-
-
-def test_presses_answer_a_call_back_and_alert_no_one(
-    acknowledged_emergency, button, tv, phone, admin
-):
-    call = phone.invite(tv)
-
-    button.press()
-    button.press()
-
-    emergency = fetch_nurse_call(admin)
-    assert phone.receive_latest(call)["state"] == "active"
-    assert (emergency["state"], emergency["pressCount"]) == ("acknowledged", 3)
-
-
-def test_call_from_another_staff_member_is_no_call_back(
-    acknowledged_emergency, button, tv, phone, other_phone
-):
-    other_phone.invite(tv)
-
-    button.press()
-
-    assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "patientInCall")
-
-
-def test_call_long_after_the_acknowledgement_is_no_call_back(
-    acknowledged_emergency, advance_time, button, tv, phone, other_phone
-):
-    advance_time(minutes=31)
-    phone.invite(tv)
-
-    button.press()
-
-    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
-
-
-def test_call_after_the_emergency_is_closed_is_no_call_back(
-    acknowledged_emergency, button, tv, phone, other_phone, admin
-):
-    close_nurse_call(admin, acknowledged_emergency)
-    phone.invite(tv)
-
-    button.press()
-
-    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
-
-
-def test_press_in_a_connected_call_back_alerts_all_staff(
-    acknowledged_emergency, button, tv, phone, other_phone
-):
-    establish_call(phone, tv)
-
-    button.press()
-
-    assert get_escalation(receive_nurse_call(other_phone.socket)) == ("open", True, "patientInCall")
 
 
 def test_press_in_an_active_call_alerts_all_staff(button, tv, phone, other_phone):

@@ -80,7 +80,11 @@ def establish_call(caller, *callees):
     call = caller.invite(*callees)
     for callee in callees:
         callee.answer(call)
-    for device in (caller, *callees):
+    return connect_media(call, caller, *callees)
+
+
+def connect_media(call, *devices):
+    for device in devices:
         call = device.report_connected(call)
     return call
 
