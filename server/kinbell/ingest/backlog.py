@@ -1,6 +1,7 @@
 """Presses that wait in this process's memory until the database is available again."""
 
 import logging
+from collections import Counter
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -15,7 +16,9 @@ from kinbell.transactions import is_transient_error
 logger = logging.getLogger(__name__)
 
 # Keys that this process has never authenticated count as one group, so they displace no other.
-MAX_PRESSES_PER_GROUP = MAX_DEVICE_COUNT
+MAX_DEVICES_PER_GROUP = MAX_DEVICE_COUNT
+# More than one, because the first can be a gateway's retry of a press that is already stored.
+MAX_PRESSES_PER_DEVICE = 3
 # Keeps one replay shorter than the deadline poll's stall timeout.
 REPLAY_BATCH_SIZE = 100
 
@@ -24,6 +27,7 @@ class BacklogKey(NamedTuple):
     group_id: UUID | None
     secret: str
     external_id: str
+    interval_key: str
 
 
 class BacklogEntry(NamedTuple):
@@ -35,13 +39,17 @@ _backlog: dict[BacklogKey, BacklogEntry] = {}
 
 
 def add_to_backlog(secret: str, uplink: Uplink, received_at: datetime) -> None:
-    """Keep the first press of each device."""
+    """Keep the first distinct presses of each device."""
     group_id = get_cached_group_id(secret)
-    if sum(key.group_id == group_id for key in _backlog) >= MAX_PRESSES_PER_GROUP:
+    press_counts = Counter(
+        (key.secret, key.external_id) for key in _backlog if key.group_id == group_id
+    )
+    device_press_count = press_counts[secret, uplink.external_id]
+    if device_press_count == 0 and len(press_counts) >= MAX_DEVICES_PER_GROUP:
         logger.error("The press backlog of group %s is full; dropping a press.", group_id)
-        return
-    key = BacklogKey(group_id, secret, uplink.external_id)
-    _backlog.setdefault(key, BacklogEntry(uplink, received_at))
+    elif device_press_count < MAX_PRESSES_PER_DEVICE:
+        key = BacklogKey(group_id, secret, uplink.external_id, uplink.identity.build_interval_key())
+        _backlog.setdefault(key, BacklogEntry(uplink, received_at))
 
 
 def replay_backlog() -> None:

@@ -1,32 +1,39 @@
 """Recognition of radio copies, webhook retries and the server's own retries."""
 
-from sqlalchemy import bindparam
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, String, any_, bindparam, exists, insert, select
 
 from kinbell.devices.models import Device
 from kinbell.extensions import db
 from kinbell.ingest.models import UplinkReceipt
 from kinbell.ingest.uplink import Identity, Signal
 
-# Returns no row if the stored timestamp is inside the window.
-_UPSERT_STATEMENT = (
+_HAS_COPY = exists().where(
+    UplinkReceipt.device_id == bindparam("device_id"),
+    UplinkReceipt.key == any_(bindparam("nearby_keys", type_=ARRAY(String))),
+    UplinkReceipt.timestamp.between(bindparam("window_start"), bindparam("window_end")),
+)
+_COLUMNS = list(UplinkReceipt.__table__.columns)
+_SELECT_VALUES = select(*(bindparam(column.key, type_=column.type) for column in _COLUMNS))
+# Returns no row for a copy.
+_INSERT_RECEIPT = (
     insert(UplinkReceipt)
-    .on_conflict_do_update(
-        index_elements=["device_id", "key"],
-        set_={"timestamp": insert(UplinkReceipt).excluded.timestamp},
-        where=~UplinkReceipt.timestamp.between(bindparam("window_start"), bindparam("window_end")),
-    )
+    .from_select(_COLUMNS, _SELECT_VALUES.where(~_HAS_COPY))
     .returning(UplinkReceipt.key)
 )
 
 
 def record_receipt(device: Device, signal: Signal, identity: Identity) -> bool:
-    """Return whether the message is new, not a copy. Does not commit."""
+    """Return whether the message is new, not a copy. The caller holds the group lock, and commits.
+
+    Each interval has its own row, so that a copy is still recognized after a later press.
+    """
+    keys = {offset: f"{signal}:{identity.build_interval_key(offset)}" for offset in (-1, 0, 1)}
     parameters = {
         "device_id": device.id,
-        "key": f"{signal}:{identity.key}",
+        "key": keys[0],
         "timestamp": identity.timestamp,
+        "nearby_keys": list(keys.values()),
         "window_start": identity.timestamp - identity.window,
         "window_end": identity.timestamp + identity.window,
     }
-    return db.session.connection().scalar(_UPSERT_STATEMENT, parameters) is not None
+    return db.session.connection().scalar(_INSERT_RECEIPT, parameters) is not None

@@ -8,7 +8,7 @@ from kinbell.models import Base
 
 
 class UplinkReceipt(Base):
-    """The last accepted press or fault with a given identity, by which copies are recognized."""
+    """An accepted press or fault, by which its copies are recognized."""
 
     __tablename__ = "uplink_receipts"
 

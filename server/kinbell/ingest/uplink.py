@@ -56,6 +56,14 @@ class Identity:
     timestamp: datetime
     window: timedelta
 
+    def build_interval_key(self, offset: int = 0) -> str:
+        """Name `key` and the `window`-long interval that lies `offset` after the timestamp's.
+
+        Messages with the same interval key are copies. A copy can also be in an adjacent interval.
+        """
+        interval_index = int(self.timestamp.timestamp() // self.window.total_seconds())
+        return f"{self.key}:{interval_index + offset}"
+
 
 @dataclass(frozen=True)
 class Uplink:

@@ -58,14 +58,28 @@ def test_press_that_timed_out_on_the_pool_is_replayed(advance_time, gateway, but
     assert count_presses(database) == 1
 
 
-def test_repeated_presses_of_a_device_are_replayed_once(advance_time, gateway, button, database):
+def test_backlog_of_a_device_is_limited(advance_time, gateway, button, database):
     with simulate_outage():
-        gateway.press(button)
-        gateway.press(button)
+        for _ in range(backlog.MAX_PRESSES_PER_DEVICE + 1):
+            gateway.press(button)
 
     advance_time(seconds=1)
 
-    assert count_presses(database) == 1
+    assert count_presses(database) == backlog.MAX_PRESSES_PER_DEVICE
+
+
+def test_retries_of_a_stored_press_do_not_displace_a_new_one(
+    advance_time, gateway, button, database
+):
+    gateway.press(button, eventId="1")
+    with simulate_outage():
+        for _ in range(backlog.MAX_PRESSES_PER_DEVICE):
+            gateway.press(button, eventId="1")
+        gateway.press(button, eventId="2")
+
+    advance_time(seconds=1)
+
+    assert count_presses(database) == 2
 
 
 def test_press_that_the_gateway_resent_is_not_doubled(advance_time, gateway, button, database):
@@ -101,7 +115,7 @@ def test_press_with_a_revoked_key_is_dropped(advance_time, gateway, button, admi
 def test_backlog_of_a_group_is_limited(
     advance_time, gateway, button, admin, patient, database, monkeypatch
 ):
-    monkeypatch.setattr(backlog, "MAX_PRESSES_PER_GROUP", 1)
+    monkeypatch.setattr(backlog, "MAX_DEVICES_PER_GROUP", 1)
     other_button = add_device(admin, patient)
     with simulate_outage():
         gateway.press(button)
@@ -115,7 +129,7 @@ def test_backlog_of_a_group_is_limited(
 def test_invalid_key_does_not_displace_a_known_one(
     advance_time, app, gateway, button, database, monkeypatch
 ):
-    monkeypatch.setattr(backlog, "MAX_PRESSES_PER_GROUP", 1)
+    monkeypatch.setattr(backlog, "MAX_DEVICES_PER_GROUP", 1)
     gateway.send_event(button, event="heartbeat")
     with simulate_outage():
         Client(app, "kbg_invalid").post("/ingest/events", {"deviceId": "1", "event": "press"})

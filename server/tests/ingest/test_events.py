@@ -136,6 +136,28 @@ def test_press_without_an_id_that_the_proxy_resends_is_a_copy(gateway, button, a
     assert press_through_proxy(gateway, button, received_at_ms).json["outcome"] == "duplicate"
 
 
+def test_resent_press_is_a_copy_after_a_later_press(gateway, button, advance_time):
+    received_at_ms = int(get_current_time().timestamp() * 1000)
+    press_through_proxy(gateway, button, received_at_ms)
+    advance_time(seconds=2)
+    press_through_proxy(gateway, button, received_at_ms + 2000)
+
+    assert press_through_proxy(gateway, button, received_at_ms).json["outcome"] == "duplicate"
+
+
+@pytest.mark.parametrize(
+    ("offset_ms", "expected_outcome"),
+    [(-1001, "press"), (-1000, "duplicate"), (1000, "duplicate"), (1001, "press")],
+)
+def test_copy_window_extends_both_ways(gateway, button, offset_ms, expected_outcome):
+    received_at_ms = int(get_current_time().timestamp() - 5) * 1000 + 500
+    press_through_proxy(gateway, button, received_at_ms)
+
+    response = press_through_proxy(gateway, button, received_at_ms + offset_ms)
+
+    assert response.json["outcome"] == expected_outcome
+
+
 @pytest.mark.parametrize("received_at_ms", ["1700000000000", "9" * 400, "-1", "nan", "today"])
 def test_implausible_proxy_time_does_not_merge_presses(
     gateway, button, advance_time, received_at_ms
