@@ -8,8 +8,9 @@ from sqlalchemy import select
 from kinbell.albums.audience import Audience, emit_to_audience, get_audience, lock_open_snapshot
 from kinbell.albums.models import Snapshot
 from kinbell.albums.schemas import SnapshotSchema
+from kinbell.calls.models import Call, CallState
 from kinbell.clock import get_current_time
-from kinbell.errors import NotFoundError
+from kinbell.errors import ApiError, NotFoundError
 from kinbell.extensions import db
 from kinbell.groups.access import Actor
 from kinbell.groups.queries import lock_group
@@ -67,6 +68,9 @@ def _get_audience_with_patient(actor: Actor, call_id: UUID, patient_id: UUID) ->
     audience = get_audience(actor, call_id, patient_id)
     if patient_id not in audience:
         raise NotFoundError("Call participant")
+    # The patient's device would capture a frame of its other call.
+    if db.session.get_one(Call, call_id).state == CallState.HELD:
+        raise ApiError("not_in_call", f"Call {call_id} is on hold.")
     return audience
 
 

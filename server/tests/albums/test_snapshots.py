@@ -58,6 +58,18 @@ def test_request_reaches_the_patient_device(phone, tv, call):
     assert tv.socket.receive_events("snapshot:request") == [{"callId": call["id"]}]
 
 
+def test_request_in_a_held_call_is_refused(phone, tv, call):
+    phone.hold(call)
+
+    assert phone.get_error_code("snapshot:request", call, patientId=tv.member_id) == "not_in_call"
+
+
+def test_patient_device_cannot_share_a_frame_in_a_held_call(phone, tv, call):
+    phone.hold(call)
+
+    assert send_share_command(tv, call, tv)["error"]["code"] == "not_in_call"
+
+
 def test_patient_device_shares_its_own_frame(phone, tv, call):
     snapshot = share_snapshot(tv, call, tv)
 
