@@ -15,7 +15,7 @@ from kinbell.presence.service import delete_sockets
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
 # After a restart or a database outage, other processes and clients get this long to report back.
 RECOVERY_PERIOD = timedelta(seconds=5)
-# Keeps one poll short, so that the liveness check does not take it for a stall.
+# Keeps one poll short, so that the readiness check does not take it for a stall.
 REPAIR_BATCH_SIZE = 50
 
 

@@ -10,8 +10,7 @@ blueprint = Blueprint("health", __name__)
 @blueprint.doc(security=[])
 @blueprint.response(204)
 def check_liveness() -> None:
-    """Fail if this web worker has stalled and must be restarted."""
-    _require_checks(service.check_liveness())
+    """Reply unless this web worker is frozen. It can hold a press while the database hangs."""
 
 
 @blueprint.get("/health/ready")

@@ -18,15 +18,10 @@ def record_worker_heartbeat() -> None:
     db.session.commit()
 
 
-def check_liveness() -> dict[str, bool]:
-    """Return the checks whose failure a restart of this process repairs."""
-    return {"deadlinePoll": is_deadline_poll_running()}
-
-
 def check_readiness() -> dict[str, bool]:
     """Return the checks that this process needs to store a press and ring staff."""
     db.session.execute(select(1))
-    return {**check_liveness(), "busListener": listener_connected.is_set()}
+    return {"deadlinePoll": is_deadline_poll_running(), "busListener": listener_connected.is_set()}
 
 
 def check_worker() -> dict[str, bool]:

@@ -21,7 +21,7 @@ MAX_MAIL_AGE = timedelta(days=1)
 CELERY_TIMEOUT = timedelta(seconds=10)
 # Bounds how long a stalled relay occupies a Celery worker or a poll.
 TIME_LIMIT_SECONDS = 20
-# With one stalled delivery, a poll still ends within the liveness check's stall timeout.
+# With one stalled delivery, a poll still ends within the readiness check's stall timeout.
 POLL_DURATION_SECONDS = 5
 
 
