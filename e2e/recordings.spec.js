@@ -46,6 +46,7 @@ async function waitForWrittenFrames(admin, patient) {
 async function startRecordedWatch(fixtures, groupOptions) {
   const scenario = await startQuietWatch(fixtures, groupOptions);
   await startRecording(scenario, fixtures.t);
+  await waitForWrittenFrames(scenario.admin, scenario.patients[0]);
   return scenario;
 }
 
@@ -53,12 +54,11 @@ test(
   'a long press ends a 10-minute recording, which is listed and decodes',
   { tag: '@acceptance-10' },
   async ({ createGroup, openDevice, t }) => {
-    const { admin, patients, phone } = await startRecordedWatch({
+    const { admin, phone } = await startRecordedWatch({
       createGroup,
       openDevice,
       t,
     });
-    await waitForWrittenFrames(admin, patients[0]);
 
     await longPressPicture(phone);
 

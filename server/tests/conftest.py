@@ -11,7 +11,7 @@ from kinbell.clock import get_current_time
 from kinbell.config import load_config
 from kinbell.connections.queue import start_row_update_workers
 from kinbell.deadlines import get_deadline_handlers
-from kinbell.extensions import limiter
+from kinbell.extensions import db, limiter
 from kinbell.realtime.bus import Listener, listener_connected
 from tests.support.clients import dispatch_bus_messages
 from tests.support.database import Database, create_temporary_database
@@ -36,7 +36,10 @@ def environment(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def app(environment):
-    app = create_app({**load_config(environment), "TESTING": True})
+    config = load_config(environment)
+    # After a timeout the limiter would count in memory, from zero.
+    config["RATELIMIT_STORAGE_OPTIONS"] |= {"socket_timeout": 60, "socket_connect_timeout": 60}
+    app = create_app({**config, "TESTING": True})
     with app.app_context():
         flask_migrate.upgrade()
     start_row_update_workers(app)
@@ -44,6 +47,15 @@ def app(environment):
     listener_connected.set()
     with listener.connection:
         yield app
+
+
+@pytest.fixture(scope="module", autouse=True)
+def close_pooled_connections(app):
+    """Pools never shrink, and those of parallel processes share PostgreSQL's connection limit."""
+    yield
+    with app.app_context():
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture(autouse=True)

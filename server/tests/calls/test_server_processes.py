@@ -29,7 +29,7 @@ def servers(app, environment):
 def connect_sockets(servers):
     """Return a function that connects clients, alternating between the two processes."""
     return lambda *clients: [
-        servers[index % 2].connect_socket(client) for index, client in enumerate(clients)
+        servers[index % 2].connect_registered_socket(client) for index, client in enumerate(clients)
     ]
 
 
@@ -113,7 +113,7 @@ def test_state_is_resent_after_the_database_connections_drop(
 @pytest.mark.parametrize("shutdown_method", ["stop", "kill"])
 def test_held_call_survives_a_server_restart(servers, admin, patient, shutdown_method):
     server = servers[0]
-    admin_socket, patient_socket = server.connect_socket(admin), server.connect_socket(patient)
+    admin_socket, patient_socket = map(server.connect_registered_socket, (admin, patient))
     call_id = admin_socket.run_command("call:invite", build_invite(patient))["id"]
     patient_socket.run_command("call:answer", {"callId": call_id})
     for socket in (admin_socket, patient_socket):

@@ -23,20 +23,14 @@ def server(app, environment):
         yield server
 
 
-def connect_registered_socket(server, client):
-    socket = server.connect_socket(client)
-    socket.wait_for_event("call:state")
-    return socket
-
-
 @pytest.fixture
 def caller(server, admin):
-    return connect_registered_socket(server, admin)
+    return server.connect_registered_socket(admin)
 
 
 @pytest.fixture
 def callee(server, patient):
-    return connect_registered_socket(server, patient)
+    return server.connect_registered_socket(patient)
 
 
 @pytest.fixture

@@ -27,8 +27,8 @@ def test_ten_simultaneous_presses_on_two_servers_give_one_call(
         run_live_server(environment) as first_server,
         run_live_server(environment) as second_server,
     ):
-        first_server.connect_socket(patient)
-        staff_socket = second_server.connect_socket(admin)
+        first_server.connect_registered_socket(patient)
+        staff_socket = second_server.connect_registered_socket(admin)
         with ThreadPoolExecutor(10) as executor:
             status_codes = list(executor.map(post_press, [first_server, second_server] * 5))
         ringing_call = staff_socket.wait_for_event("call:invite")

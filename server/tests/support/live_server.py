@@ -87,6 +87,12 @@ class LiveServer:
     def connect_socket(self, client):
         return LiveSocket(self.url, client.token)
 
+    def connect_registered_socket(self, client):
+        """A slow server accepts a socket before it stores its presence. Consumes `call:state`."""
+        socket = self.connect_socket(client)
+        socket.wait_for_event("call:state")
+        return socket
+
 
 @contextmanager
 def run_live_server(environment):
