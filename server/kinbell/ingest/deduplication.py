@@ -32,7 +32,8 @@ def record_receipt(device: Device, signal: Signal, identity: Identity) -> bool:
         "device_id": device.id,
         "key": keys[0],
         "timestamp": identity.timestamp,
-        "nearby_keys": list(keys.values()),
+        # A receipt that version 1.1 stored has no interval in its key.
+        "nearby_keys": [*keys.values(), f"{signal}:{identity.key}"],
         "window_start": identity.timestamp - identity.window,
         "window_end": identity.timestamp + identity.window,
     }

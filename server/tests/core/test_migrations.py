@@ -4,6 +4,7 @@ from alembic.migration import MigrationContext
 from sqlalchemy import text
 
 from kinbell.extensions import db
+from tests.support.calls import connect_device, establish_call
 from tests.support.devices import add_device
 from tests.support.media import add_photo, create_album
 
@@ -46,6 +47,16 @@ def test_photos_of_revision_0002_are_counted(app, admin, patient):
     repeat_upgrade(app, from_revision="0002")
 
     assert admin.get("/summary").json["photoCount"] == 1
+
+
+def test_calls_of_revision_0003_stay_in_history(app, admin, patient):
+    phone = connect_device(admin)
+    phone.end(establish_call(phone, connect_device(patient)))
+    [call] = admin.get("/calls").json["items"]
+
+    repeat_upgrade(app, from_revision="0003")
+
+    assert admin.get("/calls").json["items"] == [call]
 
 
 def test_columns_of_revision_0001_keep_their_types(app, database):

@@ -5,6 +5,7 @@ from datetime import timedelta
 import pytest
 
 from kinbell.clock import get_current_time
+from kinbell.ingest.models import UplinkReceipt
 from kinbell.nurse_calls.models import NurseCall
 from tests.support.clients import get_error
 from tests.support.devices import (
@@ -143,6 +144,13 @@ def test_resent_press_is_a_copy_after_a_later_press(gateway, button, advance_tim
     press_through_proxy(gateway, button, received_at_ms + 2000)
 
     assert press_through_proxy(gateway, button, received_at_ms).json["outcome"] == "duplicate"
+
+
+def test_receipt_that_version_1_1_stored_identifies_a_copy(gateway, button, database):
+    receipt = UplinkReceipt(device_id=button["id"], key="press:7", timestamp=get_current_time())
+    database.insert_row(receipt)
+
+    assert gateway.press(button, eventId="7").json["outcome"] == "duplicate"
 
 
 @pytest.mark.parametrize(
