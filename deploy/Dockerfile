@@ -12,7 +12,8 @@ COPY --from=packages /opt/kinbell/.venv .venv
 COPY gunicorn.conf.py ./
 COPY migrations migrations
 COPY kinbell kinbell
-RUN python -m compileall -q kinbell
+# COPY keeps the modes of the checkout, which a strict umask makes unreadable to other users.
+RUN python -m compileall -q kinbell && chmod -R a+rX gunicorn.conf.py migrations kinbell
 ENV PATH=/opt/kinbell/.venv/bin:$PATH \
     PYTHONUNBUFFERED=1 \
     MEDIA_DIRECTORY=/var/lib/kinbell/media
