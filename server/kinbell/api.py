@@ -51,7 +51,7 @@ def create_api(app: Flask) -> Api:
         app,
         spec_kwargs={
             "title": "Kinbell API",
-            "version": "1.1.1",
+            "version": "1.2.0",
             "openapi_version": "3.1.0",
             "security": [{"sessionToken": []}],
         },
