@@ -70,7 +70,7 @@ def _get_audience_with_patient(actor: Actor, call_id: UUID, patient_id: UUID) ->
         raise NotFoundError("Call participant")
     # The patient's device would capture a frame of its other call.
     if db.session.get_one(Call, call_id).state == CallState.HELD:
-        raise ApiError("not_in_call", f"Call {call_id} is on hold.")
+        raise ApiError("call_held", f"Call {call_id} is on hold.")
     return audience
 
 

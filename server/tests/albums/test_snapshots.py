@@ -61,13 +61,13 @@ def test_request_reaches_the_patient_device(phone, tv, call):
 def test_request_in_a_held_call_is_refused(phone, tv, call):
     phone.hold(call)
 
-    assert phone.get_error_code("snapshot:request", call, patientId=tv.member_id) == "not_in_call"
+    assert phone.get_error_code("snapshot:request", call, patientId=tv.member_id) == "call_held"
 
 
 def test_patient_device_cannot_share_a_frame_in_a_held_call(phone, tv, call):
     phone.hold(call)
 
-    assert send_share_command(tv, call, tv)["error"]["code"] == "not_in_call"
+    assert send_share_command(tv, call, tv)["error"]["code"] == "call_held"
 
 
 def test_patient_device_shares_its_own_frame(phone, tv, call):
