@@ -43,6 +43,8 @@ test('an unanswered emergency alerts until staff call back, and a press answers 
   await button.press();
 
   await expectMediaBetween(phone, tv);
+  // A second sample outlasts the TV's delay in reporting media. An earlier hang-up alerts staff again.
+  await expectMediaBetween(phone, tv);
   await getButton(phone, 'Hang up').click();
   await expect(tv.getByText('Maria has responded')).toBeVisible();
 });

@@ -10,7 +10,7 @@ from kinbell.emergencies.context import load_emergency_context
 from kinbell.extensions import db
 from kinbell.groups.models import Presence
 from kinbell.nurse_calls.escalation import escalate_nurse_call
-from kinbell.nurse_calls.models import NurseCall, NurseCallState
+from kinbell.nurse_calls.models import NurseCall
 from kinbell.nurse_calls.service import repeat_nurse_call
 
 
@@ -29,7 +29,7 @@ def resolve_pending_press(call: Call) -> None:
     emergency = call.pending_emergency_id and db.session.get(NurseCall, call.pending_emergency_id)
     if not emergency:
         return
-    if emergency.state == NurseCallState.CLOSED or _has_reached_patient(call, emergency):
+    if _has_reached_patient(call, emergency):
         call.pending_emergency_id = None
     elif emergency.patient_id not in call.live_member_ids:
         call.pending_emergency_id = None

@@ -6,6 +6,7 @@ The caller holds the group lock, and commits.
 from datetime import timedelta
 
 from kinbell.calls.models import Call, EndReason
+from kinbell.calls.queries import list_joined_legs
 from kinbell.nurse_calls.escalation import escalate_nurse_call
 from kinbell.nurse_calls.models import NoCallReason, NurseCall
 from kinbell.nurse_calls.responses import record_acknowledgement
@@ -18,10 +19,12 @@ def apply_call_change(call: Call) -> None:
     emergency = call.nurse_call
     if emergency is None or not emergency.is_open:
         return
+    has_patient_left = emergency.patient_id not in call.joined_member_ids
+    if has_patient_left and _has_newer_call(emergency):
+        return
     connected_members = [leg.member for leg in call.connected_participants]
     connected_staff = [member for member in connected_members if member.is_staff]
     is_patient_connected = any(member.id == emergency.patient_id for member in connected_members)
-    has_patient_left = emergency.patient_id not in call.joined_member_ids
     # In a three-party call, a staff member's report can refer to the other staff member.
     if connected_staff and is_patient_connected:
         record_acknowledgement(emergency, connected_staff[0])
@@ -31,6 +34,12 @@ def apply_call_change(call: Call) -> None:
         emergency.is_escalated = False
         emergency.no_call_reason = None
         emergency.next_alert_at = call.expires_at + DEADLINE_MARGIN
+
+
+def _has_newer_call(emergency: NurseCall) -> bool:
+    return any(
+        leg.call.nurse_call_id == emergency.id for leg in list_joined_legs(emergency.patient)
+    )
 
 
 def get_no_call_reason(call: Call, emergency: NurseCall) -> NoCallReason:

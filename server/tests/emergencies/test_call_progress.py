@@ -45,6 +45,20 @@ def test_call_that_continues_without_the_patient_escalates(ringing_call, phone, 
     assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "mediaFailed")
 
 
+def test_call_that_the_patient_left_does_not_escalate_during_a_newer_call(
+    ringing_call, button, phone, other_phone, tv, admin
+):
+    phone.answer(ringing_call)
+    phone.add_party(ringing_call, other_phone)
+    other_phone.answer(ringing_call)
+    tv.end(ringing_call)
+    button.press()
+
+    phone.end(ringing_call)
+
+    assert get_escalation(fetch_nurse_call(admin)) == ("open", False, None)
+
+
 def test_end_of_a_connected_call_does_not_escalate(ringing_call, phone, tv, admin):
     phone.answer(ringing_call)
     connect_media(ringing_call, phone, tv)
