@@ -22,11 +22,8 @@ def apply_call_change(call: Call) -> None:
     has_patient_left = emergency.patient_id not in call.joined_member_ids
     if has_patient_left and _has_newer_call(emergency):
         return
-    connected_members = [leg.member for leg in call.connected_participants]
-    connected_staff = [member for member in connected_members if member.is_staff]
-    is_patient_connected = any(member.id == emergency.patient_id for member in connected_members)
-    # In a three-party call, a staff member's report can refer to the other staff member.
-    if connected_staff and is_patient_connected:
+    connected_staff = [leg.member for leg in call.connected_participants if leg.member.is_staff]
+    if connected_staff and _is_connection_with_patient(call, emergency):
         record_acknowledgement(emergency, connected_staff[0])
     elif not call.is_live or (has_patient_left and not emergency.is_escalated):
         escalate_nurse_call(emergency, get_no_call_reason(call, emergency))
@@ -34,6 +31,13 @@ def apply_call_change(call: Call) -> None:
         emergency.is_escalated = False
         emergency.no_call_reason = None
         emergency.next_alert_at = call.expires_at + DEADLINE_MARGIN
+
+
+def _is_connection_with_patient(call: Call, emergency: NurseCall) -> bool:
+    """Once a third party has joined, a staff member's report can refer to that party."""
+    party_count = sum(leg.joined_at is not None for leg in call.participants)
+    connected_ids = [leg.member_id for leg in call.connected_participants]
+    return party_count == 2 or emergency.patient_id in connected_ids
 
 
 def _has_newer_call(emergency: NurseCall) -> bool:

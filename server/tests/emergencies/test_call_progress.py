@@ -19,7 +19,7 @@ def test_answer_alone_does_not_acknowledge(ringing_call, phone, admin):
 def test_connected_media_acknowledges_and_tells_the_patient(ringing_call, phone, tv):
     phone.answer(ringing_call)
 
-    connect_media(ringing_call, phone, tv)
+    phone.report_connected(ringing_call)
 
     emergency = receive_nurse_call(tv.socket)
     assert (emergency["state"], emergency["ackByName"]) == ("acknowledged", "Maria Lopez")
@@ -33,6 +33,18 @@ def test_media_between_two_staff_does_not_acknowledge(ringing_call, phone, other
     connect_media(ringing_call, phone, other_phone)
 
     assert fetch_nurse_call(admin)["state"] == "open"
+
+
+def test_three_party_call_acknowledges_once_the_patient_connects(
+    ringing_call, phone, other_phone, tv, admin
+):
+    phone.answer(ringing_call)
+    phone.add_party(ringing_call, other_phone)
+    other_phone.answer(ringing_call)
+
+    connect_media(ringing_call, phone, tv)
+
+    assert fetch_nurse_call(admin)["state"] == "acknowledged"
 
 
 def test_call_that_continues_without_the_patient_escalates(ringing_call, phone, other_phone, tv):
@@ -59,9 +71,9 @@ def test_call_that_the_patient_left_does_not_escalate_during_a_newer_call(
     assert get_escalation(fetch_nurse_call(admin)) == ("open", False, None)
 
 
-def test_end_of_a_connected_call_does_not_escalate(ringing_call, phone, tv, admin):
+def test_end_of_a_connected_call_does_not_escalate(ringing_call, phone, admin):
     phone.answer(ringing_call)
-    connect_media(ringing_call, phone, tv)
+    phone.report_connected(ringing_call)
 
     phone.end(ringing_call)
 
