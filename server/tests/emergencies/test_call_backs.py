@@ -168,8 +168,9 @@ def test_press_that_ends_a_held_call_back_rings_all_staff(
 def test_removing_the_patient_during_a_call_back_leaves_no_open_emergency(
     call_back, admin, patient, database
 ):
-    admin.delete(f"/members/{patient.member_id}")
+    response = admin.delete(f"/members/{patient.member_id}")
 
+    assert response.status_code == 204
     assert list_open_emergencies(database) == []
 
 

@@ -1,5 +1,7 @@
 """Every way in which an emergency's call ends: acknowledged, or escalated."""
 
+import pytest
+
 from kinbell.nurse_calls.tasks import enforce_alert_deadlines
 from tests.support.calls import connect_media
 from tests.support.nurse_calls import (
@@ -8,6 +10,15 @@ from tests.support.nurse_calls import (
     get_escalation,
     receive_nurse_call,
 )
+
+
+@pytest.fixture
+def three_party_call(ringing_call, phone, other_phone):
+    """An answered emergency call with an added staff member. No media has connected."""
+    phone.answer(ringing_call)
+    phone.add_party(ringing_call, other_phone)
+    other_phone.answer(ringing_call)
+    return ringing_call
 
 
 def test_answer_alone_does_not_acknowledge(ringing_call, phone, admin):
@@ -25,48 +36,33 @@ def test_connected_media_acknowledges_and_tells_the_patient(ringing_call, phone,
     assert (emergency["state"], emergency["ackByName"]) == ("acknowledged", "Maria Lopez")
 
 
-def test_media_between_two_staff_does_not_acknowledge(ringing_call, phone, other_phone, admin):
-    phone.answer(ringing_call)
-    phone.add_party(ringing_call, other_phone)
-    other_phone.answer(ringing_call)
-
-    connect_media(ringing_call, phone, other_phone)
+def test_media_between_two_staff_does_not_acknowledge(three_party_call, phone, other_phone, admin):
+    connect_media(three_party_call, phone, other_phone)
 
     assert fetch_nurse_call(admin)["state"] == "open"
 
 
 def test_three_party_call_acknowledges_once_the_patient_connects(
-    ringing_call, phone, other_phone, tv, admin
+    three_party_call, phone, tv, admin
 ):
-    phone.answer(ringing_call)
-    phone.add_party(ringing_call, other_phone)
-    other_phone.answer(ringing_call)
-
-    connect_media(ringing_call, phone, tv)
+    connect_media(three_party_call, phone, tv)
 
     assert fetch_nurse_call(admin)["state"] == "acknowledged"
 
 
-def test_call_that_continues_without_the_patient_escalates(ringing_call, phone, other_phone, tv):
-    phone.answer(ringing_call)
-    phone.add_party(ringing_call, other_phone)
-    other_phone.answer(ringing_call)
-
-    tv.end(ringing_call)
+def test_call_that_continues_without_the_patient_escalates(three_party_call, phone, tv):
+    tv.end(three_party_call)
 
     assert get_escalation(receive_nurse_call(phone.socket)) == ("open", True, "mediaFailed")
 
 
 def test_call_that_the_patient_left_does_not_escalate_during_a_newer_call(
-    ringing_call, button, phone, other_phone, tv, admin
+    three_party_call, button, phone, tv, admin
 ):
-    phone.answer(ringing_call)
-    phone.add_party(ringing_call, other_phone)
-    other_phone.answer(ringing_call)
-    tv.end(ringing_call)
+    tv.end(three_party_call)
     button.press()
 
-    phone.end(ringing_call)
+    phone.end(three_party_call)
 
     assert get_escalation(fetch_nurse_call(admin)) == ("open", False, None)
 

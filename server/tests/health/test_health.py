@@ -26,7 +26,8 @@ def test_readiness_fails_when_the_deadline_poll_stalls(app, anonymous, advance_t
 
     advance_time(seconds=31)
 
-    assert anonymous.get("/health/ready").json["message"] == "Failed checks: deadlinePoll."
+    response = anonymous.get("/health/ready")
+    assert (response.status_code, response.json["message"]) == (503, "Failed checks: deadlinePoll.")
 
 
 def test_liveness_passes_while_the_database_stalls_the_deadline_poll(app, anonymous, advance_time):
